@@ -1,0 +1,61 @@
+import { nanoid } from "nanoid/non-secure";
+
+import { atomically, migrate } from "./migrations.js";
+import { readChangedTables, readTables, WATCH_CHANGES } from "./mirror.js";
+import { statementsOn } from "./statements.js";
+
+/**
+ * Opens the app's database on one expo-sqlite connection.
+ *
+ * `records` (a Map of rows by id per table) and `settings` (a Map of rows by key) are what is
+ * committed. `write(work)` queues one transaction. Only a service's entry point may call it: its
+ * helpers take the transaction, or they would wait on themselves.
+ */
+export async function openDatabase(connection) {
+  await connection.execAsync("PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY;");
+  await migrate(connection);
+  await connection.execAsync(WATCH_CHANGES);
+
+  let { settings, ...records } = await readTables(connection);
+  let queue = Promise.resolve();
+  const listeners = new Set();
+  const statements = statementsOn(connection);
+
+  async function transact(work) {
+    // A transaction's `records` and `settings` are as they stood when it began.
+    const transaction = {
+      ...statements,
+      records,
+      settings,
+      now: Date.now(),
+      newId: () => nanoid(),
+    };
+    const { outcome, changed } = await atomically(connection, async () => ({
+      outcome: await work(transaction),
+      changed: await readChangedTables(connection, { ...records, settings }),
+    }));
+    const { settings: changedSettings = settings, ...changedRecords } = changed;
+    settings = changedSettings;
+    if (Object.keys(changedRecords).length > 0) records = { ...records, ...changedRecords };
+    for (const listener of listeners) listener();
+    return outcome;
+  }
+
+  return {
+    get records() {
+      return records;
+    },
+    get settings() {
+      return settings;
+    },
+    write(work) {
+      const done = queue.then(() => transact(work));
+      queue = done.catch(() => {});
+      return done;
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

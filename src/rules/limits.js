@@ -1,0 +1,17 @@
+export const LIMITS = {
+  propertyName: 80,
+  name: 60,
+  location: 120,
+  notes: 2000,
+  slots: 84,
+  amps: 2000,
+  watts: 1000000,
+};
+
+export const FIXTURE_KINDS = {
+  light: "Light",
+  outlet: "Outlet",
+  appliance: "Appliance",
+  area: "Area",
+  other: "Other",
+};

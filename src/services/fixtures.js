@@ -1,0 +1,59 @@
+import { fixtureFields, readFields } from "../rules/fields.js";
+import { deviceDefaults, fixtureToAdd } from "../rules/suggestions.js";
+import { nameKey } from "../rules/text.js";
+import { houseIn, houseOfCircuit, mustFind, putRow } from "./guards.js";
+
+async function putFixture(tx, house, { id, ...input }) {
+  const fixture = { ...readFields(fixtureFields, input), id, propertyId: house.id };
+  const { roomId, circuitId } = fixture;
+  if (roomId) mustFind(house.roomById, roomId, "room", "roomId");
+  if (circuitId) mustFind(house.circuitById, circuitId, "circuit", "circuitId");
+
+  if (id && roomId) {
+    const { observations } = mustFind(house.fixtureById, id, "fixture");
+    const filedUnderItself = observations.filter((observation) => !observation.roomId);
+    await tx.update(
+      "observations",
+      filedUnderItself.map((o) => ({ id: o.id, roomId })),
+    );
+  }
+  return putRow(tx, "fixtures", fixture);
+}
+
+/** Adds a fixture, or edits the one with `input.id`. Resolves to its id. */
+export const saveFixture = (db, { propertyId, ...input }) =>
+  db.write((tx) => putFixture(tx, houseIn(tx, propertyId), input));
+
+/** Adds a fixture by name alone. It is numbered in the transaction, so quick taps never clash. */
+export const addNamedFixture = (db, { propertyId, roomId, name }) =>
+  db.write((tx) => {
+    const house = houseIn(tx, propertyId);
+    const cleanName = readFields(fixtureFields, { name }).name;
+    return putFixture(tx, house, fixtureToAdd(house, roomId ?? null, cleanName));
+  });
+
+/** Marks every fixture of this name as important, or adds one if there is none. */
+export const markImportant = (db, { propertyId, ...input }) =>
+  db.write((tx) => {
+    const house = houseIn(tx, propertyId);
+    const { name } = readFields(fixtureFields, input);
+    const named = house.fixtures.filter((fixture) => nameKey(fixture.name) === nameKey(name));
+    return named.length > 0
+      ? tx.update(
+          "fixtures",
+          named.map(({ id }) => ({ id, important: true })),
+        )
+      : putFixture(tx, house, { ...deviceDefaults(name), name, important: true });
+  });
+
+export const linkFixtures = (db, fixtureIds, circuitId) =>
+  db.write((tx) => {
+    const house = houseOfCircuit(tx, circuitId);
+    for (const id of fixtureIds) mustFind(house.fixtureById, id, "fixture");
+    return tx.update(
+      "fixtures",
+      fixtureIds.map((id) => ({ id, circuitId })),
+    );
+  });
+
+export const deleteFixture = (db, id) => db.write((tx) => tx.remove("fixtures", [id]));

@@ -1,0 +1,61 @@
+import { subjectKey } from "../rules/evidence.js";
+import { areaFields, readFields, resultFields } from "../rules/fields.js";
+import { InputError } from "../rules/inputError.js";
+import { findByName } from "../rules/text.js";
+import { describeSave } from "../rules/walkdownResult.js";
+import { houseOfCircuit, mustFind } from "./guards.js";
+import { DRAFT_SETTING, putSetting } from "./settings.js";
+
+/** What an observation remembers of its subject, and the place that it is filed under. */
+function filing(house, { fixtureId, areaText }) {
+  if (fixtureId) {
+    const { name, room } = mustFind(house.fixtureById, fixtureId, "fixture");
+    return { fixtureId, subjectName: name, roomId: room?.id, roomName: room?.name };
+  }
+  const { name } = readFields(areaFields, { name: areaText });
+  const room = findByName(house.rooms, name) ?? findByName(house.deletedRooms, name);
+  return { areaText: name, subjectName: name, roomId: room?.id, roomName: room?.name };
+}
+
+/**
+ * Saves one observation per subject (`{ fixtureId }` or `{ areaText }`), and with `link` links the
+ * unlinked fixtures that lost power. Resolves to the receipt of describeSave.
+ *
+ * `draftAfter(receipt)` gives the walkdown's next draft. It is stored in the same transaction, or
+ * an app killed in between would offer the same save again.
+ */
+export const recordObservations = (db, { circuitId, subjects, link, ...input }, draftAfter) =>
+  db.write(async (tx) => {
+    const house = houseOfCircuit(tx, circuitId);
+    const circuit = house.circuitById.get(circuitId);
+    const seen = { ...readFields(resultFields, input), circuitId, slotName: circuit.slotName };
+    if (subjects.length === 0)
+      throw new InputError({ root: "Tick a fixture or name an area first." });
+
+    const filings = subjects.map((subject) => filing(house, subject));
+    const observations = [...new Map(filings.map((f) => [subjectKey(f), f])).values()].map(
+      (filed) => ({ ...filed, ...seen, id: tx.newId(), observedAt: tx.now }),
+    );
+    const receipt = describeSave(house, circuit, observations, link);
+
+    await tx.insert("observations", observations);
+    await tx.update(
+      "fixtures",
+      receipt.relinked.map(({ id }) => ({ id, circuitId })),
+    );
+    if (draftAfter) await putSetting(tx, DRAFT_SETTING, JSON.stringify(draftAfter(receipt)));
+    return receipt;
+  });
+
+/** Takes back a save: its observations, and the links that it made unless they changed since. */
+export const undoObservations = (db, { circuitId, observationIds, relinked }) =>
+  db.write(async (tx) => {
+    const { fixtures, circuits } = tx.records;
+    const restored = relinked
+      .filter(({ id }) => fixtures.get(id)?.circuitId === circuitId)
+      .map(({ id, from }) => ({ id, circuitId: circuits.has(from) ? from : null }));
+    await tx.remove("observations", observationIds);
+    await tx.update("fixtures", restored);
+  });
+
+export const deleteObservation = (db, id) => db.write((tx) => tx.remove("observations", [id]));
