@@ -1,0 +1,24 @@
+import { useOpenDetail } from "../../context/DetailContext.js";
+import { ratingText } from "../../rules/circuitWords.js";
+import { dotted } from "../../rules/text.js";
+import { StatusPill } from "../Common/Pills.js";
+import { ListRow } from "../Common/Rows.js";
+
+/** A circuit in a list, always with its status. It opens Circuit detail unless given `onPress`. */
+export function CircuitRow({ circuit, detail, mark, ...row }) {
+  const openDetail = useOpenDetail();
+  return (
+    <ListRow
+      title={dotted(circuit.slotName, circuit.label)}
+      detail={dotted(circuit.panel.name, detail ?? ratingText(circuit))}
+      pills={
+        <>
+          <StatusPill status={circuit.status} />
+          {mark}
+        </>
+      }
+      onPress={() => openDetail("CircuitDetail", { circuitId: circuit.id })}
+      {...row}
+    />
+  );
+}

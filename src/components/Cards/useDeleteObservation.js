@@ -1,0 +1,33 @@
+import { useDatabase } from "../../context/DatabaseContext.js";
+import { useHouse } from "../../context/HouseContext.js";
+import { breakerName } from "../../rules/circuitWords.js";
+import { momentText, RESULT_NAMES, statusText } from "../../rules/evidenceWords.js";
+import { evidenceWith } from "../../rules/house.js";
+import { capitalise } from "../../rules/text.js";
+import { deleteObservation } from "../../services/observations.js";
+import { useDialogs } from "../Common/useDialogs.js";
+
+/** IconButton props that delete an observation, after showing the status that will follow. */
+export function useDeleteObservation(observation) {
+  const db = useDatabase();
+  const house = useHouse();
+  const { confirmDelete } = useDialogs();
+  const { id, circuitId, result, subjectName, observedAt } = observation;
+  const what = `${RESULT_NAMES[result]} for ${subjectName}, ${momentText(observedAt)}`;
+
+  function onPress() {
+    const circuit = house.circuitById.get(circuitId);
+    const after = evidenceWith(
+      house,
+      circuit,
+      circuit.observations.filter((other) => other.id !== id),
+    );
+    const verb = statusText(after) === statusText(circuit) ? "will still read" : "will then read";
+    confirmDelete({
+      title: "Delete this observation?",
+      message: `${what}.\n\n${capitalise(breakerName(house, circuit))} ${verb} ${statusText(after)}. This cannot be undone.`,
+      remove: () => deleteObservation(db, id),
+    });
+  }
+  return { label: `Delete ${what}`, icon: "trash-2", tone: "quiet", bare: true, onPress };
+}

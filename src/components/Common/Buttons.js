@@ -1,0 +1,68 @@
+import { createContext, useContext } from "react";
+import { View } from "react-native";
+
+import { useLook } from "../../context/LookContext.js";
+import { Icon } from "./Icon.js";
+import { Tappable } from "./Tappable.js";
+import { Words } from "./Words.js";
+
+const InRowContext = createContext(false);
+
+const BUTTON_KINDS = {
+  main: { style: "filled", tone: "onFill" },
+  plain: { tone: "brand" },
+  warning: { tone: "bad" },
+  destructive: { style: "destructive", tone: "onFill" },
+};
+
+export function Button({ label, kind = "plain", icon, ...props }) {
+  const { sheet } = useLook();
+  const { style, tone } = BUTTON_KINDS[kind];
+  const inRow = useContext(InRowContext);
+  return (
+    <Tappable style={[sheet.button, sheet[style], inRow && sheet.buttonInRow]} {...props}>
+      {icon && <Icon name={icon} tone={tone} size={20} />}
+      <Words kind="strong" tone={tone} style={sheet.centredText}>
+        {label}
+      </Words>
+    </Tappable>
+  );
+}
+
+/** Buttons side by side, one above the other where they do not fit. */
+export function ButtonRow({ children }) {
+  const { sheet } = useLook();
+  return (
+    <View style={sheet.sideBySide}>
+      <InRowContext value>{children}</InRowContext>
+    </View>
+  );
+}
+
+export function IconButton({ label, icon, tone, bare, ...props }) {
+  const { sheet } = useLook();
+  return (
+    <Tappable aria-label={label} style={[sheet.iconButton, !bare && sheet.tinted]} {...props}>
+      <Icon name={icon} tone={tone} />
+    </Tappable>
+  );
+}
+
+/** With `adds`, a suggestion that one tap creates. With `chosen` set, one of a radio group. */
+export function Chip({ label, adds, icon = adds && "plus", chosen, ...props }) {
+  const { sheet } = useLook();
+  const tone = chosen ? "onFill" : "brand";
+  return (
+    <Tappable
+      {...(adds && { "aria-label": `Add ${label}` })}
+      {...(chosen !== undefined && { role: "radio", "aria-checked": chosen })}
+      style={[sheet.chip, adds && sheet.tinted, chosen && sheet.filled]}
+      {...props}
+    >
+      {icon && <Icon name={icon} tone={tone} size={16} />}
+      <Words kind="label" tone={tone}>
+        {label}
+      </Words>
+    </Tappable>
+  );
+}

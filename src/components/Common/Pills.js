@@ -1,0 +1,51 @@
+import { View } from "react-native";
+
+import { useLook } from "../../context/LookContext.js";
+import { STATUS_NAMES } from "../../rules/evidenceWords.js";
+import { countOf } from "../../rules/text.js";
+import { STATUS_TONES } from "../../styles/palettes.js";
+import { Icon } from "./Icon.js";
+import { Words } from "./Words.js";
+
+export function Pill({ label, tone = "brand", icon, mark }) {
+  const { sheet } = useLook();
+  return (
+    <View style={[sheet.pill, sheet[`${tone}Ground`]]}>
+      {icon ? <Icon name={icon} tone={tone} size={14} /> : mark}
+      <Words kind="tag" tone={tone}>
+        {label}
+      </Words>
+    </View>
+  );
+}
+
+const STATUS_ICONS = { observed: "check", conflict: "alert-triangle" };
+
+/** A status is always a word and a shape as well as a colour. */
+export function StatusPill({ status, label = STATUS_NAMES[status] }) {
+  const { sheet } = useLook();
+  return (
+    <Pill
+      label={label}
+      tone={STATUS_TONES[status]}
+      icon={STATUS_ICONS[status]}
+      mark={<View style={sheet.dashedRing} />}
+    />
+  );
+}
+
+export function ConflictCount({ count }) {
+  return count > 0 ? <StatusPill status="conflict" label={countOf(count, "conflict")} /> : null;
+}
+
+export function HighPill() {
+  return <Pill label="High" tone="bad" icon="trending-up" />;
+}
+
+export function ImportantPill() {
+  return <Pill label="Important" icon="heart" />;
+}
+
+export function LookPill() {
+  return <Pill label="Needs a look" tone="warn" icon="eye" />;
+}

@@ -1,0 +1,51 @@
+import { View } from "react-native";
+
+import { useLook } from "../../context/LookContext.js";
+import { Icon } from "./Icon.js";
+import { Tappable } from "./Tappable.js";
+import { Aside, Words } from "./Words.js";
+
+/**
+ * A list's row; a control when it has `onPress`. `corner` sits opposite the title and drops below it
+ * when short of room, `pills` go underneath, and `start` and `end` flank the whole.
+ */
+export function ListRow({
+  title,
+  detail,
+  icon,
+  start,
+  corner,
+  pills,
+  end,
+  chosen,
+  children,
+  ...props
+}) {
+  const { sheet } = useLook();
+  const Frame = props.onPress ? Tappable : View;
+  return (
+    <Frame style={[sheet.listRow, chosen && sheet.chosen]} {...props}>
+      {icon ? <Icon name={icon} /> : start}
+      <View style={[sheet.grow, sheet.tightStack]}>
+        <View style={sheet.spread}>
+          <Words kind="strong">{title}</Words>
+          {corner}
+        </View>
+        <Aside>{detail}</Aside>
+        {children}
+        {pills ? <View style={sheet.wrap}>{pills}</View> : null}
+      </View>
+      {end}
+    </Frame>
+  );
+}
+
+export function TickRow({ ticked, role = "checkbox", ...props }) {
+  const { sheet } = useLook();
+  const box = (
+    <View style={[sheet.tickBox, ticked && sheet.filled]}>
+      {ticked && <Icon name="check" tone="onFill" size={18} />}
+    </View>
+  );
+  return <ListRow role={role} aria-checked={ticked} chosen={ticked} start={box} {...props} />;
+}

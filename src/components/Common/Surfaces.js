@@ -1,0 +1,99 @@
+import { View } from "react-native";
+
+import { useLook } from "../../context/LookContext.js";
+import { Icon } from "./Icon.js";
+import { Tappable } from "./Tappable.js";
+import { Heading, Words } from "./Words.js";
+
+/** `corner` sits opposite the title. */
+export function Card({ title, corner, children, ...props }) {
+  const { sheet } = useLook();
+  return (
+    <View style={sheet.card} {...props}>
+      {title ? (
+        <View style={sheet.spread}>
+          <Heading>{title}</Heading>
+          {corner}
+        </View>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+export function Banner({ title, text }) {
+  const { sheet } = useLook();
+  return (
+    <View style={sheet.banner}>
+      <Heading kind="display" tone="onFill">
+        {title}
+      </Heading>
+      {text ? <Words tone="onFill">{text}</Words> : null}
+    </View>
+  );
+}
+
+const NOTICE_ICONS = { brand: "info", good: "check", warn: "alert-circle", bad: "alert-triangle" };
+
+/** A tinted message. `title` leads it in heavy type; `action` is a control at its end. */
+export function Notice({
+  tone = "brand",
+  icon = NOTICE_ICONS[tone],
+  title,
+  children,
+  action,
+  ...props
+}) {
+  const { sheet } = useLook();
+  const Frame = props.onPress ? Tappable : View;
+  return (
+    <Frame style={[sheet.notice, sheet[`${tone}Ground`]]} {...props}>
+      <Icon name={icon} tone={tone} size={20} />
+      <Words kind="detail" tone={tone} style={sheet.grow}>
+        {title ? (
+          <Words kind="label" tone={tone}>
+            {title}{" "}
+          </Words>
+        ) : null}
+        {children}
+      </Words>
+      {action}
+    </Frame>
+  );
+}
+
+export function ErrorNotice({ message }) {
+  return message ? (
+    <Notice tone="bad" role="alert">
+      {message}
+    </Notice>
+  ) : null;
+}
+
+export function EmptyState({ icon, title, text }) {
+  const { sheet } = useLook();
+  return (
+    <View style={sheet.emptyState}>
+      <View style={sheet.emblem}>
+        <Icon name={icon} size={32} />
+      </View>
+      <Heading style={sheet.centredText}>{title}</Heading>
+      <Words tone="quiet" style={sheet.centredText}>
+        {text}
+      </Words>
+    </View>
+  );
+}
+
+/** A bar for a figure that is also written out beside it. */
+export function Meter({ fraction, high }) {
+  const { sheet, palette } = useLook();
+  const width = `${Math.min(fraction || 0, 1) * 100}%`;
+  return (
+    <View aria-hidden style={sheet.meter}>
+      <View
+        style={[sheet.meterBar, { width, backgroundColor: high ? palette.bad : palette.brandFill }]}
+      />
+    </View>
+  );
+}

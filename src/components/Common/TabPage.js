@@ -1,0 +1,13 @@
+import { useHouse } from "../../context/HouseContext.js";
+import { useStartWalkdown } from "../Walkdown/useStartWalkdown.js";
+import { Page } from "./Page.js";
+
+/** The Page of a property tab's list, with the property's name and menu. */
+export function TabPage(page) {
+  const house = useHouse();
+  const startWalkdown = useStartWalkdown();
+  const menu = [
+    house.panels.length > 0 && { label: "Walkdown", icon: "power", onPress: startWalkdown },
+  ];
+  return <Page title={house.name} menu={menu} {...page} />;
+}

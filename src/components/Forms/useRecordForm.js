@@ -1,0 +1,57 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useRef } from "react";
+import { useForm } from "react-hook-form";
+
+import { InputError } from "../../rules/inputError.js";
+import { failureText } from "../Common/failureText.js";
+import { useDialogs } from "../Common/useDialogs.js";
+
+/**
+ * A form whose rules are the service's. `submit(save)` calls `save(values)`, puts an InputError's
+ * messages beside their fields and any other failure in `failure`, and keeps what was typed.
+ */
+export function useRecordForm(defaultValues) {
+  const form = useForm({ defaultValues });
+  const saving = useRef(false);
+  const { errors, isDirty } = form.formState;
+
+  function showFailure(error) {
+    const fields = error instanceof InputError ? Object.entries(error.fields) : [];
+    const own = fields.filter(([name]) => name in defaultValues);
+    own.forEach(([name, message], index) =>
+      form.setError(name, { message }, { shouldFocus: index === 0 }),
+    );
+    if (own.length === 0) form.setError("root.save", { message: failureText(error) });
+  }
+
+  async function submit(save) {
+    if (saving.current) return;
+    saving.current = true;
+    await form.handleSubmit(save)().catch(showFailure);
+    saving.current = false;
+  }
+
+  return {
+    ...form,
+    submit,
+    isDirty,
+    isSaving: () => saving.current,
+    failure: errors.root?.save?.message,
+    hasFieldErrors: Object.keys(errors).some((name) => name !== "root"),
+  };
+}
+
+/** Asks before a screen is left with changes that are not saved. */
+export function useDiscardGuard(form) {
+  const navigation = useNavigation();
+  const { ask } = useDialogs();
+  usePreventRemove(form.isDirty, async ({ data }) => {
+    const question = {
+      title: "Discard your changes?",
+      confirm: "Discard",
+      cancel: "Keep editing",
+      kind: "destructive",
+    };
+    if (form.isSaving() || (await ask(question))) navigation.dispatch(data.action);
+  });
+}

@@ -1,0 +1,20 @@
+import { useDatabase } from "../../context/DatabaseContext.js";
+import { useHouse } from "../../context/HouseContext.js";
+import { labelFromEvidence } from "../../rules/walkdownPlan.js";
+import { relabelCircuit } from "../../services/circuits.js";
+import { Button } from "../Common/Buttons.js";
+import { useDialogs } from "../Common/useDialogs.js";
+
+/** For an unlabelled circuit, a label drawn from its evidence and accepted with one tap. */
+export function LabelOffer({ circuit }) {
+  const db = useDatabase();
+  const { attempt } = useDialogs();
+  const label = labelFromEvidence(useHouse(), circuit);
+  return label ? (
+    <Button
+      icon="tag"
+      label={`Label ${circuit.slotName} “${label}”`}
+      onPress={() => attempt(() => relabelCircuit(db, circuit.id, label))}
+    />
+  ) : null;
+}

@@ -1,0 +1,75 @@
+import { View } from "react-native";
+import { useSelector } from "react-redux";
+
+import { useHouse } from "../../context/HouseContext.js";
+import { useLook } from "../../context/LookContext.js";
+import { progressText } from "../../rules/evidenceWords.js";
+import { dotted } from "../../rules/text.js";
+import { selectDraft } from "../../store/walkdownSlice.js";
+import { Icon } from "../Common/Icon.js";
+import { Page } from "../Common/Page.js";
+import { ErrorNotice, Notice } from "../Common/Surfaces.js";
+import { Words } from "../Common/Words.js";
+
+const STEPS = ["Circuit", "Fixture", "Result"];
+
+export const whereText = ({ panel, amps }) => dotted(panel.name, panel.location, `${amps} A`);
+
+function OffBar({ circuit }) {
+  const { sheet } = useLook();
+  return (
+    <View accessible style={sheet.offBar}>
+      <Icon name="power" tone="onFill" size={26} />
+      <View style={sheet.grow}>
+        <Words kind="heading" tone="onFill">{`Breaker ${circuit.slotName} should be OFF`}</Words>
+        <Words kind="detail" tone="onFill">
+          {whereText(circuit)}
+        </Words>
+      </View>
+    </View>
+  );
+}
+
+function Stepper({ step }) {
+  const { sheet } = useLook();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Step ${step} of 3: ${STEPS[step - 1]}`}
+      style={sheet.stepper}
+    >
+      {STEPS.map((name, index) => (
+        <View key={name} style={[sheet.step, index < step && sheet.stepReached]}>
+          <Words kind="tag" tone={index < step ? "brand" : "quiet"}>{`${index + 1} ${name}`}</Words>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** The frame of each walkdown page. The three steps pass `step`; the prompts between them do not. */
+export function StepPage({ step, children, ...page }) {
+  const house = useHouse();
+  const { circuitId, droppedSomething } = useSelector(selectDraft);
+  const keepFailed = useSelector((state) => state.walkdown.keepFailed);
+  return (
+    <Page
+      subtitle={`Walkdown · ${progressText(house.tally)}`}
+      pinned={step > 1 && <OffBar circuit={house.circuitById.get(circuitId)} />}
+      {...page}
+    >
+      {step && <Stepper step={step} />}
+      <ErrorNotice
+        message={
+          keepFailed &&
+          "Your place in this walkdown could not be stored, so there will be no reminder if the app closes. Check that the device has free space."
+        }
+      />
+      {droppedSomething && (
+        <Notice>Something in this walkdown has since been deleted, so it was left out.</Notice>
+      )}
+      {children}
+    </Page>
+  );
+}

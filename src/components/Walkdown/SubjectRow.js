@@ -1,0 +1,56 @@
+import { View } from "react-native";
+import { useDispatch } from "react-redux";
+
+import { useDatabase } from "../../context/DatabaseContext.js";
+import { useHouse } from "../../context/HouseContext.js";
+import { useLook } from "../../context/LookContext.js";
+import { breakerName } from "../../rules/circuitWords.js";
+import { isInConflict } from "../../rules/evidence.js";
+import { fixtureEvidenceText } from "../../rules/evidenceWords.js";
+import { dotted } from "../../rules/text.js";
+import { deleteFixture } from "../../services/fixtures.js";
+import { walkdown } from "../../store/walkdownSlice.js";
+import { IconButton } from "../Common/Buttons.js";
+import { ImportantPill, StatusPill } from "../Common/Pills.js";
+import { TickRow } from "../Common/Rows.js";
+import { useDialogs } from "../Common/useDialogs.js";
+
+function linkText(house, fixture, circuit) {
+  if (!fixture.circuit) return "Breaker unknown";
+  return fixture.circuit === circuit ? "Linked here" : `On ${breakerName(house, fixture.circuit)}`;
+}
+
+/** A fixture to tick. One added by a slip of the thumb can be removed until it has any record. */
+export function SubjectRow({ fixture, circuit, draft }) {
+  const { sheet } = useLook();
+  const db = useDatabase();
+  const house = useHouse();
+  const dispatch = useDispatch();
+  const { attempt } = useDialogs();
+  const { id, name, important } = fixture;
+  const conflicted = isInConflict(fixture, circuit) || isInConflict(fixture, fixture.circuit);
+  const removable = draft.addedIds.includes(id) && fixture.observations.length === 0;
+
+  const remove = () => {
+    dispatch(walkdown.unticked([{ fixtureId: id }]));
+    attempt(() => deleteFixture(db, id));
+  };
+
+  return (
+    <View style={sheet.rowWithAction}>
+      <View style={sheet.grow}>
+        <TickRow
+          title={name}
+          detail={dotted(linkText(house, fixture, circuit), fixtureEvidenceText(fixture, circuit))}
+          corner={important && <ImportantPill />}
+          pills={conflicted && <StatusPill status="conflict" />}
+          ticked={draft.ticks.some(({ fixtureId }) => fixtureId === id)}
+          onPress={() => dispatch(walkdown.tickToggled({ fixtureId: id }))}
+        />
+      </View>
+      {removable && (
+        <IconButton bare label={`Remove ${name}`} icon="x" tone="quiet" onPress={remove} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import { AtkinsonHyperlegibleNext_500Medium } from "@expo-google-fonts/atkinson-hyperlegible-next/500Medium";
+import { AtkinsonHyperlegibleNext_800ExtraBold } from "@expo-google-fonts/atkinson-hyperlegible-next/800ExtraBold";
+import Feather from "@expo/vector-icons/Feather";
+import { loadAsync } from "expo-font";
+
+import { openDatabase } from "../database/database.js";
+import { openConnection } from "../device/storage";
+import { createAppStore } from "../store/appStore.js";
+import { FONTS } from "../styles/typography.js";
+
+const DATABASE_NAME = "breaker-mapper.db";
+
+/** Resolves to `{ db, store }`, or to `{ error }` when the data cannot be opened. */
+export async function startUp() {
+  // Without the fonts the system's own are used, which is no reason to keep the user out.
+  const fonts = loadAsync({
+    [FONTS.regular]: AtkinsonHyperlegibleNext_500Medium,
+    [FONTS.heavy]: AtkinsonHyperlegibleNext_800ExtraBold,
+    ...Feather.font,
+  }).catch(() => {});
+  try {
+    const db = await openDatabase(await openConnection(DATABASE_NAME));
+    return { db, store: createAppStore(db) };
+  } catch (error) {
+    return { error };
+  } finally {
+    await fonts;
+  }
+}

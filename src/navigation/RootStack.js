@@ -1,0 +1,57 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useEffect, useMemo } from "react";
+
+import { CrashGuard } from "../components/Common/CrashGuard.js";
+import { useSetting } from "../context/DatabaseContext.js";
+import { useLook } from "../context/LookContext.js";
+import { SafetyScreen } from "../screens/onboarding/SafetyScreen.js";
+import { SetupScreen } from "../screens/onboarding/SetupScreen.js";
+import { PropertiesScreen } from "../screens/properties/PropertiesScreen.js";
+import { loadOnFirstUse } from "./loadOnFirstUse.js";
+import { STACK_OPTIONS } from "./stackOptions.js";
+
+const Stack = createNativeStackNavigator();
+
+const PropertyTabs = loadOnFirstUse(() => import("./PropertyTabs.js"), "PropertyTabs");
+const SettingsScreen = loadOnFirstUse(
+  () => import("../screens/settings/SettingsScreen.js"),
+  "SettingsScreen",
+);
+
+const guardScreen = ({ navigation, children }) => (
+  <CrashGuard navigation={navigation}>{children}</CrashGuard>
+);
+
+const DOCUMENT_TITLE = { formatter: () => "Breaker Mapper" };
+
+export function RootStack() {
+  const { scheme, palette } = useLook();
+  const acknowledged = useSetting("safetyAcknowledgedAt");
+  const setupSeen = useSetting("setupSeenAt");
+
+  const theme = useMemo(() => {
+    const base = scheme === "dark" ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: palette.page } };
+  }, [scheme, palette]);
+
+  // A property is nearly always the next tap. A failure here shows when it is opened.
+  useEffect(() => void PropertyTabs.preload().catch(() => {}), []);
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={guardScreen}>
+        {!acknowledged && <Stack.Screen name="FirstRunSafety" component={SafetyScreen} />}
+        {acknowledged && !setupSeen && <Stack.Screen name="Setup" component={SetupScreen} />}
+        {acknowledged && setupSeen && (
+          <>
+            <Stack.Screen name="Properties" component={PropertiesScreen} />
+            <Stack.Screen name="Property" component={PropertyTabs} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Safety" component={SafetyScreen} />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,36 @@
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Icon } from "../components/Common/Icon.js";
+import { Tappable } from "../components/Common/Tappable.js";
+import { Words } from "../components/Common/Words.js";
+import { useLook } from "../context/LookContext.js";
+import { TABS } from "./propertyRoutes.js";
+
+export function TabBar({ current, onChoose }) {
+  const { sheet } = useLook();
+  const paddingBottom = useSafeAreaInsets().bottom;
+  return (
+    <View role="tablist" style={[sheet.pageFooter, sheet.tabBar, { paddingBottom }]}>
+      {Object.entries(TABS).map(([tab, { icon }]) => {
+        const tone = tab === current ? "brand" : "quiet";
+        return (
+          <Tappable
+            key={tab}
+            role="tab"
+            aria-selected={tab === current}
+            style={sheet.tab}
+            onPress={() => onChoose(tab)}
+          >
+            <View style={[sheet.tabIcon, tab === current && sheet.tinted]}>
+              <Icon name={icon} tone={tone} />
+            </View>
+            <Words kind="tag" tone={tone}>
+              {tab}
+            </Words>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,105 @@
+import { CommonActions, useIsFocused } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useCallback } from "react";
+import { useWindowDimensions, View } from "react-native";
+
+import { CrashGuard } from "../components/Common/CrashGuard.js";
+import { Gone } from "../components/Common/Gone.js";
+import { EmptyState } from "../components/Common/Surfaces.js";
+import { useRecords } from "../context/DatabaseContext.js";
+import { AboveTabsContext, FillPaneContext } from "../context/DetailContext.js";
+import { HouseContext } from "../context/HouseContext.js";
+import { useLook } from "../context/LookContext.js";
+import { describeHouse } from "../rules/house.js";
+import { TWO_PANE_WIDTH } from "../styles/layout.js";
+import { DETAILS, FULL_WIDTH, TABS } from "./propertyRoutes.js";
+import { STACK_OPTIONS } from "./stackOptions.js";
+import { TabBar } from "./TabBar.js";
+
+const Stack = createNativeStackNavigator();
+
+const useIsWide = () => useWindowDimensions().width >= TWO_PANE_WIDTH;
+
+function HouseScope({ propertyId, children }) {
+  const house = describeHouse(useRecords(), propertyId);
+  return house ? <HouseContext value={house}>{children}</HouseContext> : <Gone />;
+}
+
+function ListWithBar({ tab, tabs, children }) {
+  return (
+    <>
+      <AboveTabsContext value>{children}</AboveTabsContext>
+      <TabBar current={tab} onChoose={(name) => tabs.navigate(name)} />
+    </>
+  );
+}
+
+/** The stack's first screen: the list on a phone, and the empty second pane on a tablet. */
+function FirstScreen({ tab, tabs }) {
+  const { sheet } = useLook();
+  const { List, icon, prompt } = TABS[tab];
+  return useIsWide() ? (
+    <View style={sheet.emptyPane}>
+      <EmptyState icon={icon} title="Nothing chosen yet" text={prompt} />
+    </View>
+  ) : (
+    <ListWithBar tab={tab} tabs={tabs}>
+      <List />
+    </ListWithBar>
+  );
+}
+
+/** The stack keeps its place in the tree at any width, so resizing keeps its screens and their text. */
+function Panes({ tab, tabs, propertyId, state, stack, children }) {
+  const { sheet } = useLook();
+  const { List } = TABS[tab];
+  const twoPanes = useIsWide() && !state.routes.some(({ name }) => FULL_WIDTH.includes(name));
+  const fillPane = useCallback(
+    (name, params) =>
+      stack.dispatch(({ routes }) =>
+        CommonActions.reset({ index: 1, routes: [routes[0], { name, params }] }),
+      ),
+    [stack],
+  );
+
+  return (
+    <View style={[sheet.panes, !useIsFocused() && sheet.hidden]}>
+      {twoPanes && (
+        <View style={sheet.listPane}>
+          <CrashGuard navigation={tabs}>
+            <HouseScope propertyId={propertyId}>
+              <FillPaneContext value={fillPane}>
+                <ListWithBar tab={tab} tabs={tabs}>
+                  <List />
+                </ListWithBar>
+              </FillPaneContext>
+            </HouseScope>
+          </CrashGuard>
+        </View>
+      )}
+      <View style={sheet.grow}>{children}</View>
+    </View>
+  );
+}
+
+export function TabStack({ tab, tabs, propertyId }) {
+  const panes = ({ state, navigation, children }) => (
+    <Panes {...{ tab, tabs, propertyId, state }} stack={navigation}>
+      {children}
+    </Panes>
+  );
+  const scoped = ({ navigation, children }) => (
+    <CrashGuard navigation={navigation}>
+      <HouseScope propertyId={propertyId}>{children}</HouseScope>
+    </CrashGuard>
+  );
+
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS} layout={panes} screenLayout={scoped}>
+      <Stack.Screen name="List">{() => <FirstScreen tab={tab} tabs={tabs} />}</Stack.Screen>
+      {Object.entries(DETAILS).map(([name, component]) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,33 @@
+import { CircuitDetailScreen } from "../screens/panels/CircuitDetailScreen.js";
+import { CircuitEditorScreen } from "../screens/panels/CircuitEditorScreen.js";
+import { LinkFixtureScreen } from "../screens/panels/LinkFixtureScreen.js";
+import { PanelEditorScreen } from "../screens/panels/PanelEditorScreen.js";
+import { PanelListScreen } from "../screens/panels/PanelListScreen.js";
+import { ReviewScreen } from "../screens/panels/ReviewScreen.js";
+import { ScheduleScreen } from "../screens/panels/ScheduleScreen.js";
+import { FixtureEditorScreen } from "../screens/rooms/FixtureEditorScreen.js";
+import { RoomListScreen } from "../screens/rooms/RoomListScreen.js";
+import { SummaryScreen } from "../screens/walkdown/SummaryScreen.js";
+import { WalkdownScreen } from "../screens/walkdown/WalkdownScreen.js";
+
+/** `prompt` fills a tablet's second pane until something is chosen. */
+export const TABS = {
+  Panels: { icon: "grid", List: PanelListScreen, prompt: "Choose a panel to see its breakers." },
+  Rooms: { icon: "home", List: RoomListScreen, prompt: "Choose a fixture to see its details." },
+};
+
+/** The screens that any tab can open. */
+export const DETAILS = {
+  Schedule: ScheduleScreen,
+  PanelEditor: PanelEditorScreen,
+  CircuitDetail: CircuitDetailScreen,
+  CircuitEditor: CircuitEditorScreen,
+  LinkFixture: LinkFixtureScreen,
+  FixtureEditor: FixtureEditorScreen,
+  Review: ReviewScreen,
+  Walkdown: WalkdownScreen,
+  WalkdownSummary: SummaryScreen,
+};
+
+/** These take a tablet's whole width. No tab or list then leads out of a walkdown unreminded. */
+export const FULL_WIDTH = ["Walkdown"];

@@ -1,0 +1,1 @@
+export const STACK_OPTIONS = { headerShown: false, animation: "slide_from_right" };

@@ -1,0 +1,104 @@
+import { useWindowDimensions } from "react-native";
+
+import { PanelLoadCard } from "../../components/Cards/LoadCards.js";
+import { Button, ButtonRow } from "../../components/Common/Buttons.js";
+import { Gone } from "../../components/Common/Gone.js";
+import { Page } from "../../components/Common/Page.js";
+import { Notice } from "../../components/Common/Surfaces.js";
+import { BreakerTile } from "../../components/Schedule/BreakerTile.js";
+import { PanelBand } from "../../components/Schedule/PanelBand.js";
+import { OffReminder } from "../../components/Walkdown/OffReminder.js";
+import { useStartWalkdown } from "../../components/Walkdown/useStartWalkdown.js";
+import { useOpenDetail } from "../../context/DetailContext.js";
+import { useHouse } from "../../context/HouseContext.js";
+import { useTextScale } from "../../device/textSize";
+import { circuitTitle, legsText, panelText } from "../../rules/circuitWords.js";
+import { panelBands } from "../../rules/panelGrid.js";
+import { inSlotOrder } from "../../rules/slots.js";
+import { TAP_TARGET } from "../../styles/layout.js";
+import { useDeletePanel } from "./useDeletePanel.js";
+
+// Narrower than this, counted in normal-sized text, two columns would break words apart.
+const TWO_COLUMN_WIDTH = 270;
+
+const positionOf = ({ seat }) => ({ startSlot: seat.slot, startHalf: seat.half });
+
+function asOneColumn(panel, bands, onPress) {
+  const tiles = bands.flatMap((band) => band.tiles).filter(({ continued }) => !continued);
+  return {
+    data: inSlotOrder(
+      tiles.map((tile) => ({ ...tile, ...positionOf(tile), poles: tile.circuit?.poles ?? 1 })),
+    ),
+    renderItem: ({ item }) => (
+      <BreakerTile
+        tile={item}
+        legs={legsText(panel, item)}
+        minHeight={TAP_TARGET}
+        onPress={onPress}
+      />
+    ),
+  };
+}
+
+const asPanel = (panel, bands, onPress) => ({
+  data: bands,
+  keyExtractor: ({ top }) => String(top),
+  initialNumToRender: 7,
+  renderItem: ({ item }) => <PanelBand panel={panel} band={item} onPress={onPress} />,
+});
+
+export function ScheduleScreen({ route }) {
+  const { panelId } = route.params;
+  const panel = useHouse().panelById.get(panelId);
+  const openDetail = useOpenDetail();
+  const startWalkdown = useStartWalkdown();
+  const deletePanel = useDeletePanel();
+  const layOut =
+    useWindowDimensions().width / useTextScale() < TWO_COLUMN_WIDTH ? asOneColumn : asPanel;
+  if (!panel) return <Gone />;
+
+  const openCircuit = ({ id }) => openDetail("CircuitDetail", { circuitId: id });
+  const openTile = (tile) =>
+    tile.circuit
+      ? openCircuit(tile.circuit)
+      : openDetail("CircuitEditor", { panelId, position: positionOf(tile) });
+  const canWalk = panel.circuits.length > 0;
+
+  return (
+    <Page
+      title={panel.name}
+      subtitle={panelText(panel)}
+      menu={[
+        {
+          label: "Edit panel",
+          icon: "edit-2",
+          onPress: () => openDetail("PanelEditor", { panelId }),
+        },
+        { label: "Delete panel", icon: "trash-2", onPress: () => deletePanel(panel) },
+      ]}
+      list={{
+        ...layOut(panel, panelBands(panel), openTile),
+        ListFooterComponent: <PanelLoadCard panel={panel} />,
+      }}
+      footer={
+        <ButtonRow>
+          <Button
+            label="Add circuit"
+            kind={canWalk ? "plain" : "main"}
+            onPress={() => openDetail("CircuitEditor", { panelId })}
+          />
+          {canWalk && (
+            <Button label="Start walkdown" kind="main" onPress={() => startWalkdown({ panelId })} />
+          )}
+        </ButtonRow>
+      }
+    >
+      <OffReminder />
+      {panel.feeder && (
+        <Notice icon="corner-left-up" title="Fed by" onPress={() => openCircuit(panel.feeder)}>
+          {circuitTitle(panel.feeder)}
+        </Notice>
+      )}
+    </Page>
+  );
+}

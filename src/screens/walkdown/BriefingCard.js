@@ -1,0 +1,76 @@
+import { View } from "react-native";
+
+import { Button, Chip } from "../../components/Common/Buttons.js";
+import { Icon } from "../../components/Common/Icon.js";
+import { Card, Notice } from "../../components/Common/Surfaces.js";
+import { useDialogs } from "../../components/Common/useDialogs.js";
+import { Aside, Heading, Words } from "../../components/Common/Words.js";
+import { useAskName } from "../../components/Forms/useAskName.js";
+import { StepPage } from "../../components/Walkdown/StepPage.js";
+import { useDatabase } from "../../context/DatabaseContext.js";
+import { useHouse } from "../../context/HouseContext.js";
+import { useLook } from "../../context/LookContext.js";
+import { IMPORTANT_DEVICES } from "../../rules/homeNames.js";
+import { findByName, listOf } from "../../rules/text.js";
+import { BEFORE_YOU_START, WHEN_TO_STOP } from "../../rules/walkdownWords.js";
+import { markImportant } from "../../services/fixtures.js";
+import { briefedSetting, saveSetting } from "../../services/settings.js";
+
+export function BriefingCard({ onRead }) {
+  const { sheet } = useLook();
+  const db = useDatabase();
+  const house = useHouse();
+  const askName = useAskName();
+  const { attempt } = useDialogs();
+  const important = house.fixtures.filter((fixture) => fixture.important);
+
+  const add = (name) => markImportant(db, { propertyId: house.id, name });
+  const finish = async () =>
+    (await attempt(() => saveSetting(db, briefedSetting(house.id), Date.now()))) && onRead();
+
+  return (
+    <StepPage
+      title="Before you start"
+      footer={<Button label="I’m ready" kind="main" onPress={finish} />}
+    >
+      <Card>
+        {BEFORE_YOU_START.map((line) => (
+          <View key={line} style={sheet.inline}>
+            <Icon name="check" size={18} />
+            <Words>{line}</Words>
+          </View>
+        ))}
+        <Notice tone="bad" title="Stop and call an electrician">
+          {WHEN_TO_STOP}
+        </Notice>
+        <Heading>Is there anything that must not lose power?</Heading>
+        <Aside>Add it, and you will be warned before a breaker may cut it.</Aside>
+        <View style={sheet.wrap}>
+          {IMPORTANT_DEVICES.filter((name) => !findByName(important, name)).map((name) => (
+            <Chip key={name} label={name} adds onPress={() => attempt(() => add(name))} />
+          ))}
+          <Chip
+            label="Something else"
+            icon="edit-2"
+            onPress={() =>
+              askName({
+                title: "Must not lose power",
+                field: "Fixture name",
+                confirm: "Add",
+                save: add,
+              })
+            }
+          />
+        </View>
+        {important.length > 0 && (
+          <Notice icon="heart" title="Important:">
+            {listOf(
+              important.map(({ name }) => name),
+              12,
+            )}
+          </Notice>
+        )}
+      </Card>
+    </StepPage>
+  );
+}

@@ -1,0 +1,100 @@
+import { useState } from "react";
+import { useDispatch } from "react-redux";
+
+import { CircuitRow } from "../../components/Cards/CircuitRow.js";
+import { Button, ButtonRow } from "../../components/Common/Buttons.js";
+import { Pill } from "../../components/Common/Pills.js";
+import { EmptyState, Meter } from "../../components/Common/Surfaces.js";
+import { useDialogs } from "../../components/Common/useDialogs.js";
+import { SearchBox } from "../../components/Forms/Inputs.js";
+import { StepPage } from "../../components/Walkdown/StepPage.js";
+import { useOpenDetail } from "../../context/DetailContext.js";
+import { useHouse } from "../../context/HouseContext.js";
+import { filterCircuits } from "../../rules/circuitSearch.js";
+import { isTested } from "../../rules/evidence.js";
+import { breakerOf } from "../../rules/walkdownDraft.js";
+import { nextToTest, withoutPower } from "../../rules/walkdownPlan.js";
+import { walkdown } from "../../store/walkdownSlice.js";
+
+export function CircuitStep({ draft, menu }) {
+  const house = useHouse();
+  const dispatch = useDispatch();
+  const openDetail = useOpenDetail();
+  const { ask, chooseFrom } = useDialogs();
+  const [query, setQuery] = useState("");
+
+  const next = nextToTest(house, draft);
+  const unpowered = new Set(withoutPower(house, draft));
+  const ordered = next
+    ? [next, ...house.circuits.filter((circuit) => circuit !== next)]
+    : house.circuits;
+
+  async function choose(circuit) {
+    const question = {
+      title: `Breaker ${circuit.slotName} had no power to test`,
+      message:
+        "You found it, or its feeder, already off. Someone may have had a reason, so leave it as it is.",
+      confirm: "It has power now",
+      cancel: "Leave it",
+      kind: "plain",
+    };
+    if (!unpowered.has(circuit) || (await ask(question)))
+      dispatch(walkdown.breakerChosen(breakerOf(circuit)));
+  }
+
+  function addBreaker() {
+    const panels = house.panels.map(({ id, name }) => ({
+      label: name,
+      onPress: () => openDetail("CircuitEditor", { panelId: id }),
+    }));
+    if (panels.length === 1) panels[0].onPress();
+    else chooseFrom("On which panel?", panels);
+  }
+
+  const markOf = (circuit) => {
+    if (circuit === next) return <Pill label="Next to test" icon="arrow-right" />;
+    if (unpowered.has(circuit)) return <Pill label="Found already off" icon="slash" />;
+    return isTested(circuit) && <Pill label="Tested" icon="check-square" />;
+  };
+
+  return (
+    <StepPage
+      step={1}
+      title="Which breaker?"
+      menu={menu}
+      list={{
+        data: filterCircuits(ordered, query),
+        renderItem: ({ item }) => (
+          <CircuitRow
+            circuit={item}
+            chosen={item === next}
+            mark={markOf(item)}
+            onPress={() => choose(item)}
+          />
+        ),
+        ListEmptyComponent: (
+          <EmptyState
+            icon="search"
+            title="No breaker to show"
+            text="If it has not been entered yet, add it below."
+          />
+        ),
+      }}
+      footer={
+        <ButtonRow>
+          {house.panels.length > 0 && <Button label="Add breaker" onPress={addBreaker} />}
+          {next && (
+            <Button
+              label={`Start with ${next.slotName}`}
+              kind="main"
+              onPress={() => choose(next)}
+            />
+          )}
+        </ButtonRow>
+      }
+    >
+      <Meter fraction={house.tally.tested / house.tally.circuits} />
+      <SearchBox label="Search breakers" value={query} onChangeText={setQuery} />
+    </StepPage>
+  );
+}

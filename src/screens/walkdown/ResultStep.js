@@ -1,0 +1,120 @@
+import { useRef, useState } from "react";
+import { View } from "react-native";
+import { useDispatch } from "react-redux";
+
+import { Button, ButtonRow } from "../../components/Common/Buttons.js";
+import { failureText } from "../../components/Common/failureText.js";
+import { Icon } from "../../components/Common/Icon.js";
+import { TickRow } from "../../components/Common/Rows.js";
+import { ErrorNotice } from "../../components/Common/Surfaces.js";
+import { Tappable } from "../../components/Common/Tappable.js";
+import { Words } from "../../components/Common/Words.js";
+import { TextBox } from "../../components/Forms/Inputs.js";
+import { announceSave } from "../../components/Walkdown/SaveNotice.js";
+import { StepPage } from "../../components/Walkdown/StepPage.js";
+import { UnknownImportantLine } from "../../components/Walkdown/UnknownImportantLine.js";
+import { useFollowingBreaker } from "../../components/Walkdown/useFollowingBreaker.js";
+import { useHouse } from "../../context/HouseContext.js";
+import { useLook } from "../../context/LookContext.js";
+import { hapticTick } from "../../device/haptics";
+import { RESULTS } from "../../rules/evidence.js";
+import { RESULT_NAMES } from "../../rules/evidenceWords.js";
+import { listOf } from "../../rules/text.js";
+import { fixturesAmong, linkable } from "../../rules/walkdownResult.js";
+import { walkdown } from "../../store/walkdownSlice.js";
+import { saveResult } from "../../store/walkdownThunks.js";
+import { RESULT_ICONS } from "../../styles/palettes.js";
+
+function ResultChoice({ result, chosen, onPress }) {
+  const { sheet } = useLook();
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={chosen}
+      style={[sheet.listRow, sheet.bigChoice, chosen && sheet.chosen]}
+      onPress={onPress}
+    >
+      <Icon name={RESULT_ICONS[result]} size={26} />
+      <Words kind="heading" style={sheet.grow}>
+        {RESULT_NAMES[result]}
+      </Words>
+      {chosen && <Icon name="check" size={26} />}
+    </Tappable>
+  );
+}
+
+export function ResultStep({ draft, circuit, menu }) {
+  const { sheet } = useLook();
+  const house = useHouse();
+  const dispatch = useDispatch();
+  const following = useFollowingBreaker(circuit);
+  const [failure, setFailure] = useState(null);
+  const saving = useRef(false);
+
+  const names = draft.ticks.map(
+    ({ fixtureId, areaText }) => areaText ?? house.fixtureById.get(fixtureId).name,
+  );
+  const unlinked = linkable(fixturesAmong(house, draft.ticks)).map(({ name }) => name);
+
+  function enter(fields) {
+    if (saving.current) return;
+    setFailure(null);
+    dispatch(walkdown.entered(fields));
+  }
+
+  async function save(then) {
+    if (saving.current) return;
+    saving.current = true;
+    try {
+      announceSave(await dispatch(saveResult(then, following.breaker)));
+      hapticTick();
+    } catch (error) {
+      saving.current = false;
+      setFailure(error);
+    }
+  }
+
+  return (
+    <StepPage
+      step={3}
+      title="What did you see?"
+      subtitle={listOf(names, 4)}
+      menu={menu}
+      footer={
+        <>
+          <ErrorNotice message={failure && failureText(failure)} />
+          <Button label="Save and next" kind="main" onPress={() => save("more")} />
+          <ButtonRow>
+            <Button label="Done" onPress={() => save("done")} />
+            <Button label={following.label} onPress={() => save("nextBreaker")} />
+          </ButtonRow>
+        </>
+      }
+    >
+      <View role="radiogroup" aria-label="Result" style={sheet.stack}>
+        {RESULTS.map((result) => (
+          <ResultChoice
+            key={result}
+            result={result}
+            chosen={result === draft.result}
+            onPress={() => enter({ result })}
+          />
+        ))}
+      </View>
+      {draft.result === "lost_power" && unlinked.length > 0 && (
+        <TickRow
+          title={`Link ${listOf(unlinked, 2)} to breaker ${circuit.slotName}`}
+          ticked={draft.link}
+          onPress={() => enter({ link: !draft.link })}
+        />
+      )}
+      <TextBox
+        label="Note (optional)"
+        value={draft.note}
+        error={failure?.fields?.note}
+        onChangeText={(note) => enter({ note })}
+      />
+      <UnknownImportantLine />
+    </StepPage>
+  );
+}

@@ -1,0 +1,65 @@
+import { useDispatch } from "react-redux";
+
+import { Button } from "../../components/Common/Buttons.js";
+import { Card, Notice } from "../../components/Common/Surfaces.js";
+import { Aside, Words } from "../../components/Common/Words.js";
+import { SaveNotice } from "../../components/Walkdown/SaveNotice.js";
+import { StepPage } from "../../components/Walkdown/StepPage.js";
+import { useFollowingBreaker } from "../../components/Walkdown/useFollowingBreaker.js";
+import { useHouse } from "../../context/HouseContext.js";
+import { circuitTitle } from "../../rules/circuitWords.js";
+import { warningsFor } from "../../rules/walkdownPlan.js";
+import { fixtureAndRoom, maybeOffText } from "../../rules/walkdownWords.js";
+import { walkdown } from "../../store/walkdownSlice.js";
+
+function Names({ lead, fixtures }) {
+  return fixtures.length > 0 ? (
+    <>
+      <Words>{lead}</Words>
+      {fixtures.map((fixture) => (
+        <Notice key={fixture.id} tone="bad" icon="heart" title={fixtureAndRoom(fixture)} />
+      ))}
+    </>
+  ) : null;
+}
+
+export function WarningPrompt({ draft, circuit }) {
+  const dispatch = useDispatch();
+  const following = useFollowingBreaker(circuit);
+  const { atRisk, unknown, fixtures } = warningsFor(useHouse(), draft, circuit);
+
+  function answer(action) {
+    dispatch(walkdown.warned(fixtures.map(({ id }) => id)));
+    dispatch(action);
+  }
+
+  return (
+    <StepPage
+      title="Check first"
+      footer={
+        <>
+          <Button
+            label="Skip this breaker"
+            onPress={() => answer(walkdown.movedOn(following.breaker))}
+          />
+          <Button label="Go ahead" kind="main" onPress={() => answer(walkdown.toldToSwitch())} />
+        </>
+      }
+    >
+      <Card title={`Breaker ${circuit.slotName} may cut something important`}>
+        <Aside>{circuitTitle(circuit)}</Aside>
+        <Names lead="Your records put these on it:" fixtures={atRisk} />
+        <Names
+          lead="These have no known breaker, so any breaker may cut them:"
+          fixtures={unknown}
+        />
+        <Words>
+          Go ahead only if they can be without power for a while, and anyone who relies on them
+          knows.
+        </Words>
+      </Card>
+      {draft.off.length > 0 && <Notice tone="warn" icon="power" title={maybeOffText(draft.off)} />}
+      <SaveNotice />
+    </StepPage>
+  );
+}

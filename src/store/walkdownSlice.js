@@ -1,0 +1,137 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+import { subjectKey } from "../rules/evidence.js";
+import { NOTHING_ENTERED } from "../rules/walkdownDraft.js";
+
+const isTicked = (draft, subject) =>
+  draft.ticks.some((tick) => subjectKey(tick) === subjectKey(subject));
+
+function tick(draft, subjects) {
+  draft.ticks.push(...subjects.filter((subject) => !isTicked(draft, subject)));
+}
+
+function untick(draft, subjects) {
+  const keys = new Set(subjects.map(subjectKey));
+  draft.ticks = draft.ticks.filter((subject) => !keys.has(subjectKey(subject)));
+}
+
+function putCircuitAway(draft) {
+  Object.assign(draft, NOTHING_ENTERED, { step: 1, circuitId: null, receipt: null, addedIds: [] });
+}
+
+/** Asks for `breaker` next, or with none left heads for the summary. */
+function headFor(draft, breaker) {
+  draft.next = breaker ? { breaker, ticks: [], told: false } : null;
+  draft.exit = breaker ? null : "summary";
+}
+
+function moveOn(draft, breaker) {
+  draft.passed.push(draft.next?.breaker.circuitId ?? draft.circuitId);
+  headFor(draft, breaker);
+}
+
+// Each changes the draft that rules/walkdownDraft.js describes.
+const draftChanges = {
+  breakerChosen(draft, breaker) {
+    draft.foundOff = draft.foundOff.filter((id) => id !== breaker.circuitId);
+    draft.droppedSomething = false;
+    headFor(draft, breaker);
+  },
+  warned: (draft, fixtureIds) => void draft.warnedIds.push(...fixtureIds),
+  toldToSwitch: (draft) => void (draft.next.told = true),
+  switchedOff(draft, roomId) {
+    const { breaker, ticks } = draft.next;
+    putCircuitAway(draft);
+    const { circuitId } = breaker;
+    Object.assign(draft, {
+      step: 2,
+      circuitId,
+      roomId,
+      ticks,
+      off: [breaker],
+      next: null,
+      droppedSomething: false,
+    });
+  },
+  movedOn: moveOn,
+  foundAlreadyOff(draft, following) {
+    const circuitId = draft.next?.breaker.circuitId ?? draft.circuitId;
+    draft.foundOff.push(circuitId);
+    draft.off = draft.off.filter((breaker) => breaker.circuitId !== circuitId);
+    if (draft.circuitId === circuitId) putCircuitAway(draft);
+    headFor(draft, following);
+  },
+  promptCancelled(draft) {
+    const reminder = draft.off.length > 0 ? "list" : null;
+    // A walkdown opened on one circuit goes back to where it was opened.
+    const exit = draft.next?.requested ? "summary" : reminder;
+    Object.assign(draft, { next: null, exit: draft.circuitId ? null : exit });
+  },
+  leaving: (draft, exit) => void (draft.exit = exit),
+  switchedBackOn(draft) {
+    draft.off = [];
+    if (draft.exit !== "list") return;
+    putCircuitAway(draft);
+    draft.exit = null;
+  },
+
+  tickToggled: (draft, subject) => (isTicked(draft, subject) ? untick : tick)(draft, [subject]),
+  ticked: tick,
+  fixtureAdded(draft, fixtureId) {
+    draft.addedIds.push(fixtureId);
+    tick(draft, [{ fixtureId }]);
+  },
+  unticked: untick,
+  entered: (draft, fields) => void Object.assign(draft, fields),
+
+  saved(draft, { receipt, then, following }) {
+    const { ticks, note, link } = draft;
+    Object.assign(draft, NOTHING_ENTERED, {
+      step: 2,
+      receipt: { ...receipt, entered: { ticks, note, link } },
+    });
+    if (then === "done") draft.exit = "detail";
+    if (then === "nextBreaker") moveOn(draft, following);
+  },
+  relinkAnswered({ receipt }, { id, moved }) {
+    if (moved) receipt.relinked.push(...receipt.linkedElsewhere.filter((asked) => asked.id === id));
+    receipt.linkedElsewhere = receipt.linkedElsewhere.filter((asked) => asked.id !== id);
+  },
+  relinkDismissed({ receipt }) {
+    receipt.linkedElsewhere = [];
+  },
+  undone(draft) {
+    const { ticks, note, link } = draft.receipt.entered;
+    tick(draft, ticks);
+    draft.passed = draft.passed.filter((id) => id !== draft.circuitId);
+    Object.assign(draft, {
+      note,
+      link,
+      result: null,
+      step: 3,
+      receipt: null,
+      next: null,
+      exit: null,
+    });
+  },
+};
+
+export const walkdownSlice = createSlice({
+  name: "walkdown",
+  initialState: { draft: null, keepFailed: false },
+  reducers: {
+    ...Object.fromEntries(
+      Object.entries(draftChanges).map(([name, change]) => [
+        name,
+        (state, { payload }) => void (state.draft && change(state.draft, payload)),
+      ]),
+    ),
+    opened: (state, { payload }) => void (state.draft = payload),
+    closed: (state) => void (state.draft = null),
+    keepTried: (state, { payload }) => void (state.keepFailed = payload.failed),
+  },
+});
+
+export const walkdown = walkdownSlice.actions;
+
+export const selectDraft = (state) => state.walkdown.draft;

@@ -1,0 +1,61 @@
+import { describeHouse } from "../rules/house.js";
+import { breakerOf, breakersMaybeOff, newDraft, reconcile } from "../rules/walkdownDraft.js";
+import { recordObservations, undoObservations } from "../services/observations.js";
+import { selectDraft, walkdown, walkdownSlice } from "./walkdownSlice.js";
+
+/** The property's unfinished draft, or a new one that inherits another property's reminders. */
+function draftFor(house, earlier) {
+  if (earlier?.propertyId === house.id) return reconcile(earlier, house);
+  const off = earlier ? breakersMaybeOff(earlier) : [];
+  return { ...newDraft(house.id, Date.now()), off, exit: off.length > 0 ? "list" : null };
+}
+
+function aimAt(draft, circuit, ticks) {
+  const off = breakersMaybeOff(draft);
+  const isUnderWay = draft.circuitId === circuit.id && !draft.next && off.length > 0;
+  if (isUnderWay) return { ...draft, exit: null, ...(ticks.length > 0 && { ticks, step: 2 }) };
+  return {
+    ...draft,
+    off: off.filter(({ circuitId }) => circuitId !== circuit.id),
+    next: { breaker: breakerOf(circuit), ticks, told: false, requested: true },
+    step: 1,
+    circuitId: null,
+    exit: null,
+    receipt: null,
+    ticks: [],
+  };
+}
+
+/** Starts or resumes a property's walkdown; with `circuitId`, on that circuit with `ticks` ticked. */
+export const openWalkdown =
+  ({ propertyId, panelId, circuitId, ticks = [] }) =>
+  (dispatch, getState, { db }) => {
+    const house = describeHouse(db.records, propertyId);
+    const draft = { ...draftFor(house, selectDraft(getState())), ...(panelId && { panelId }) };
+    const circuit = house.circuitById.get(circuitId);
+    dispatch(walkdown.opened(circuit ? aimAt(draft, circuit, ticks) : draft));
+  };
+
+/** `then` is "more", "done" or "nextBreaker", which goes on to `following`. */
+export const saveResult =
+  (then, following) =>
+  async (dispatch, getState, { db }) => {
+    const before = getState().walkdown;
+    const { circuitId, ticks: subjects, result, note, link } = before.draft;
+    const saved = (receipt) => walkdown.saved({ receipt, then, following });
+    const receipt = await recordObservations(
+      db,
+      { circuitId, subjects, result, note, link },
+      (made) => walkdownSlice.reducer(before, saved(made)).draft,
+    );
+    dispatch(saved(receipt));
+    return receipt;
+  };
+
+export const undoSave =
+  () =>
+  async (dispatch, getState, { db }) => {
+    const { receipt } = selectDraft(getState());
+    await undoObservations(db, receipt);
+    if (selectDraft(getState())?.receipt === receipt) dispatch(walkdown.undone());
+  };

@@ -1,0 +1,102 @@
+export const GUTTER = 18;
+export const TAP_TARGET = 48;
+export const TWO_PANE_WIDTH = 768;
+
+const column = { width: "100%", maxWidth: 720, alignSelf: "center" };
+
+export const layoutStyles = (palette) => ({
+  fill: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
+  stack: { gap: 12 },
+  tightStack: { gap: 4 },
+  inline: { flexDirection: "row", alignItems: "center", gap: 12 },
+  spread: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: 12,
+    rowGap: 4,
+  },
+  wrap: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  sideBySide: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
+  centredItems: { alignItems: "center" },
+  half: { flexGrow: 1, flexBasis: 135, minWidth: 0 },
+  centredText: { textAlign: "center" },
+  overlay: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0 },
+
+  page: { flex: 1, backgroundColor: palette.page },
+  pageBody: { ...column, padding: GUTTER, gap: 12 },
+  pageHeader: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 10,
+    minHeight: 69,
+    backgroundColor: palette.surface,
+    borderBottomWidth: 1,
+    borderColor: palette.outline,
+  },
+  scrollingHeader: { margin: -GUTTER, marginBottom: 0 },
+  pageTitle: { outlineStyle: "solid", outlineWidth: 0 },
+  pageFooter: { backgroundColor: palette.surface, borderTopWidth: 1, borderColor: palette.outline },
+  footerBody: { ...column, paddingHorizontal: GUTTER, paddingVertical: 12, gap: 10 },
+  sectionTitle: { marginTop: 8 },
+
+  panes: { flex: 1, flexDirection: "row" },
+  hidden: { display: "none" },
+  emptyPane: { flex: 1, justifyContent: "center" },
+  listPane: { width: "40%", maxWidth: 420, borderRightWidth: 1, borderColor: palette.outline },
+  tabBar: { flexDirection: "row", justifyContent: "center", paddingTop: 4, paddingHorizontal: 4 },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    maxWidth: 180,
+    minHeight: 58,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  tabIcon: { paddingHorizontal: 16, paddingVertical: 3, borderRadius: 999 },
+
+  card: {
+    padding: 20,
+    gap: 10,
+    borderRadius: 28,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.surface,
+    boxShadow: `0 6px 16px ${palette.glow}`,
+  },
+  banner: { padding: 22, gap: 10, borderRadius: 28, backgroundColor: palette.brandFill },
+  notice: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    minHeight: TAP_TARGET,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: 20,
+    borderWidth: 1,
+  },
+  emptyState: { alignItems: "center", gap: 10, paddingVertical: 28, paddingHorizontal: 12 },
+  emblem: {
+    alignSelf: "center",
+    padding: 16,
+    borderRadius: 999,
+    backgroundColor: palette.brandTint,
+  },
+
+  scrim: { flex: 1, justifyContent: "flex-end", backgroundColor: palette.scrim },
+  dialog: {
+    ...column,
+    maxWidth: 520,
+    maxHeight: "92%",
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.surface,
+  },
+  dialogBody: { padding: 20, gap: 12 },
+});

@@ -1,0 +1,54 @@
+const shared = {
+  brandFill: "#7C3AED",
+  deepFill: "#5B21B6",
+  dangerFill: "#B91C1C",
+  onFill: "#FFFFFF",
+};
+
+export const PALETTES = {
+  light: {
+    ...shared,
+    brand: "#5B21B6",
+    brandTint: "#F3E8FF",
+    page: "#FBFAFF",
+    surface: "#FFFFFF",
+    outline: "#EADCFB",
+    fieldEdge: "#9B8FB5",
+    ink: "#1F1633",
+    quiet: "#6B5E82",
+    good: "#15803D",
+    goodTint: "#F0FDF4",
+    warn: "#B45309",
+    warnTint: "#FFF7ED",
+    bad: "#B91C1C",
+    badTint: "#FEF2F2",
+    scrim: "rgba(31, 22, 51, 0.45)",
+    glow: "rgba(91, 33, 182, 0.10)",
+  },
+  dark: {
+    ...shared,
+    brand: "#C4B5FD",
+    brandTint: "#1E1535",
+    page: "#0F0D1A",
+    surface: "#1A1726",
+    outline: "#2D2640",
+    fieldEdge: "#6B5E82",
+    ink: "#E8E0F0",
+    quiet: "#9B8FB5",
+    good: "#4ADE80",
+    goodTint: "#052E16",
+    warn: "#FBBF24",
+    warnTint: "#451A03",
+    bad: "#F87171",
+    badTint: "#2D0A0A",
+    scrim: "rgba(0, 0, 0, 0.65)",
+    glow: "rgba(0, 0, 0, 0.30)",
+  },
+};
+
+/** Each names a text colour of the palette, and has a matching `<tone>Tint` ground. */
+export const TONES = ["brand", "good", "warn", "bad"];
+
+export const STATUS_TONES = { observed: "good", unverified: "warn", conflict: "bad" };
+
+export const RESULT_ICONS = { lost_power: "power", still_on: "zap", not_sure: "help-circle" };

@@ -1,0 +1,68 @@
+import { act, fireEvent, render, screen, userEvent } from "@testing-library/react-native";
+import { Dimensions, Platform } from "react-native";
+
+import App from "../../../App.js";
+import { openMemoryConnection } from "../../../scripts/support/memoryConnection.js";
+import { saveSetting } from "../../../src/services/settings.js";
+import { openTestDatabase } from "../../support/records.js";
+import { disk } from "./sqliteModule.js";
+
+const PATIENCE = { timeout: 30_000 };
+
+export const find = (role, name) => screen.findByRole(role, { name }, PATIENCE);
+
+export const findText = (text) => screen.findByText(text, {}, PATIENCE);
+
+/** Lets queued writes and what follows them finish. */
+export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve)));
+
+export async function tap(name, role = "button") {
+  await userEvent.press(await find(role, name));
+  await settle();
+}
+
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
+
+/** Chooses through the native picker's own event: on iOS its wheel in the dialog, on Android in place. */
+export async function choose(label, option) {
+  if (Platform.OS === "ios") await tap(label);
+  const picker = screen.UNSAFE_root.find(
+    (node) =>
+      typeof node.type === "string" && node.props.accessibilityLabel === label && node.props.items,
+  );
+  const index = picker.props.items.findIndex((item) => item.label === option);
+  const nativeEvent = {
+    position: index,
+    newIndex: index,
+    newValue: picker.props.items[index].value,
+  };
+  await act(async () => (picker.props.onSelect ?? picker.props.onChange)({ nativeEvent }));
+  if (Platform.OS === "ios") await tap("Choose");
+}
+
+async function launchOn(bytes, { width = 390, fontScale = 1 } = {}) {
+  const size = { width, height: 844, scale: 2, fontScale };
+  Dimensions.set({ window: size, screen: size });
+  disk.sqlite = (await openMemoryConnection(bytes)).sqlite;
+  render(<App />);
+  await settle();
+}
+
+export const launchFresh = () => launchOn(undefined);
+
+/** Starts past the first run, on records that `fill(db, connection)` makes through the services. */
+export async function launchWith(fill, device) {
+  const { db, connection } = await openTestDatabase();
+  await saveSetting(db, "safetyAcknowledgedAt", 1);
+  await saveSetting(db, "setupSeenAt", 1);
+  const made = await fill(db, connection);
+  await launchOn(connection.sqlite.export(), device);
+  return made;
+}
+
+/** Ends the app and starts it again on what it had stored. */
+export async function relaunch() {
+  screen.unmount();
+  await launchOn(disk.sqlite.export());
+}
