@@ -11,6 +11,10 @@ try {
   const { address } = await serve(folder, Number(process.env.PORT || DEFAULT_PORT));
   console.log(`Breaker Mapper is at ${address}`);
 } catch (error) {
-  console.error(`Cannot serve the app: ${error.message}\nChoose a free port with PORT.`);
+  const remedy =
+    error.code === "ENOENT"
+      ? "It is not built: run `npm run build`, or install it again with scripts allowed."
+      : "Choose a free port with PORT.";
+  console.error(`Cannot serve the app: ${error.message}\n${remedy}`);
   process.exitCode = 1;
 }
