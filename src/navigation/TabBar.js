@@ -5,11 +5,17 @@ import { Icon } from "../components/Common/Icon.js";
 import { Tappable } from "../components/Common/Tappable.js";
 import { Words } from "../components/Common/Words.js";
 import { useLook } from "../context/LookContext.js";
+import { useTextScale } from "../device/textSize";
+import { LARGE_TEXT } from "../styles/views.js";
 import { TABS } from "./propertyRoutes.js";
+
+const LABEL_SIZE = 13;
 
 export function TabBar({ current, onChoose }) {
   const { sheet } = useLook();
   const paddingBottom = useSafeAreaInsets().bottom;
+  // Four names share one line, so they stop growing where they would break apart.
+  const fontSize = LABEL_SIZE * Math.min(useTextScale(), LARGE_TEXT);
   return (
     <View role="tablist" style={[sheet.pageFooter, sheet.tabBar, { paddingBottom }]}>
       {Object.entries(TABS).map(([tab, { icon }]) => {
@@ -25,7 +31,12 @@ export function TabBar({ current, onChoose }) {
             <View style={[sheet.tabIcon, tab === current && sheet.tinted]}>
               <Icon name={icon} tone={tone} />
             </View>
-            <Words kind="tag" tone={tone}>
+            <Words
+              kind="tag"
+              tone={tone}
+              allowFontScaling={false}
+              style={{ fontSize, lineHeight: fontSize * 1.4 }}
+            >
               {tab}
             </Words>
           </Tappable>

@@ -1,6 +1,6 @@
 import { CommonActions, useIsFocused } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useCallback } from "react";
+import { useCallback, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { CrashGuard } from "../components/Common/CrashGuard.js";
@@ -10,6 +10,7 @@ import { useRecords } from "../context/DatabaseContext.js";
 import { AboveTabsContext, FillPaneContext } from "../context/DetailContext.js";
 import { HouseContext } from "../context/HouseContext.js";
 import { useLook } from "../context/LookContext.js";
+import { ListWidthContext } from "../context/PaneContext.js";
 import { describeHouse } from "../rules/house.js";
 import { TWO_PANE_WIDTH } from "../styles/layout.js";
 import { DETAILS, FULL_WIDTH, TABS } from "./propertyRoutes.js";
@@ -54,6 +55,7 @@ function Panes({ tab, tabs, propertyId, state, stack, children }) {
   const { sheet } = useLook();
   const { List } = TABS[tab];
   const twoPanes = useIsWide() && !state.routes.some(({ name }) => FULL_WIDTH.includes(name));
+  const [listWidth, setListWidth] = useState(0);
   const fillPane = useCallback(
     (name, params) =>
       stack.dispatch(({ routes }) =>
@@ -65,7 +67,10 @@ function Panes({ tab, tabs, propertyId, state, stack, children }) {
   return (
     <View style={[sheet.panes, !useIsFocused() && sheet.hidden]}>
       {twoPanes && (
-        <View style={sheet.listPane}>
+        <View
+          style={sheet.listPane}
+          onLayout={({ nativeEvent }) => setListWidth(nativeEvent.layout.width)}
+        >
           <CrashGuard navigation={tabs}>
             <HouseScope propertyId={propertyId}>
               <FillPaneContext value={fillPane}>
@@ -77,7 +82,9 @@ function Panes({ tab, tabs, propertyId, state, stack, children }) {
           </CrashGuard>
         </View>
       )}
-      <View style={sheet.grow}>{children}</View>
+      <View style={sheet.grow}>
+        <ListWidthContext value={twoPanes ? listWidth : 0}>{children}</ListWidthContext>
+      </View>
     </View>
   );
 }

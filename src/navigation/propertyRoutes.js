@@ -1,3 +1,6 @@
+import { AuditScreen } from "../screens/audit/AuditScreen.js";
+import { OutagePickerScreen } from "../screens/audit/OutagePickerScreen.js";
+import { OutageScreen } from "../screens/audit/OutageScreen.js";
 import { CircuitDetailScreen } from "../screens/panels/CircuitDetailScreen.js";
 import { CircuitEditorScreen } from "../screens/panels/CircuitEditorScreen.js";
 import { LinkFixtureScreen } from "../screens/panels/LinkFixtureScreen.js";
@@ -7,13 +10,23 @@ import { ReviewScreen } from "../screens/panels/ReviewScreen.js";
 import { ScheduleScreen } from "../screens/panels/ScheduleScreen.js";
 import { FixtureEditorScreen } from "../screens/rooms/FixtureEditorScreen.js";
 import { RoomListScreen } from "../screens/rooms/RoomListScreen.js";
+import { SearchScreen } from "../screens/search/SearchScreen.js";
 import { SummaryScreen } from "../screens/walkdown/SummaryScreen.js";
 import { WalkdownScreen } from "../screens/walkdown/WalkdownScreen.js";
+import { loadOnFirstUse } from "./loadOnFirstUse.js";
+
+const MapScreen = loadOnFirstUse(() => import("../screens/panels/MapScreen.js"), "MapScreen");
 
 /** `prompt` fills a tablet's second pane until something is chosen. */
 export const TABS = {
   Panels: { icon: "grid", List: PanelListScreen, prompt: "Choose a panel to see its breakers." },
   Rooms: { icon: "home", List: RoomListScreen, prompt: "Choose a fixture to see its details." },
+  Search: { icon: "search", List: SearchScreen, prompt: "Choose a result to see its circuit." },
+  Audit: {
+    icon: "bar-chart-2",
+    List: AuditScreen,
+    prompt: "Choose a circuit, or trace an outage.",
+  },
 };
 
 /** The screens that any tab can open. */
@@ -25,6 +38,9 @@ export const DETAILS = {
   LinkFixture: LinkFixtureScreen,
   FixtureEditor: FixtureEditorScreen,
   Review: ReviewScreen,
+  Map: MapScreen,
+  OutagePicker: OutagePickerScreen,
+  Outage: OutageScreen,
   Walkdown: WalkdownScreen,
   WalkdownSummary: SummaryScreen,
 };

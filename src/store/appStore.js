@@ -1,6 +1,7 @@
 import { configureStore } from "@reduxjs/toolkit";
 
 import { DRAFT_SETTING, readSetting, saveSetting } from "../services/settings.js";
+import { listsSlice } from "./listsSlice.js";
 import { selectDraft, walkdown, walkdownSlice } from "./walkdownSlice.js";
 
 /** Writes each change of the walkdown draft to the settings table. */
@@ -20,7 +21,7 @@ const keepDraft = (db) => (store) => (next) => (action) => {
 
 export const createAppStore = (db) =>
   configureStore({
-    reducer: { walkdown: walkdownSlice.reducer },
+    reducer: { walkdown: walkdownSlice.reducer, lists: listsSlice.reducer },
     preloadedState: {
       walkdown: {
         ...walkdownSlice.getInitialState(),

@@ -5,6 +5,7 @@ import { drawingStyles } from "./drawings.js";
 import { layoutStyles } from "./layout.js";
 import { TONES } from "./palettes.js";
 import { typography } from "./typography.js";
+import { viewStyles } from "./views.js";
 
 const colourStyles = (palette) =>
   Object.fromEntries([
@@ -25,4 +26,5 @@ export const buildSheet = (palette, textUnit) =>
     ...layoutStyles(palette),
     ...controlStyles(palette),
     ...drawingStyles(palette),
+    ...viewStyles(palette),
   });

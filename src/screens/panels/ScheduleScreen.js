@@ -1,5 +1,3 @@
-import { useWindowDimensions } from "react-native";
-
 import { PanelLoadCard } from "../../components/Cards/LoadCards.js";
 import { Button, ButtonRow } from "../../components/Common/Buttons.js";
 import { Gone } from "../../components/Common/Gone.js";
@@ -11,6 +9,7 @@ import { OffReminder } from "../../components/Walkdown/OffReminder.js";
 import { useStartWalkdown } from "../../components/Walkdown/useStartWalkdown.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
+import { usePaneWidth } from "../../context/PaneContext.js";
 import { useTextScale } from "../../device/textSize";
 import { circuitTitle, legsText, panelText } from "../../rules/circuitWords.js";
 import { panelBands } from "../../rules/panelGrid.js";
@@ -53,8 +52,7 @@ export function ScheduleScreen({ route }) {
   const openDetail = useOpenDetail();
   const startWalkdown = useStartWalkdown();
   const deletePanel = useDeletePanel();
-  const layOut =
-    useWindowDimensions().width / useTextScale() < TWO_COLUMN_WIDTH ? asOneColumn : asPanel;
+  const layOut = usePaneWidth() / useTextScale() < TWO_COLUMN_WIDTH ? asOneColumn : asPanel;
   if (!panel) return <Gone />;
 
   const openCircuit = ({ id }) => openDetail("CircuitDetail", { circuitId: id });
@@ -94,6 +92,11 @@ export function ScheduleScreen({ route }) {
       }
     >
       <OffReminder />
+      {canWalk && (
+        <Notice icon="share-2" title="Map" onPress={() => openDetail("Map", { panelId })}>
+          of breakers and their rooms
+        </Notice>
+      )}
       {panel.feeder && (
         <Notice icon="corner-left-up" title="Fed by" onPress={() => openCircuit(panel.feeder)}>
           {circuitTitle(panel.feeder)}

@@ -1,0 +1,32 @@
+import { ScrollView, View } from "react-native";
+
+import { useOpenDetail } from "../../context/DetailContext.js";
+import { useLook } from "../../context/LookContext.js";
+import { useTextScale } from "../../device/textSize";
+import { IconButton } from "../Common/Buttons.js";
+import { Words } from "../Common/Words.js";
+
+/** The singled-out paths in words. Its height is fixed, so that a tap never moves the map. */
+export function MapCaption({ text, circuitId }) {
+  const { sheet } = useLook();
+  const openDetail = useOpenDetail();
+  const height = 25 + 40 * useTextScale();
+  return (
+    <View style={[sheet.mapCaption, { height }]}>
+      <ScrollView key={text} tabIndex={0} contentContainerStyle={sheet.mapCaptionBody}>
+        <Words testID="map-caption" kind="detail" tone={text ? "ink" : "quiet"}>
+          {text ?? "Tap a breaker or a room to single out its paths."}
+        </Words>
+      </ScrollView>
+      {circuitId && (
+        <View style={sheet.selfCentred}>
+          <IconButton
+            label="Open circuit"
+            icon="chevron-right"
+            onPress={() => openDetail("CircuitDetail", { circuitId })}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import { View } from "react-native";
+import Svg from "react-native-svg";
+
+import { useLook } from "../../context/LookContext.js";
+import { STATUS_NAMES } from "../../rules/evidenceWords.js";
+import { Words } from "../Common/Words.js";
+import { PathLine } from "./PathLine.js";
+
+const [WIDTH, HEIGHT] = [40, 18];
+
+export function MapKey() {
+  const { sheet } = useLook();
+  return (
+    <View testID="map-key" style={sheet.mapKey}>
+      {Object.entries(STATUS_NAMES).map(([status, name]) => (
+        <View key={status} style={sheet.mapKeyEntry}>
+          <Svg aria-hidden width={WIDTH} height={HEIGHT}>
+            <PathLine
+              status={status}
+              from={{ x: 0, y: HEIGHT / 2 }}
+              to={{ x: WIDTH, y: HEIGHT / 2 }}
+            />
+          </Svg>
+          <Words kind="fine">{name}</Words>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,105 @@
+import { View } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+
+import { CircuitRow } from "../../components/Cards/CircuitRow.js";
+import { PanelLoadCard } from "../../components/Cards/LoadCards.js";
+import { LookRow } from "../../components/Cards/LookRow.js";
+import { Button, Chip } from "../../components/Common/Buttons.js";
+import { sectionList } from "../../components/Common/sectionList.js";
+import { EmptyState } from "../../components/Common/Surfaces.js";
+import { TabPage } from "../../components/Common/TabPage.js";
+import { useOpenDetail } from "../../context/DetailContext.js";
+import { useHouse } from "../../context/HouseContext.js";
+import { useLook } from "../../context/LookContext.js";
+import { leftToDo } from "../../rules/evidence.js";
+import { unresolvedText } from "../../rules/evidenceWords.js";
+import { countOf, dotted } from "../../rules/text.js";
+import { auditPartChosen, selectAuditPart } from "../../store/listsSlice.js";
+import { LoadRow } from "./LoadRow.js";
+import { PlanningBanner } from "./PlanningBanner.js";
+
+const loadSection = (panel) => ({
+  title: panel.name,
+  items: panel.circuits,
+  render: (circuit) => <LoadRow circuit={circuit} />,
+});
+
+/** One shows at a time, so that what is left to do is not buried under every circuit's load. */
+function partsOf({ panels, circuits, looks }) {
+  const unresolved = leftToDo(circuits);
+  return {
+    loads: { label: "Circuit loads", sections: panels.map(loadSection) },
+    legs: {
+      label: "Leg totals",
+      sections: [
+        { items: panels, render: (panel) => <PanelLoadCard panel={panel} title={panel.name} /> },
+      ],
+    },
+    unresolved: {
+      label: `Unresolved · ${unresolved.length}`,
+      sections: [
+        {
+          items: unresolved,
+          empty: "Every circuit has linked fixtures, and each of its rooms was seen losing power.",
+          render: (circuit) => <CircuitRow circuit={circuit} detail={unresolvedText(circuit)} />,
+        },
+      ],
+    },
+    looks: {
+      label: `Needs a look · ${looks.length}`,
+      sections: [
+        {
+          items: looks,
+          empty: "Nothing recorded needs a look.",
+          render: (look) => <LookRow look={look} opensCircuit />,
+        },
+      ],
+    },
+  };
+}
+
+export function AuditScreen() {
+  const { sheet } = useLook();
+  const house = useHouse();
+  const dispatch = useDispatch();
+  const openDetail = useOpenDetail();
+  const shown = useSelector((state) => selectAuditPart(state, house.id));
+
+  if (house.circuits.length === 0) {
+    return (
+      <TabPage subtitle="Audit" footer={<PlanningBanner />}>
+        <EmptyState
+          icon="bar-chart-2"
+          title="Nothing to audit yet"
+          text="Add a panel and its circuits on the Panels tab."
+        />
+      </TabPage>
+    );
+  }
+
+  const parts = partsOf(house);
+  const high = house.circuits.filter(({ load }) => load.high).length;
+  return (
+    <TabPage
+      subtitle={dotted("Audit", countOf(house.circuits.length, "circuit"), high && `${high} High`)}
+      list={{ ...sectionList(parts[shown].sections), initialNumToRender: 5 }}
+      footer={
+        <>
+          <PlanningBanner />
+          <Button label="Outage trace" kind="main" onPress={() => openDetail("OutagePicker")} />
+        </>
+      }
+    >
+      <View role="radiogroup" aria-label="Show" style={sheet.wrap}>
+        {Object.entries(parts).map(([part, { label }]) => (
+          <Chip
+            key={part}
+            label={label}
+            chosen={part === shown}
+            onPress={() => dispatch(auditPartChosen({ propertyId: house.id, part }))}
+          />
+        ))}
+      </View>
+    </TabPage>
+  );
+}

@@ -1,0 +1,61 @@
+import { useState } from "react";
+
+import { Button } from "../../components/Common/Buttons.js";
+import { Page } from "../../components/Common/Page.js";
+import { StatusPill } from "../../components/Common/Pills.js";
+import { TickRow } from "../../components/Common/Rows.js";
+import { EmptyState } from "../../components/Common/Surfaces.js";
+import { SearchBox } from "../../components/Forms/Inputs.js";
+import { useOpenDetail } from "../../context/DetailContext.js";
+import { useHouse } from "../../context/HouseContext.js";
+import { filterCircuits } from "../../rules/circuitSearch.js";
+import { circuitTitle } from "../../rules/circuitWords.js";
+import { toggled } from "../../rules/collections.js";
+import { countOf } from "../../rules/text.js";
+import { PlanningBanner } from "./PlanningBanner.js";
+
+export function OutagePickerScreen() {
+  const house = useHouse();
+  const openDetail = useOpenDetail();
+  const [query, setQuery] = useState("");
+  const [tickedIds, setTickedIds] = useState([]);
+  const circuitIds = tickedIds.filter((id) => house.circuitById.has(id));
+
+  return (
+    <Page
+      title="Outage trace"
+      subtitle="Which breakers would be off?"
+      list={{
+        data: filterCircuits(house.circuits, query),
+        renderItem: ({ item }) => (
+          <TickRow
+            title={circuitTitle(item)}
+            pills={<StatusPill status={item.status} />}
+            ticked={circuitIds.includes(item.id)}
+            onPress={() => setTickedIds(toggled(circuitIds, item.id))}
+          />
+        ),
+        ListEmptyComponent: (
+          <EmptyState icon="search" title="No circuit matches" text="Try a slot, label or room." />
+        ),
+      }}
+      footer={
+        <>
+          <PlanningBanner>It shows only what has been recorded.</PlanningBanner>
+          <Button
+            label={
+              circuitIds.length > 0
+                ? `Trace ${countOf(circuitIds.length, "circuit")}`
+                : "Tick a circuit"
+            }
+            kind="main"
+            disabled={circuitIds.length === 0}
+            onPress={() => openDetail("Outage", { circuitIds })}
+          />
+        </>
+      }
+    >
+      <SearchBox label="Search circuits" value={query} onChangeText={setQuery} />
+    </Page>
+  );
+}

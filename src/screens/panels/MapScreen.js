@@ -1,0 +1,109 @@
+import { useRef, useState } from "react";
+import { View } from "react-native";
+
+import { Button, IconButton } from "../../components/Common/Buttons.js";
+import { Gone } from "../../components/Common/Gone.js";
+import { Page } from "../../components/Common/Page.js";
+import { EmptyState } from "../../components/Common/Surfaces.js";
+import { Tappable } from "../../components/Common/Tappable.js";
+import { Words } from "../../components/Common/Words.js";
+import { MapCanvas } from "../../components/Map/MapCanvas.js";
+import { MapCaption } from "../../components/Map/MapCaption.js";
+import { MapKey } from "../../components/Map/MapKey.js";
+import { useOpenDetail } from "../../context/DetailContext.js";
+import { useHouse } from "../../context/HouseContext.js";
+import { useLook } from "../../context/LookContext.js";
+import { useTextScale } from "../../device/textSize";
+import { circuitPathsText, placePathsText } from "../../rules/mapPaths.js";
+import { LARGE_TEXT } from "../../styles/views.js";
+
+const ZOOM_STEP = 1.5;
+
+const headingOf = (panel) => ({ title: "Map", subtitle: panel.name });
+
+/** Null where the chosen breaker or place has since left the panel. */
+function choiceText(panel, choice) {
+  if (choice?.placeKey) return placePathsText(panel, choice.placeKey);
+  const circuit = panel.circuits.find(({ id }) => id === choice?.circuitId);
+  return circuit ? circuitPathsText(circuit) : null;
+}
+
+function DrawnMap({ panel, onLeave }) {
+  const { sheet } = useLook();
+  const canvas = useRef(null);
+  const [view, setView] = useState(null);
+  const [tapped, setTapped] = useState(null);
+  const text = choiceText(panel, tapped);
+  const choice = text ? tapped : null;
+
+  // In a browser a covered screen measures 0, which must not undo the user's zoom.
+  const measure = ({ nativeEvent: { layout } }) => {
+    const { width, height } = layout;
+    if (height > 0 && (width !== view?.width || height !== view?.height))
+      setView({ width, height });
+  };
+
+  return (
+    <Page
+      {...headingOf(panel)}
+      still
+      pinned={<MapKey />}
+      footer={
+        <View style={sheet.mapTools}>
+          <View style={sheet.grow}>
+            <Button label="Text view" onPress={onLeave} />
+          </View>
+          <IconButton
+            label="Zoom out"
+            icon="zoom-out"
+            onPress={() => canvas.current?.zoomBy(1 / ZOOM_STEP)}
+          />
+          <IconButton
+            label="Zoom in"
+            icon="zoom-in"
+            onPress={() => canvas.current?.zoomBy(ZOOM_STEP)}
+          />
+          <IconButton label="Fit to screen" icon="maximize" onPress={() => canvas.current?.fit()} />
+        </View>
+      }
+    >
+      <View testID="map-viewport" style={sheet.fill} onLayout={measure}>
+        {view && <MapCanvas ref={canvas} {...{ panel, view, choice }} onChoose={setTapped} />}
+      </View>
+      <MapCaption text={text} circuitId={choice?.circuitId} />
+    </Page>
+  );
+}
+
+function WrittenMap({ panel, onLeave }) {
+  const { sheet } = useLook();
+  const openDetail = useOpenDetail();
+  const renderItem = ({ item }) => (
+    <Tappable
+      style={sheet.listRow}
+      onPress={() => openDetail("CircuitDetail", { circuitId: item.id })}
+    >
+      <Words>{circuitPathsText(item)}</Words>
+    </Tappable>
+  );
+  const nothing = (
+    <EmptyState icon="share-2" title="No circuits yet" text="Add them on the panel’s schedule." />
+  );
+  return (
+    <Page
+      {...headingOf(panel)}
+      list={{ data: panel.circuits, renderItem, ListEmptyComponent: nothing }}
+      footer={<Button label="Drawing" onPress={onLeave} />}
+    />
+  );
+}
+
+export function MapScreen({ route }) {
+  const panel = useHouse().panelById.get(route.params.panelId);
+  // The drawing's text grows only by zooming, so whoever needs large text starts on the Text view.
+  const [asText, setAsText] = useState(useTextScale() >= LARGE_TEXT);
+  if (!panel) return <Gone />;
+
+  const Shown = asText ? WrittenMap : DrawnMap;
+  return <Shown panel={panel} onLeave={() => setAsText(!asText)} />;
+}

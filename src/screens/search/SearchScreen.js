@@ -1,0 +1,79 @@
+import { View } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+
+import { CircuitRow } from "../../components/Cards/CircuitRow.js";
+import { FixtureRow } from "../../components/Cards/FixtureRow.js";
+import { sectionList } from "../../components/Common/sectionList.js";
+import { EmptyState } from "../../components/Common/Surfaces.js";
+import { TabPage } from "../../components/Common/TabPage.js";
+import { Words } from "../../components/Common/Words.js";
+import { SearchBox } from "../../components/Forms/Inputs.js";
+import { useHouse } from "../../context/HouseContext.js";
+import { useLook } from "../../context/LookContext.js";
+import { sumOf } from "../../rules/collections.js";
+import { fixtureSummary } from "../../rules/evidenceWords.js";
+import { matchLines, searchProperty } from "../../rules/propertySearch.js";
+import { countOf, dotted } from "../../rules/text.js";
+import { searchTyped, selectSearchText } from "../../store/listsSlice.js";
+
+const renderHit = (hit) => (
+  <CircuitRow circuit={hit.circuit}>
+    <Words kind="detail">{matchLines(hit).join("\n")}</Words>
+  </CircuitRow>
+);
+
+export function SearchScreen() {
+  const { sheet } = useLook();
+  const house = useHouse();
+  const dispatch = useDispatch();
+  const text = useSelector((state) => selectSearchText(state, house.id));
+  const { query, panels, unlinked } = searchProperty(house, text);
+  const count = sumOf(panels, ({ hits }) => hits.length) + unlinked.length;
+
+  const list = sectionList([
+    ...panels.map(({ panel, hits }) => ({ title: panel.name, items: hits, render: renderHit })),
+    {
+      title: "Breaker unknown",
+      items: unlinked,
+      render: (fixture) => (
+        <FixtureRow
+          fixture={fixture}
+          detail={dotted(fixture.room?.name, fixtureSummary(house, fixture))}
+        />
+      ),
+    },
+  ]);
+  const nothing = (
+    <EmptyState
+      icon="search"
+      title={query ? "Nothing recorded matches" : "Find a breaker"}
+      text={
+        query
+          ? "Try fewer letters, or another name for it."
+          : "Type a label, room, fixture, slot number or words from a note."
+      }
+    />
+  );
+
+  return (
+    <TabPage
+      subtitle={query ? countOf(count, "result") : "Search"}
+      pinned={
+        <View style={sheet.underHeader}>
+          <SearchBox
+            label="Search this property"
+            value={text}
+            onChangeText={(typed) => dispatch(searchTyped({ propertyId: house.id, text: typed }))}
+          />
+        </View>
+      }
+      list={{
+        ...list,
+        ListEmptyComponent: nothing,
+        // Each keystroke redraws every row that is mounted.
+        initialNumToRender: 6,
+        windowSize: 3,
+      }}
+    />
+  );
+}

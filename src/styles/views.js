@@ -1,0 +1,34 @@
+import { GUTTER } from "./layout.js";
+
+/** From this text scale up, what is always in view has to be brief. */
+export const LARGE_TEXT = 1.5;
+
+const row = { flexDirection: "row", alignItems: "center" };
+
+/** The map, search and audit. */
+export const viewStyles = (palette) => ({
+  underHeader: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 4 },
+  mapKey: {
+    ...row,
+    flexWrap: "wrap",
+    justifyContent: "center",
+    columnGap: 12,
+    paddingHorizontal: 8,
+    paddingVertical: 6,
+    borderBottomWidth: 1,
+    borderColor: palette.outline,
+  },
+  mapKeyEntry: { ...row, gap: 5 },
+  mapCaption: {
+    flexDirection: "row",
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 2,
+    borderTopWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.surface,
+  },
+  mapCaptionBody: { flexGrow: 1, justifyContent: "center" },
+  selfCentred: { alignSelf: "center" },
+  mapTools: { ...row, gap: 8 },
+});
