@@ -1,8 +1,25 @@
 import { nanoid } from "nanoid/non-secure";
 
 import { atomically, migrate } from "./migrations.js";
-import { readChangedTables, readTables, WATCH_CHANGES } from "./mirror.js";
+import { isDamaged, readChangedTables, readTables, WATCH_CHANGES } from "./mirror.js";
 import { statementsOn } from "./statements.js";
+
+class DamagedDatabaseError extends Error {
+  name = "DamagedDatabaseError";
+}
+
+async function readStored(connection) {
+  try {
+    await connection.execAsync("PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY;");
+    await migrate(connection);
+    await connection.execAsync(WATCH_CHANGES);
+    return await readTables(connection);
+  } catch (error) {
+    if (await isDamaged(connection))
+      throw new DamagedDatabaseError("The database file is damaged.");
+    throw error;
+  }
+}
 
 /**
  * Opens the app's database on one expo-sqlite connection.
@@ -12,11 +29,7 @@ import { statementsOn } from "./statements.js";
  * helpers take the transaction, or they would wait on themselves.
  */
 export async function openDatabase(connection) {
-  await connection.execAsync("PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY;");
-  await migrate(connection);
-  await connection.execAsync(WATCH_CHANGES);
-
-  let { settings, ...records } = await readTables(connection);
+  let { settings, ...records } = await readStored(connection);
   let queue = Promise.resolve();
   const listeners = new Set();
   const statements = statementsOn(connection);

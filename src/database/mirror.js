@@ -45,6 +45,13 @@ export async function readTables(connection) {
   return Object.fromEntries(NAMES.map((table) => [table, parseRows(table, found[table])]));
 }
 
+/** Whether reading fails on a ruined file. In browsers only execAsync passes on SQLite's reason. */
+export const isDamaged = (connection) =>
+  connection.execAsync(READ_ALL).then(
+    () => false,
+    ({ message }) => /malformed|not a database/.test(message),
+  );
+
 const READ_CHANGES = `SELECT ${NAMES.map(changesAsJson)}`;
 
 /** New Maps for the tables that the open transaction touched; `tables` itself is left alone. */

@@ -2,6 +2,8 @@ import { openDatabaseAsync } from "expo-sqlite";
 
 // Long enough for the page before a reload to let go.
 const LOCK_WAIT_MS = 2000;
+const BUSY_WAIT_MS = 10_000;
+const BUSY_RETRY_MS = 500;
 
 const claimForThisTab = (name) =>
   new Promise((resolve, reject) => {
@@ -15,9 +17,32 @@ const claimForThisTab = (name) =>
       );
   });
 
+/**
+ * expo-sqlite fills its pool of files only while the pool is empty. A first launch cut short after
+ * one file would leave no room for the journal, and so no write would ever work.
+ */
+async function fillFilePool() {
+  const root = await navigator.storage.getDirectory();
+  const pool = await root.getDirectoryHandle("expo-sqlite", { create: true });
+  await Promise.all(["a", "b", "c"].map((name) => pool.getFileHandle(name, { create: true })));
+}
+
+/**
+ * A worker that was busy outlives its page by a few seconds and keeps the files meanwhile.
+ * expo-sqlite cannot try twice in one page, so the page is loaded again.
+ */
+function reloadWhileBusy(error) {
+  if (!error.message.includes("NoModificationAllowedError")) throw error;
+  sessionStorage.busySince ??= Date.now();
+  if (Date.now() - sessionStorage.busySince > BUSY_WAIT_MS) throw error;
+  return new Promise(() => setTimeout(() => location.reload(), BUSY_RETRY_MS));
+}
+
 export async function openConnection(name) {
-  await claimForThisTab(name);
+  await Promise.all([claimForThisTab(name), fillFilePool()]);
   // Asks the browser not to evict the data when space runs short.
   navigator.storage.persist();
-  return openDatabaseAsync(name);
+  return openDatabaseAsync(name)
+    .catch(reloadWhileBusy)
+    .finally(() => sessionStorage.removeItem("busySince"));
 }
