@@ -11,11 +11,14 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AboveTabsContext } from "../../context/DetailContext.js";
 import { useLook } from "../../context/LookContext.js";
+import { drawListsPromptly } from "../../device/listScheduling";
 import { useTextScale } from "../../device/textSize";
 import { PageHeader } from "./PageHeader.js";
 
 // Below this height, counted in normal-sized text, the header scrolls away to leave room for the work.
 const ROOMY_HEIGHT = 480;
+
+drawListsPromptly();
 
 const keyOf = (item) => item.key ?? item.id;
 
