@@ -59,15 +59,15 @@ export const DEVICES_BY_KIND = {
   other: ["Smoke alarm", "Carbon monoxide alarm", "Security alarm", "Doorbell"],
 };
 
-/** What must not lose power. These start out important wherever they are added. */
+/** Offered before a property's first walkdown. */
+export const MUST_NOT_LOSE_POWER = ["Medical equipment", "Freezer", "Sump pump", "Security alarm"];
+
+/** These start out important wherever they are added. */
 export const IMPORTANT_DEVICES = [
-  "Medical equipment",
+  ...MUST_NOT_LOSE_POWER,
   "Oxygen concentrator",
   "CPAP machine",
-  "Sump pump",
-  "Freezer",
   "Refrigerator",
-  "Security alarm",
   "Smoke alarm",
   "Carbon monoxide alarm",
 ];

@@ -97,7 +97,7 @@ export const controlStyles = (palette) => ({
     paddingVertical: 3,
     borderRadius: 999,
   },
-  pillButton: { justifyContent: "center", minHeight: TAP_TARGET },
+
   dashedRing: {
     width: 12,
     height: 12,

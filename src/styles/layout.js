@@ -68,6 +68,8 @@ export const layoutStyles = (palette) => ({
     backgroundColor: palette.surface,
     boxShadow: `0 6px 16px ${palette.glow}`,
   },
+  cardCorner: { position: "absolute", top: 18, right: 18 },
+  besideCorner: { paddingRight: TAP_TARGET + 8 },
   banner: { padding: 22, gap: 10, borderRadius: 28, backgroundColor: palette.brandFill },
   notice: {
     flexDirection: "row",

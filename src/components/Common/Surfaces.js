@@ -57,7 +57,7 @@ export function Notice({
         ) : null}
         {children}
       </Words>
-      {action}
+      {props.onPress ? <Icon name="chevron-right" tone={tone} size={20} /> : action}
     </Frame>
   );
 }

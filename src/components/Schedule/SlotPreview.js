@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { useLook } from "../../context/LookContext.js";
-import { legOf, seatName, seatsOf, slotName } from "../../rules/slots.js";
+import { legOf, seatName, seatsOf } from "../../rules/slots.js";
 import { listOf } from "../../rules/text.js";
 import { Pill } from "../Common/Pills.js";
 import { Words } from "../Common/Words.js";
@@ -17,7 +17,7 @@ export function SlotPreview({ panel, circuit }) {
       aria-label={`Takes slot ${listOf(seats)}`}
       style={[sheet.wrap, sheet.centredItems]}
     >
-      <Words kind="label">{`Takes ${slotName(circuit)}`}</Words>
+      <Words kind="label">{seats.length > 1 ? "Takes slots" : "Takes slot"}</Words>
       {seats.map((seat) => (
         <Pill key={seat} label={seat} />
       ))}

@@ -10,7 +10,7 @@ import { StepPage } from "../../components/Walkdown/StepPage.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { useLook } from "../../context/LookContext.js";
-import { IMPORTANT_DEVICES } from "../../rules/homeNames.js";
+import { MUST_NOT_LOSE_POWER } from "../../rules/homeNames.js";
 import { findByName, listOf } from "../../rules/text.js";
 import { BEFORE_YOU_START, WHEN_TO_STOP } from "../../rules/walkdownWords.js";
 import { markImportant } from "../../services/fixtures.js";
@@ -43,10 +43,10 @@ export function BriefingCard({ onRead }) {
         <Notice tone="bad" title="Stop and call an electrician">
           {WHEN_TO_STOP}
         </Notice>
-        <Heading>Is there anything that must not lose power?</Heading>
+        <Heading kind="strong">Is there anything that must not lose power?</Heading>
         <Aside>Add it, and you will be warned before a breaker may cut it.</Aside>
         <View style={sheet.wrap}>
-          {IMPORTANT_DEVICES.filter((name) => !findByName(important, name)).map((name) => (
+          {MUST_NOT_LOSE_POWER.filter((name) => !findByName(important, name)).map((name) => (
             <Chip key={name} label={name} adds onPress={() => attempt(() => add(name))} />
           ))}
           <Chip

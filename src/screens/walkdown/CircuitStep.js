@@ -4,7 +4,7 @@ import { useDispatch } from "react-redux";
 import { CircuitRow } from "../../components/Cards/CircuitRow.js";
 import { Button, ButtonRow } from "../../components/Common/Buttons.js";
 import { Pill } from "../../components/Common/Pills.js";
-import { EmptyState, Meter } from "../../components/Common/Surfaces.js";
+import { EmptyState } from "../../components/Common/Surfaces.js";
 import { useDialogs } from "../../components/Common/useDialogs.js";
 import { SearchBox } from "../../components/Forms/Inputs.js";
 import { StepPage } from "../../components/Walkdown/StepPage.js";
@@ -93,7 +93,6 @@ export function CircuitStep({ draft, menu }) {
         </ButtonRow>
       }
     >
-      <Meter fraction={house.tally.tested / house.tally.circuits} />
       <SearchBox label="Search breakers" value={query} onChangeText={setQuery} />
     </StepPage>
   );

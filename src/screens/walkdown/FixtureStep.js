@@ -19,12 +19,15 @@ import { walkdown } from "../../store/walkdownSlice.js";
 const SUGGESTIONS = { key: "suggestions" };
 const ELSEWHERE = { key: "elsewhere" };
 
-function rowsFor(fixtures, circuit) {
+/** What was just added goes under the suggestions, so that they stay still under the thumb. */
+function rowsFor(fixtures, circuit, addedIds) {
+  const unknown = fixtures.filter((fixture) => !fixture.circuit);
   const elsewhere = fixtures.filter((fixture) => fixture.circuit && fixture.circuit !== circuit);
   return [
     ...fixtures.filter((fixture) => fixture.circuit === circuit),
-    ...fixtures.filter((fixture) => !fixture.circuit),
+    ...unknown.filter(({ id }) => !addedIds.includes(id)),
     SUGGESTIONS,
+    ...unknown.filter(({ id }) => addedIds.includes(id)).reverse(),
     ...(elsewhere.length > 0 ? [ELSEWHERE, ...elsewhere] : []),
   ];
 }
@@ -51,7 +54,10 @@ export function FixtureStep({ draft, circuit, menu }) {
       step={2}
       title="What did you check?"
       menu={[{ label: ALREADY_OFF, icon: "slash", onPress: leaveOff }, ...menu]}
-      list={{ data: rowsFor(roomId ? fixturesIn(house, roomId) : [], circuit), renderItem }}
+      list={{
+        data: rowsFor(roomId ? fixturesIn(house, roomId) : [], circuit, draft.addedIds),
+        renderItem,
+      }}
       footer={
         ticks.length > 0 ? (
           <Button

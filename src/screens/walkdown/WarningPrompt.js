@@ -48,14 +48,10 @@ export function WarningPrompt({ draft, circuit }) {
     >
       <Card title={`Breaker ${circuit.slotName} may cut something important`}>
         <Aside>{circuitTitle(circuit)}</Aside>
-        <Names lead="Your records put these on it:" fixtures={atRisk} />
-        <Names
-          lead="These have no known breaker, so any breaker may cut them:"
-          fixtures={unknown}
-        />
+        <Names lead="Recorded on this breaker, or on a panel that it feeds:" fixtures={atRisk} />
+        <Names lead="Breaker unknown, so it could be any of them:" fixtures={unknown} />
         <Words>
-          Go ahead only if they can be without power for a while, and anyone who relies on them
-          knows.
+          Go ahead only if losing power for a while is all right, and anyone affected knows.
         </Words>
       </Card>
       {draft.off.length > 0 && <Notice tone="warn" icon="power" title={maybeOffText(draft.off)} />}
