@@ -1,0 +1,137 @@
+import { briefedSetting, saveSetting } from "../../src/services/settings.js";
+import { smallHome } from "../support/smallHome.js";
+import { expect, test } from "./support/test.js";
+import { report, startWalkdown, switchNineOff } from "./support/walkdown.js";
+
+const instruction = (app) => app.named("heading", /^Switch /);
+
+async function restart(app) {
+  // The draft is written just after each tap; a person takes longer than this to close an app.
+  await app.page.waitForTimeout(500);
+  await app.page.reload();
+}
+
+test("a fixture that must not lose power is warned of once by name, then by a standing line", async ({
+  app,
+}) => {
+  await app.launchWith(
+    smallHome(({ db, propertyId }) => saveSetting(db, briefedSetting(propertyId), null)),
+  );
+  await startWalkdown(app);
+  await expect(app.text("Stop and call an electrician")).toBeVisible();
+  await app.tap("Add Medical equipment");
+  await app.tap("I’m ready");
+  await app.tap("Start with 9");
+  await expect(app.text("Breaker 9 may cut something important")).toBeVisible();
+  await expect(app.text("Medical equipment")).toBeVisible();
+  await expect(instruction(app)).toHaveCount(0);
+  await app.tap("Go ahead");
+  await app.tap("I switched 9 off");
+  await app.tap("Next breaker: 11");
+  await expect(instruction(app)).toHaveText("Switch 9 back on, then 11 off");
+  await expect(app.text("Important, breaker unknown: Medical equipment")).toBeVisible();
+});
+
+test("a feeder warns of what is below it, and can be skipped", async ({ app }) => {
+  await app.launchWith(
+    smallHome(async (home, { panelId }) => {
+      const feederCircuitId = await home.circuit(panelId, 10, { poles: 2 });
+      const circuitId = await home.circuit(await home.panel({ name: "Annex", feederCircuitId }), 1);
+      await home.fixture("Oxygen concentrator", "Bedroom", { circuitId, important: true });
+    }),
+  );
+  await switchNineOff(app);
+  await app.tap("Next breaker: 10/12");
+  await expect(app.text("Oxygen concentrator (Bedroom)")).toBeVisible();
+  await app.tap("Skip this breaker");
+  await expect(instruction(app)).toHaveText("Switch 9 back on, then 11 off");
+});
+
+test.describe(() => {
+  test.beforeEach(({ app }) => app.launchWith(smallHome()));
+
+  for (const way of ["Done", "Back"]) {
+    test(`“${way}” reminds the user to switch the breaker back on`, async ({ app }) => {
+      await switchNineOff(app);
+      await app.tap(way);
+      await expect(instruction(app)).toHaveText("Switch 9 back on");
+      await app.tap("Leave it off for now");
+      await app.tap(/^Breaker 9 may still be off/);
+      await app.tap(way);
+      await app.tap("It is back on");
+      await restart(app);
+      await expect(app.button("Add property")).toBeVisible();
+      await expect(app.text("may still be off")).toHaveCount(0);
+    });
+  }
+
+  test("a breaker found already off is never one to switch on", async ({ app }) => {
+    await switchNineOff(app);
+    await app.tap("Next breaker: 11");
+    await app.tap("Already off: leave it and skip");
+    await expect(instruction(app)).toHaveText("Switch 9 back on, then 13 off");
+    await app.tap("I switched 13 off");
+    await app.menu("Already off: leave it and skip");
+    await expect(
+      app.text("Found already off and left that way: breaker 11 and breaker 13."),
+    ).toBeVisible();
+  });
+
+  test("a reload at each step resumes there, with the same ticks", async ({ app }) => {
+    await startWalkdown(app);
+    await restart(app);
+    await app.tap("Resume the walkdown at Maple Street.");
+    await app.tap("Start with 9");
+
+    const resume = async () => {
+      await restart(app);
+      await app.tap(/^Breaker 9 may still be off/);
+    };
+    await resume();
+    await app.tap("I switched 9 off");
+    await app.tick(/^Lamp/);
+
+    await resume();
+    await expect(app.page.getByRole("checkbox", { checked: true })).toHaveText([/Lamp/]);
+    await app.tap("Continue with 1");
+    await app.pick("Not sure");
+    await app.field("Note (optional)").fill("Bulb may be out");
+
+    await resume();
+    await expect(app.named("radio", "Not sure")).toBeChecked();
+    await expect(app.field("Note (optional)")).toHaveValue("Bulb may be out");
+    await app.tap("Next breaker: 11");
+
+    await restart(app);
+    await app.tap(/^Breakers 9 and 11 may still be off/);
+    await expect(instruction(app)).toHaveText("Switch 9 back on, then 11 off");
+  });
+
+  test("the reminder outlives the circuit that it is about", async ({ app }) => {
+    await switchNineOff(app);
+    await report(app, "Toaster", "Lost power");
+    await restart(app);
+    await app.openCircuit("9");
+    await app.menu("Delete circuit");
+    await app.tapInDialog("Delete");
+    await app.button("Slot 9, empty").waitFor();
+    await app.tap(/^Breaker 9 may still be off/);
+    await expect(instruction(app)).toHaveText("Switch 9 back on");
+    await expect(app.text("has since been deleted")).toBeVisible();
+    await app.tap("It is back on");
+    await expect(app.button("Start with 11")).toBeVisible();
+  });
+
+  test("the reminder outlives the property too", async ({ app }) => {
+    await switchNineOff(app);
+    await restart(app);
+    await app.tap("Options for Maple Street");
+    await app.tapInDialog("Delete property");
+    await app.field("Type its name to confirm").fill("Maple Street");
+    await app.tapInDialog("Delete");
+    await expect(app.text("Add your first property")).toBeVisible();
+    await app.tap(/^Breaker 9 may still be off/);
+    await app.tapInDialog("It is back on");
+    await expect(app.text("may still be off")).toHaveCount(0);
+  });
+});

@@ -1,0 +1,76 @@
+import { act, screen } from "@testing-library/react-native";
+import { impactAsync } from "expo-haptics";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { AccessibilityInfo, BackHandler } from "react-native";
+
+import { smallHome } from "../support/smallHome.js";
+import { find, findText, launchWith, relaunch, settle, tap } from "./support/phone.js";
+
+async function switchNineOff(device) {
+  await launchWith(smallHome(), device);
+  await tap(/^Maple Street/);
+  await tap("Start walkdown");
+  await tap("Start with 9");
+  await tap("I switched 9 off");
+}
+
+async function record(result, button) {
+  await tap(/Toaster/, "checkbox");
+  await tap("Continue with 1");
+  await tap(result, "radio");
+  await tap(button);
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+test("a save ticks, is announced, and keeps a conflict; the screen stays awake meanwhile", async () => {
+  await switchNineOff();
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  await record("Lost power", "Save and next");
+  expect(impactAsync).toHaveBeenCalledTimes(1);
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    "Saved. Lost power: Toaster.",
+    { queue: true },
+  );
+
+  await record("Still on", "Done");
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  await tap("It is back on");
+  expect(await findText("Results disagree for Toaster")).toBeOnTheScreen();
+  expect(screen.getAllByTestId("observation")).toHaveLength(2);
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+});
+
+test("a killed app says which breaker may be off, and resumes with the same ticks", async () => {
+  await switchNineOff();
+  await tap(/Lamp/, "checkbox");
+  await relaunch();
+  await tap(/Breaker 9 may still be off/);
+  expect(await find("checkbox", /Lamp/)).toBeChecked();
+  expect(screen.getByText("Breaker 9 should be OFF")).toBeOnTheScreen();
+});
+
+test("the system's back button goes back a step, then reminds before it leaves", async () => {
+  const listen = jest.spyOn(BackHandler, "addEventListener");
+  await switchNineOff();
+  await tap(/Toaster/, "checkbox");
+  await tap("Continue with 1");
+  const pressBack = async () => {
+    await act(async () =>
+      listen.mock.calls.findLast(([event]) => event === "hardwareBackPress")[1](),
+    );
+    await settle();
+  };
+
+  await pressBack();
+  expect(await findText("What did you check?")).toBeOnTheScreen();
+  await pressBack();
+  expect(await findText("Switch 9 back on")).toBeOnTheScreen();
+});
+
+test("with doubled text the schedule is one column that still names each leg", async () => {
+  await launchWith(smallHome(), { width: 320, fontScale: 2 });
+  await tap(/^Maple Street/);
+  await tap(/^Main/);
+  expect(await find("button", /^Breaker 9,/)).toHaveTextContent(/L1 · 20 A · 120 V/);
+});
