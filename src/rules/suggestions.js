@@ -66,6 +66,10 @@ export function devicesFor(room, label) {
   return distinctNames([...named, ...usual]);
 }
 
+/** Without the appliances among `fixtures`: "Kettle 2" is more often a slip than a second kettle. */
+export const worthOffering = (names, fixtures) =>
+  names.filter((name) => deviceDefaults(name).kind !== "appliance" || !findByName(fixtures, name));
+
 /** Every device name on offer: those that suit the room, those in use, then the whole list. */
 export const deviceNames = (house, room) =>
   distinctNames([

@@ -22,6 +22,7 @@ export const layoutStyles = (palette) => ({
   sideBySide: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
   centredItems: { alignItems: "center" },
   half: { flexGrow: 1, flexBasis: 135, minWidth: 0 },
+  wholeLine: { width: "100%" },
   centredText: { textAlign: "center" },
   overlay: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0 },
 
@@ -39,6 +40,7 @@ export const layoutStyles = (palette) => ({
     borderColor: palette.outline,
   },
   scrollingHeader: { margin: -GUTTER, marginBottom: 0 },
+  scrollingFooter: { margin: -GUTTER, marginTop: 0 },
   pageTitle: { outlineStyle: "solid", outlineWidth: 0 },
   pageFooter: { backgroundColor: palette.surface, borderTopWidth: 1, borderColor: palette.outline },
   footerBody: { ...column, paddingHorizontal: GUTTER, paddingVertical: 12, gap: 10 },

@@ -1,5 +1,5 @@
 import { NavigationContext } from "@react-navigation/native";
-import { useContext } from "react";
+import { useContext, useState } from "react";
 import {
   FlatList,
   KeyboardAvoidingView,
@@ -15,10 +15,23 @@ import { drawListsPromptly } from "../../device/listScheduling";
 import { useTextScale } from "../../device/textSize";
 import { PageHeader } from "./PageHeader.js";
 
-// Below this height, counted in normal-sized text, the header scrolls away to leave room for the work.
+// To leave room for the work, the header scrolls away on a screen shorter than this (counted in
+// normal-sized text). So does a header or footer that long names or large text make too tall.
 const ROOMY_HEIGHT = 480;
+const HEADER_SHARE = 0.3;
+const FOOTER_SHARE = 0.4;
 
 drawListsPromptly();
+
+/** Whether the view given the returned onLayout is taller than `limit`. */
+function useIsTallerThan(limit) {
+  const [isTaller, setIsTaller] = useState(false);
+  // In a browser a covered screen measures 0.
+  return [
+    isTaller,
+    ({ nativeEvent: { layout } }) => layout.height > 0 && setIsTaller(layout.height > limit),
+  ];
+}
 
 const keyOf = (item) => item.key ?? item.id;
 
@@ -34,12 +47,17 @@ export function Page({ title, subtitle, menu, onBack, pinned, footer, list, stil
   const { sheet, palette } = useLook();
   const navigation = useContext(NavigationContext);
   const insets = useSafeAreaInsets();
-  const paddingBottom = useContext(AboveTabsContext) ? 0 : insets.bottom;
-  const headerScrolls = useWindowDimensions().height / useTextScale() < ROOMY_HEIGHT && !still;
+  const homeBarHeight = useContext(AboveTabsContext) ? 0 : insets.bottom;
+  const { height } = useWindowDimensions();
+  const [headerIsTall, measureHeader] = useIsTallerThan(height * HEADER_SHARE);
+  const [footerIsTall, measureFooter] = useIsTallerThan(height * FOOTER_SHARE);
+  const headerScrolls = (height / useTextScale() < ROOMY_HEIGHT || headerIsTall) && !still;
+  // The end of a list may be far away, so a list's footer always stays.
+  const footerScrolls = footerIsTall && !list && !still;
 
   const back = onBack === undefined ? () => navigation.goBack() : onBack;
   const top = (
-    <View style={headerScrolls && sheet.scrollingHeader}>
+    <View style={headerScrolls && sheet.scrollingHeader} onLayout={measureHeader}>
       <PageHeader title={title} subtitle={subtitle} menu={menu} onBack={back} />
       {pinned}
     </View>
@@ -50,6 +68,14 @@ export function Page({ title, subtitle, menu, onBack, pinned, footer, list, stil
       {children}
     </>
   );
+  const bottom = footer ? (
+    <View
+      style={[sheet.pageFooter, footerScrolls && sheet.scrollingFooter]}
+      onLayout={measureFooter}
+    >
+      <View style={sheet.footerBody}>{footer}</View>
+    </View>
+  ) : null;
   const scrolling = {
     style: sheet.fill,
     contentContainerStyle: sheet.pageBody,
@@ -72,6 +98,7 @@ export function Page({ title, subtitle, menu, onBack, pinned, footer, list, stil
     body = (
       <ScrollView {...scrolling} tabIndex={0}>
         {content}
+        {footerScrolls && bottom}
       </ScrollView>
     );
   }
@@ -81,9 +108,10 @@ export function Page({ title, subtitle, menu, onBack, pinned, footer, list, stil
       <View style={{ height: insets.top, backgroundColor: palette.surface }} />
       {!headerScrolls && top}
       {body}
-      <View style={[footer && sheet.pageFooter, { paddingBottom }]}>
-        {footer ? <View style={sheet.footerBody}>{footer}</View> : null}
-      </View>
+      {!footerScrolls && bottom}
+      <View
+        style={{ height: homeBarHeight, backgroundColor: footer ? palette.surface : palette.page }}
+      />
     </KeyboardAvoidingView>
   );
 }

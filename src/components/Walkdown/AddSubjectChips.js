@@ -5,7 +5,13 @@ import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { useLook } from "../../context/LookContext.js";
 import { areaFields, readFields } from "../../rules/fields.js";
-import { deviceNames, devicesFor, fixturesIn, freeName } from "../../rules/suggestions.js";
+import {
+  deviceNames,
+  devicesFor,
+  fixturesIn,
+  freeName,
+  worthOffering,
+} from "../../rules/suggestions.js";
 import { addNamedFixture } from "../../services/fixtures.js";
 import { walkdown } from "../../store/walkdownSlice.js";
 import { Chip } from "../Common/Buttons.js";
@@ -13,7 +19,7 @@ import { useDialogs } from "../Common/useDialogs.js";
 import { useAskName } from "../Forms/useAskName.js";
 
 /** One tap creates a fixture that suits the open room, already ticked. Any name or area can be typed. */
-export function AddSubjectChips({ circuit, roomId }) {
+export function AddSubjectChips({ circuit, draft: { roomId, addedIds } }) {
   const { sheet } = useLook();
   const db = useDatabase();
   const house = useHouse();
@@ -22,6 +28,9 @@ export function AddSubjectChips({ circuit, roomId }) {
   const { attempt } = useDialogs();
   const room = house.roomById.get(roomId);
   const present = fixturesIn(house, roomId);
+  // What was added on this breaker keeps its chip, so that the others stay where they are.
+  const earlier = present.filter(({ id }) => !addedIds.includes(id));
+  const offered = room ? worthOffering(devicesFor(room, circuit.label), earlier) : [];
 
   async function add(name) {
     const fixtureId = await addNamedFixture(db, { propertyId: house.id, roomId: room?.id, name });
@@ -49,7 +58,7 @@ export function AddSubjectChips({ circuit, roomId }) {
 
   return (
     <View role="group" aria-label="Add what you checked" style={sheet.wrap}>
-      {(room ? devicesFor(room, circuit.label) : []).map((name) => (
+      {offered.map((name) => (
         <Chip
           key={name}
           label={freeName(present, name)}

@@ -9,6 +9,7 @@ import { selectDraft } from "../../store/walkdownSlice.js";
 import { Icon } from "../Common/Icon.js";
 import { Page } from "../Common/Page.js";
 import { ErrorNotice, Notice } from "../Common/Surfaces.js";
+import { useIsNarrow } from "../Common/useIsNarrow.js";
 import { Words } from "../Common/Words.js";
 
 const STEPS = ["Circuit", "Fixture", "Result"];
@@ -21,7 +22,10 @@ function OffBar({ circuit }) {
     <View accessible style={sheet.offBar}>
       <Icon name="power" tone="onFill" size={26} />
       <View style={sheet.grow}>
-        <Words kind="heading" tone="onFill">{`Breaker ${circuit.slotName} should be OFF`}</Words>
+        <Words
+          kind={useIsNarrow() ? "strong" : "heading"}
+          tone="onFill"
+        >{`Breaker ${circuit.slotName} should be OFF`}</Words>
         <Words kind="detail" tone="onFill">
           {whereText(circuit)}
         </Words>
@@ -55,7 +59,7 @@ export function StepPage({ step, children, ...page }) {
   const keepFailed = useSelector((state) => state.walkdown.keepFailed);
   return (
     <Page
-      subtitle={`Walkdown · ${progressText(house.tally)}`}
+      subtitle={dotted(!useIsNarrow() && "Walkdown", progressText(house.tally))}
       pinned={step > 1 && <OffBar circuit={house.circuitById.get(circuitId)} />}
       {...page}
     >

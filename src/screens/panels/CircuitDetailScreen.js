@@ -14,7 +14,7 @@ import { sectionList } from "../../components/Common/sectionList.js";
 import { Card, Notice } from "../../components/Common/Surfaces.js";
 import { Aside, Words } from "../../components/Common/Words.js";
 import { LabelOffer } from "../../components/Walkdown/LabelOffer.js";
-import { OffReminder } from "../../components/Walkdown/OffReminder.js";
+import { useOffReminder } from "../../components/Walkdown/useOffReminder.js";
 import { useStartWalkdown } from "../../components/Walkdown/useStartWalkdown.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
@@ -83,6 +83,7 @@ export function CircuitDetailScreen({ route }) {
   const circuit = useHouse().circuitById.get(circuitId);
   const openDetail = useOpenDetail();
   const startWalkdown = useStartWalkdown();
+  const offReminder = useOffReminder();
   const deleteCircuit = useDeleteCircuit();
   if (!circuit) return <Gone />;
 
@@ -139,7 +140,7 @@ export function CircuitDetailScreen({ route }) {
         </ButtonRow>
       }
     >
-      <OffReminder />
+      {offReminder}
     </Page>
   );
 }

@@ -2,7 +2,7 @@ import { PanelCard } from "../../components/Cards/PanelCard.js";
 import { Button, ButtonRow } from "../../components/Common/Buttons.js";
 import { EmptyState, Notice } from "../../components/Common/Surfaces.js";
 import { TabPage } from "../../components/Common/TabPage.js";
-import { OffReminder } from "../../components/Walkdown/OffReminder.js";
+import { useOffReminder } from "../../components/Walkdown/useOffReminder.js";
 import { useStartWalkdown } from "../../components/Walkdown/useStartWalkdown.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
@@ -12,6 +12,7 @@ export function PanelListScreen() {
   const { panels, tally, looks } = useHouse();
   const openDetail = useOpenDetail();
   const startWalkdown = useStartWalkdown();
+  const offReminder = useOffReminder();
   const toReview = dotted(
     tally.conflicts > 0 && countOf(tally.conflicts, "conflict"),
     looks.length > 0 && countOf(looks.length, "thing needs a look", "things need a look"),
@@ -45,7 +46,7 @@ export function PanelListScreen() {
         </ButtonRow>
       }
     >
-      <OffReminder />
+      {offReminder}
       {toReview ? (
         <Notice
           tone={tally.conflicts > 0 ? "bad" : "warn"}

@@ -5,7 +5,7 @@ import { Page } from "../../components/Common/Page.js";
 import { Notice } from "../../components/Common/Surfaces.js";
 import { BreakerTile } from "../../components/Schedule/BreakerTile.js";
 import { PanelBand } from "../../components/Schedule/PanelBand.js";
-import { OffReminder } from "../../components/Walkdown/OffReminder.js";
+import { useOffReminder } from "../../components/Walkdown/useOffReminder.js";
 import { useStartWalkdown } from "../../components/Walkdown/useStartWalkdown.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
@@ -51,6 +51,7 @@ export function ScheduleScreen({ route }) {
   const panel = useHouse().panelById.get(panelId);
   const openDetail = useOpenDetail();
   const startWalkdown = useStartWalkdown();
+  const offReminder = useOffReminder();
   const deletePanel = useDeletePanel();
   const layOut = usePaneWidth() / useTextScale() < TWO_COLUMN_WIDTH ? asOneColumn : asPanel;
   if (!panel) return <Gone />;
@@ -91,7 +92,7 @@ export function ScheduleScreen({ route }) {
         </ButtonRow>
       }
     >
-      <OffReminder />
+      {offReminder}
       {canWalk && (
         <Notice icon="share-2" title="Map" onPress={() => openDetail("Map", { panelId })}>
           of breakers and their rooms

@@ -29,10 +29,7 @@ export function BriefingCard({ onRead }) {
     (await attempt(() => saveSetting(db, briefedSetting(house.id), Date.now()))) && onRead();
 
   return (
-    <StepPage
-      title="Before you start"
-      footer={<Button label="I’m ready" kind="main" onPress={finish} />}
-    >
+    <StepPage title="Before you start">
       <Card>
         {BEFORE_YOU_START.map((line) => (
           <View key={line} style={sheet.inline}>
@@ -71,6 +68,8 @@ export function BriefingCard({ onRead }) {
           </Notice>
         )}
       </Card>
+      {/* After the card, so that a small screen cannot skip its question unseen. */}
+      <Button label="I’m ready" kind="main" onPress={finish} />
     </StepPage>
   );
 }

@@ -43,7 +43,7 @@ export function FixtureStep({ draft, circuit, menu }) {
   const offerAll = linked.length > 1 && !linked.every(({ fixtureId }) => tickedKeys.has(fixtureId));
 
   function renderItem({ item }) {
-    if (item === SUGGESTIONS) return <AddSubjectChips circuit={circuit} roomId={roomId} />;
+    if (item === SUGGESTIONS) return <AddSubjectChips circuit={circuit} draft={draft} />;
     if (item === ELSEWHERE) return <Heading kind="strong">On other breakers</Heading>;
     return <SubjectRow fixture={item} circuit={circuit} draft={draft} />;
   }

@@ -49,7 +49,7 @@ export function WarningPrompt({ draft, circuit }) {
       <Card title={`Breaker ${circuit.slotName} may cut something important`}>
         <Aside>{circuitTitle(circuit)}</Aside>
         <Names lead="Recorded on this breaker, or on a panel that it feeds:" fixtures={atRisk} />
-        <Names lead="Breaker unknown, so it could be any of them:" fixtures={unknown} />
+        <Names lead="Breaker not known yet, so it could be this one:" fixtures={unknown} />
         <Words>
           Go ahead only if losing power for a while is all right, and anyone affected knows.
         </Words>

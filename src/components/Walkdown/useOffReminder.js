@@ -2,8 +2,8 @@ import { useHouse } from "../../context/HouseContext.js";
 import { useStartWalkdown } from "./useStartWalkdown.js";
 import { useUnfinishedWalkdown, WalkdownReminder } from "./WalkdownReminder.js";
 
-/** Inside a property: says so while its walkdown has left a breaker off. */
-export function OffReminder() {
+/** A notice while the open property's walkdown has left a breaker off, or else null. */
+export function useOffReminder() {
   const { propertyId, offText } = useUnfinishedWalkdown();
   const startWalkdown = useStartWalkdown();
   return propertyId === useHouse().id && offText ? (
