@@ -6,10 +6,13 @@ import { writeStoredBytes } from "./storedDatabase.js";
 export function appOn(page, address) {
   const named = (role, name) => page.getByRole(role, { name, exact: typeof name === "string" });
 
-  /** Clicks once the guard against double taps has dropped. */
+  /** Waits for the guard against double taps to drop. */
+  const settle = () =>
+    page.waitForFunction(() => !document.querySelector("[data-testid=tap-shield]"));
+
   async function press(control) {
     await control.waitFor();
-    await page.waitForFunction(() => !document.querySelector("[data-testid=tap-shield]"));
+    await settle();
     await control.click();
   }
 
@@ -17,6 +20,7 @@ export function appOn(page, address) {
     page,
     named,
     press,
+    settle,
     button: (name) => named("button", name),
     field: (name) => named("textbox", name),
     picker: (name) => named("combobox", name),
