@@ -31,6 +31,19 @@ export function findingOf(observations) {
   return RESULTS.find((result) => observations.some((o) => o.result === result)) ?? "never_tested";
 }
 
+/**
+ * A place's share of a shared-room conflict. A subject that disagrees with itself counts only to
+ * oppose the others, so that retesting it does not end the conflict that they are in.
+ */
+function sharedRoomSides(observations, disputed) {
+  const isUndisputed = (observation) => !disputed.has(subjectKey(observation));
+  const undisputed = observations.filter(isUndisputed);
+  const finding = findingOf(undisputed);
+  if (finding === "disagree") return undisputed;
+  if (!undisputed.some(isDefinite)) return [];
+  return observations.filter((o) => isUndisputed(o) || o.result !== finding);
+}
+
 function findConflicts(observations, byPlace) {
   const conflicts = [];
   const disputed = new Set();
@@ -40,9 +53,9 @@ function findConflicts(observations, byPlace) {
     conflicts.push({ key: `disagree:${subject}`, reason: "disagree", observations: own });
   }
   for (const [place, all] of byPlace) {
-    const undisputed = disputed.size > 0 ? all.filter((o) => !disputed.has(subjectKey(o))) : all;
-    if (!hasBothResults(undisputed)) continue;
-    conflicts.push({ key: `shared:${place}`, reason: "shared_room", observations: undisputed });
+    const sides = disputed.size > 0 ? sharedRoomSides(all, disputed) : all;
+    if (!hasBothResults(sides)) continue;
+    conflicts.push({ key: `shared:${place}`, reason: "shared_room", observations: sides });
   }
   return conflicts.map((conflict) => ({
     ...conflict,
