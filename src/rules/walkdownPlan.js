@@ -1,7 +1,7 @@
 import { sortBy, unique } from "./collections.js";
 import { UNLABELLED } from "./circuitWords.js";
 import { isTested, lostPower, placeKey } from "./evidence.js";
-import { withCircuitsBelow } from "./feeders.js";
+import { feedersAbove, withCircuitsBelow } from "./feeders.js";
 import { placeNameIn } from "./house.js";
 import { LIMITS } from "./limits.js";
 import { devicesFor, mentions, roomNames } from "./suggestions.js";
@@ -38,9 +38,10 @@ export const importantWithoutBreaker = (house) =>
 /** What to warn of before `circuit` is switched off. */
 export function warningsFor(house, draft, circuit) {
   const atRisk = importantAtRisk(house, circuit);
-  const unknown = importantWithoutBreaker(house).filter(
-    (fixture) => !draft.warnedIds.includes(fixture.id) && !atRisk.includes(fixture),
-  );
+  const unwarned = importantWithoutBreaker(house).filter(({ id }) => !draft.warnedIds.includes(id));
+  // One traced only as far as a feeder may be on any breaker below it.
+  const onFeeders = feedersAbove(circuit).flatMap(({ fixtures }) => fixtures);
+  const unknown = [...onFeeders, ...unwarned].filter((f) => f.important && !atRisk.includes(f));
   return { atRisk, unknown, fixtures: [...atRisk, ...unknown] };
 }
 

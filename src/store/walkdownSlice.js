@@ -1,7 +1,7 @@
 import { createSlice } from "@reduxjs/toolkit";
 
 import { subjectKey } from "../rules/evidence.js";
-import { NOTHING_ENTERED } from "../rules/walkdownDraft.js";
+import { isSameBreaker, NOTHING_ENTERED, promptFor, stillOff } from "../rules/walkdownDraft.js";
 
 const isTicked = (draft, subject) =>
   draft.ticks.some((tick) => subjectKey(tick) === subjectKey(subject));
@@ -19,9 +19,16 @@ function putCircuitAway(draft) {
   Object.assign(draft, NOTHING_ENTERED, { step: 1, circuitId: null, receipt: null, addedIds: [] });
 }
 
+const dropPrompt = (draft) => Object.assign(draft, { off: stillOff(draft), next: null });
+
+function forgetFoundOff(draft, { circuitId }) {
+  draft.foundOff = draft.foundOff.filter((id) => id !== circuitId);
+}
+
 /** Asks for `breaker` next, or with none left heads for the summary. */
 function headFor(draft, breaker) {
-  draft.next = breaker ? { breaker, ticks: [], told: false } : null;
+  dropPrompt(draft);
+  if (breaker) Object.assign(draft, promptFor(breaker, draft.off));
   draft.exit = breaker ? null : "summary";
 }
 
@@ -33,15 +40,19 @@ function moveOn(draft, breaker) {
 // Each changes the draft that rules/walkdownDraft.js describes.
 const draftChanges = {
   breakerChosen(draft, breaker) {
-    draft.foundOff = draft.foundOff.filter((id) => id !== breaker.circuitId);
+    forgetFoundOff(draft, breaker);
     draft.droppedSomething = false;
     headFor(draft, breaker);
   },
-  warned: (draft, fixtureIds) => void draft.warnedIds.push(...fixtureIds),
+  warned(draft, fixtureIds) {
+    draft.warnedIds.push(...fixtureIds);
+    draft.next.warnedIds.push(...fixtureIds);
+  },
   toldToSwitch: (draft) => void (draft.next.told = true),
   switchedOff(draft, roomId) {
     const { breaker, ticks } = draft.next;
     putCircuitAway(draft);
+    forgetFoundOff(draft, breaker);
     const { circuitId } = breaker;
     Object.assign(draft, {
       step: 2,
@@ -55,17 +66,21 @@ const draftChanges = {
   },
   movedOn: moveOn,
   foundAlreadyOff(draft, following) {
-    const circuitId = draft.next?.breaker.circuitId ?? draft.circuitId;
-    draft.foundOff.push(circuitId);
-    draft.off = draft.off.filter((breaker) => breaker.circuitId !== circuitId);
-    if (draft.circuitId === circuitId) putCircuitAway(draft);
+    // In steps 2 and 3, the breaker under test is the only one off.
+    const found = draft.next?.breaker ?? draft.off[0];
+    forgetFoundOff(draft, found);
+    draft.foundOff.push(found.circuitId);
+    dropPrompt(draft);
+    draft.off = draft.off.filter((breaker) => !isSameBreaker(breaker, found));
+    if (draft.circuitId === found.circuitId) putCircuitAway(draft);
     headFor(draft, following);
   },
   promptCancelled(draft) {
-    const reminder = draft.off.length > 0 ? "list" : null;
+    const reminder = stillOff(draft).length > 0 ? "list" : null;
     // A walkdown opened on one circuit goes back to where it was opened.
     const exit = draft.next?.requested ? "summary" : reminder;
-    Object.assign(draft, { next: null, exit: draft.circuitId ? null : exit });
+    dropPrompt(draft);
+    draft.exit = draft.circuitId ? null : exit;
   },
   leaving: (draft, exit) => void (draft.exit = exit),
   switchedBackOn(draft) {
@@ -103,6 +118,7 @@ const draftChanges = {
   undone(draft) {
     const { ticks, note, link } = draft.receipt.entered;
     tick(draft, ticks);
+    dropPrompt(draft);
     draft.passed = draft.passed.filter((id) => id !== draft.circuitId);
     Object.assign(draft, {
       note,
@@ -110,7 +126,6 @@ const draftChanges = {
       result: null,
       step: 3,
       receipt: null,
-      next: null,
       exit: null,
     });
   },

@@ -1,5 +1,12 @@
 import { describeHouse } from "../rules/house.js";
-import { breakerOf, breakersMaybeOff, newDraft, reconcile } from "../rules/walkdownDraft.js";
+import {
+  breakerOf,
+  breakersMaybeOff,
+  newDraft,
+  NOTHING_ENTERED,
+  promptFor,
+  reconcile,
+} from "../rules/walkdownDraft.js";
 import { recordObservations, undoObservations } from "../services/observations.js";
 import { selectDraft, walkdown, walkdownSlice } from "./walkdownSlice.js";
 
@@ -13,11 +20,11 @@ function draftFor(house, earlier) {
 function aimAt(draft, circuit, ticks) {
   const off = breakersMaybeOff(draft);
   const isUnderWay = draft.circuitId === circuit.id && !draft.next && off.length > 0;
-  if (isUnderWay) return { ...draft, exit: null, ...(ticks.length > 0 && { ticks, step: 2 }) };
+  const retest = ticks.length > 0 && { ...NOTHING_ENTERED, ticks, step: 2 };
+  if (isUnderWay) return { ...draft, exit: null, ...retest };
   return {
     ...draft,
-    off: off.filter(({ circuitId }) => circuitId !== circuit.id),
-    next: { breaker: breakerOf(circuit), ticks, told: false, requested: true },
+    ...promptFor(breakerOf(circuit), off, { ticks, requested: true }),
     step: 1,
     circuitId: null,
     exit: null,
