@@ -1,0 +1,168 @@
+import * as fc from "fast-check";
+
+import { panelBands } from "../../src/rules/panelGrid.js";
+import { nextFreePosition } from "../../src/rules/slots.js";
+import { deleteCircuit, saveCircuit } from "../../src/services/circuits.js";
+import { openTestHome } from "../support/records.js";
+import { editCircuit, editPanel } from "./support/edits.js";
+import { isAccepted, pick } from "./support/helpers.js";
+
+// The geometry is worked out again here, so that the app's own is not its own judge.
+
+const VOLTAGES = { 1: [120], 2: [240, 208], 3: [208] };
+
+function halvesTaken({ startSlot: first, startHalf, poles }) {
+  if (startHalf === "A") return [`${first}A`, `${first + 2}B`].slice(0, poles);
+  if (startHalf === "B") return [`${first}B`, `${first + 2}A`].slice(0, poles);
+  return [first, first + 2, first + 4].slice(0, poles).flatMap((slot) => [`${slot}A`, `${slot}B`]);
+}
+
+const slotsOf = ({ slotCount }) => Array.from({ length: slotCount }, (_, index) => index + 1);
+
+const everyHalf = (panel) => slotsOf(panel).flatMap((slot) => [`${slot}A`, `${slot}B`]);
+
+function placesThatFit(panel, poles) {
+  const taken = panel.circuits.flatMap(halvesTaken);
+  const free = new Set(everyHalf(panel).filter((half) => !taken.includes(half)));
+  return slotsOf(panel)
+    .flatMap((startSlot) => [null, "A", "B"].map((startHalf) => ({ startSlot, startHalf })))
+    .filter(({ startHalf }) => !startHalf || poles < 3)
+    .filter((place) => halvesTaken({ ...place, poles }).every((half) => free.has(half)));
+}
+
+const shape = fc
+  .record({
+    startSlot: fc.integer({ min: 0, max: 13 }),
+    startHalf: fc.constantFrom(null, null, "A", "B"),
+    poles: fc.constantFrom(1, 1, 2, 2, 3),
+    strayVoltage: fc.constantFrom(null, null, null, 120, 208, 240),
+  })
+  .map(({ strayVoltage, ...rest }) => ({
+    ...rest,
+    voltage: strayVoltage ?? VOLTAGES[rest.poles][0],
+  }));
+
+const EDITS = {
+  add: (db, { panel, shape }) => saveCircuit(db, { panelId: panel.id, amps: 20, ...shape }),
+  reshape: (db, { circuit, shape }) => editCircuit(db, circuit.id, shape),
+  swap: (db, { circuit, other: { startSlot, startHalf } }) =>
+    editCircuit(db, circuit.id, { startSlot, startHalf }, { swap: true }),
+  reshapeAndSwap: (db, { circuit, shape }) => editCircuit(db, circuit.id, shape, { swap: true }),
+  remove: (db, { circuit }) => deleteCircuit(db, circuit.id),
+  resize: (db, { panel, shape }) => editPanel(db, panel.id, { slotCount: shape.startSlot }),
+  changeService: (db, { panel, shape }) =>
+    editPanel(db, panel.id, { serviceType: shape.poles > 1 ? "split_120_240" : "single_120" }),
+  feed: (db, { panel, circuit }) => editPanel(db, panel.id, { feederCircuitId: circuit.id }),
+};
+
+const edit = fc.record({
+  name: fc.constantFrom(...Object.keys(EDITS), "add", "add", "add", "add", "feed", "feed"),
+  rolls: fc.tuple(fc.nat(999), fc.nat(999), fc.nat(999)),
+  shape,
+});
+
+function expectNoLoop({ panels, circuits }) {
+  for (let panel of panels.values()) {
+    for (let depth = 0; panel && depth <= panels.size; depth += 1) {
+      panel = panels.get(circuits.get(panel.feederCircuitId)?.panelId);
+    }
+    expect(panel).toBeUndefined();
+  }
+}
+
+function expectPossible(panel) {
+  const taken = panel.circuits.flatMap(halvesTaken);
+  expect(taken.filter((half) => everyHalf(panel).includes(half))).toEqual([...new Set(taken)]);
+  expect(new Set(taken).size).toBe(taken.length);
+  const forbidden = panel.circuits.filter(
+    ({ poles, voltage, startHalf }) =>
+      !VOLTAGES[poles].includes(voltage) ||
+      (poles > 1 && panel.serviceType === "single_120") ||
+      (poles === 3 && startHalf),
+  );
+  expect(forbidden.map(({ slotName }) => slotName)).toEqual([]);
+}
+
+function expectFreeSlotFound(panel) {
+  for (const poles of [1, 2, 3]) {
+    const fitting = placesThatFit(panel, poles);
+    const whole = fitting.filter(({ startHalf }) => !startHalf);
+    const best = whole.length > 0 ? whole : fitting;
+    const leftFirst = panel.circuits.every(({ startSlot }) => startSlot % 2 === 1);
+    const expected = (leftFirst && best.find(({ startSlot }) => startSlot % 2 === 1)) || best[0];
+    expect(nextFreePosition(panel, panel.circuits, poles)).toEqual(expected ?? null);
+  }
+}
+
+function expectGridComplete(panel) {
+  const bands = panelBands(panel);
+  const drawn = bands.flatMap((band) =>
+    band.tiles.flatMap(({ top, span, left, circuit }) =>
+      Array.from({ length: span }, (_, offset) => {
+        const track = top + offset;
+        const slot = track - (track % 2) + (left ? 1 : 2);
+        const inBand = track >= band.top && track < band.top + band.span;
+        return `${slot}${"AB"[track % 2]} ${inBand ? circuit?.id : "outside its band"}`;
+      }),
+    ),
+  );
+  const ownerOf = (half) => panel.circuits.find((circuit) => halvesTaken(circuit).includes(half));
+  const expected = everyHalf(panel).map((half) => `${half} ${ownerOf(half)?.id}`);
+  expect(drawn.sort()).toEqual(expected.sort());
+  expect([...bands.map(({ top }) => top), panel.slotCount]).toEqual([
+    0,
+    ...bands.map(({ top, span }) => top + span),
+  ]);
+}
+
+/** Runs random edits on three small panels, and calls `check` after each accepted one. */
+async function afterEveryEdit(seed, check) {
+  const accepted = new Set();
+  const edits = fc.array(edit, { minLength: 1, maxLength: 80, size: "max" });
+  const property = fc.asyncProperty(edits, async (steps) => {
+    const home = await openTestHome({ slotCount: 12 });
+    await home.panel({ name: "Garage", slotCount: 8 });
+    await home.panel({ name: "Shed", slotCount: 4 });
+    for (const { name, rolls, shape } of steps) {
+      const { panels, circuits } = home.house();
+      const circuit = pick(circuits, rolls[1]);
+      if (!circuit && name !== "add") continue;
+      const other = circuit && pick(circuit.panel.circuits, rolls[2]);
+      const chosen = { panel: pick(panels, rolls[0]), circuit, other, shape };
+      if (!(await isAccepted(EDITS[name](home.db, chosen)))) continue;
+      accepted.add(name);
+      // First, since describing a house with a loop need not end.
+      expectNoLoop(home.db.records);
+      home.house().panels.forEach(check);
+    }
+  });
+  await fc.assert(property, { seed, numRuns: 25 });
+  expect(accepted).toEqual(new Set(Object.keys(EDITS)));
+}
+
+test("no edits yield an overlap, a slot out of range, a forbidden voltage or a loop", () =>
+  afterEveryEdit(1, expectPossible));
+
+test("next free slot finds the first place that fits, whenever there is one", () =>
+  afterEveryEdit(2, expectFreeSlotFound));
+
+test("the grid draws every half slot exactly once, with its own circuit", () =>
+  afterEveryEdit(3, expectGridComplete));
+
+test.each([2, 84])("the grid of an empty panel of %i slots is complete", async (slotCount) => {
+  expectGridComplete((await openTestHome({ slotCount })).house().panels[0]);
+});
+
+test("a multi-pole circuit is one tall breaker, and a quad’s outer pair is two", async () => {
+  const home = await openTestHome();
+  await home.circuit(home.panelId, 2, { poles: 3 });
+  await home.circuit(home.panelId, "9A", { poles: 2 });
+  await home.circuit(home.panelId, "9B", { poles: 2 });
+  const tiles = panelBands(home.house().panels[0]).flatMap((band) => band.tiles);
+  expect(tiles.filter((tile) => tile.circuit).map((t) => [t.circuit.slotName, t.span])).toEqual([
+    ["2/4/6", 6],
+    ["9A/11B", 1],
+    ["9B/11A", 2],
+    ["9A/11B", 1],
+  ]);
+});

@@ -1,0 +1,174 @@
+import * as fc from "fast-check";
+
+import { deleteCircuit } from "../../src/services/circuits.js";
+import { deleteFixture } from "../../src/services/fixtures.js";
+import { deleteObservation } from "../../src/services/observations.js";
+import { deleteRoom } from "../../src/services/rooms.js";
+import { walkdown } from "../../src/store/walkdownSlice.js";
+import { startProperty } from "../support/records.js";
+import { editCircuit, editFixture } from "./support/edits.js";
+import { isAccepted, LOST, pick, STILL, UNSURE } from "./support/helpers.js";
+import { addSubPanel } from "./support/kitchen.js";
+import { openKitchenWalk } from "./support/kitchenWalk.js";
+
+// Each stage's buttons. Those that lead on come more than once, so that walks get far.
+const BUTTONS = {
+  circuit: ["choose", "choose", "choose", "back"],
+  warning: ["goAhead", "goAhead", "goAhead", "skip", "back"],
+  switchOff: ["switchedOff", "switchedOff", "switchedOff", "skip", "alreadyOff", "back"],
+  fixture: ["tick", "tick", "tick", "openRoom", "skip", "done", "alreadyOff", "back"],
+  result: ["save", "save", "save", "back"],
+  relink: ["relink", "relink", "back"],
+  switchBack: ["backOn", "leaveOff", "back"],
+  closed: ["open"],
+};
+
+// What can happen between leaving the walkdown and coming back to it.
+const MEANWHILE = [
+  () => {},
+  ({ db, circuit }) => circuit && deleteCircuit(db, circuit.id),
+  ({ db, fixture }) => fixture && deleteFixture(db, fixture.id),
+  ({ db, fixture }) => fixture?.room && deleteRoom(db, fixture.roomId),
+  ({ db, circuit }) =>
+    circuit?.observations[0] && deleteObservation(db, circuit.observations[0].id),
+  ({ db, circuit, startSlot }) =>
+    circuit && isAccepted(editCircuit(db, circuit.id, { startSlot }, { swap: true })),
+  ({ db, fixture, circuit }) =>
+    fixture && editFixture(db, fixture.id, { important: true, circuitId: circuit?.id }),
+  ({ home, circuit }) => home.fixture("Outlet", "Den", { circuitId: circuit?.id }),
+];
+
+const nameOf = ({ id, circuitId = id, slotName }) => `${slotName} ${circuitId}`;
+
+const isAtOrBelow = (circuit, top) =>
+  Boolean(circuit) && (circuit === top || isAtOrBelow(circuit.panel.feeder, top));
+
+async function startWalk() {
+  const home = await openKitchenWalk();
+  const { below } = await addSubPanel(home);
+  await home.link(home.toaster, home.nine);
+  await home.fixture("Oxygen", "Den", { important: true, circuitId: below });
+  await home.fixture("Freezer", null, { important: true });
+  const cabin = await startProperty(home.db, "Cabin");
+  await cabin.circuit(await cabin.panel(), 1);
+  // What the user has done and been told, kept apart from the app's own draft.
+  const user = { off: new Set(), foundOff: new Set(), warnedHere: [], warnedEver: [] };
+  return { home, cabin, user, walker: home.walker };
+}
+
+async function leaveAndReturn({ home, cabin, walker, user }, rolls) {
+  await walker.restart();
+  const { circuits, fixtures } = home.house();
+  const chosen = { circuit: pick(circuits, rolls[1]), fixture: pick(fixtures, rolls[2]) };
+  const startSlot = pick([7, 9, 11], rolls[3]);
+  await pick(MEANWHILE, rolls[0])({ db: home.db, home, startSlot, ...chosen });
+
+  const circuitId = pick(home.house().circuits, rolls[3])?.id;
+  const target = pick([{}, {}, { circuitId }, { circuitId }, {}], rolls[2]);
+  if (target.circuitId) user.warnedHere = [];
+  await walker.open(rolls[1] % 12 === 0 ? { propertyId: cabin.propertyId } : target);
+}
+
+async function pressButton({ walker, user }, rolls) {
+  const stage = walker.stage();
+  const button = pick([...BUTTONS[stage], ...(walker.draft()?.receipt ? ["undo"] : [])], rolls[0]);
+  if (button === "open") {
+    user.warnedEver = [];
+    return walker.open();
+  }
+  const { circuits, fixtures, rooms } = walker.house();
+  const circuit = walker.circuit();
+  const warned = stage === "warning" ? walker.warnings().fixtures.map(({ id }) => id) : [];
+  user.warnedEver.push(...warned);
+  user.warnedHere = button === "goAhead" ? warned : [];
+
+  if (button === "switchedOff") {
+    user.off = new Set([nameOf(circuit)]);
+    user.foundOff.delete(nameOf(circuit));
+  }
+  if (button === "alreadyOff") {
+    user.off.delete(nameOf(circuit));
+    user.foundOff.add(nameOf(circuit));
+  }
+  if (button === "backOn") user.off.clear();
+
+  const subjects = [...fixtures.map(({ id }) => ({ fixtureId: id })), { areaText: "Porch" }];
+  const withChoices = {
+    choose: () => circuits.length > 0 && walker.choose(pick(circuits, rolls[1]).id),
+    tick: () => walker.tick(pick(subjects, rolls[1]), pick(subjects, rolls[2])),
+    openRoom: () => walker.press(walkdown.entered({ roomId: pick(rooms, rolls[1])?.id ?? null })),
+    save: () =>
+      walker.save(
+        pick([LOST, LOST, STILL, UNSURE], rolls[1]),
+        pick(["more", "done", "nextBreaker"], rolls[2]),
+      ),
+    relink: () => walker.relink(rolls[1] % 2 === 0),
+  };
+  return (withChoices[button] ?? walker[button])();
+}
+
+function expectReminders({ walker, user }) {
+  const toSwitchOn = walker.reminded().filter(({ unsure }) => !unsure);
+  expect(toSwitchOn.map(nameOf)).toEqual([...user.off]);
+  expect(toSwitchOn.map(nameOf).filter((name) => user.foundOff.has(name))).toEqual([]);
+  const names = walker.reminded().map(nameOf);
+  expect(names).toEqual([...new Set(names)]);
+}
+
+function expectWarnedFirst({ walker, user }) {
+  const { fixtures, circuitById } = walker.house();
+  const isCut = (circuit) => isAtOrBelow(circuit, walker.circuit());
+  const unwarned = fixtures.filter(({ id, important, circuit, observations }) => {
+    const seenDark = observations.some(
+      ({ result, circuitId }) => result === LOST && isCut(circuitById.get(circuitId)),
+    );
+    if (isCut(circuit) || seenDark) return important && !user.warnedHere.includes(id);
+    return important && !circuit && !user.warnedEver.includes(id);
+  });
+  expect(unwarned.map(({ name }) => name)).toEqual([]);
+}
+
+function expectRecordsPresent({ walker, user }) {
+  const { circuitById, fixtureById, roomById } = walker.house();
+  const { ticks, next, receipt, roomId, off } = walker.draft();
+  const stage = walker.stage();
+  const ticked = [...ticks, ...(next?.ticks ?? [])].filter(({ fixtureId }) => fixtureId);
+  expect(ticked.filter(({ fixtureId }) => !fixtureById.has(fixtureId))).toEqual([]);
+
+  if (stage === "circuit") expect(walker.reminded()).toEqual([]);
+  if (stage === "warning" || stage === "switchOff") {
+    expect(nameOf(next.breaker)).toBe(nameOf(walker.circuit()));
+    expect(off.map(nameOf)).not.toContain(nameOf(next.breaker));
+  }
+  if (stage === "fixture" || stage === "result") {
+    expect([nameOf(walker.circuit())]).toEqual([...user.off]);
+    expect(!roomId || roomById.has(roomId)).toBe(true);
+  }
+  if (stage === "result") expect(ticks.length).toBeGreaterThan(0);
+  if (stage === "relink") {
+    const [{ id, from }] = receipt.linkedElsewhere;
+    expect(fixtureById.get(id).circuit.id).toBe(from);
+    expect(circuitById.has(receipt.circuitId)).toBe(true);
+  }
+}
+
+test("whatever is pressed, reminders hold, warnings come first and no record is missing", async () => {
+  const stagesMet = new Set();
+  const roll = fc.noBias(fc.nat(9999));
+  const step = fc.record({ leaves: roll, rolls: fc.tuple(roll, roll, roll, roll) });
+  const steps = fc.array(step, { minLength: 100, maxLength: 100 });
+
+  const property = fc.asyncProperty(steps, async (chosen) => {
+    const walk = await startWalk();
+    for (const { leaves, rolls } of chosen) {
+      await (leaves % 6 === 0 ? leaveAndReturn : pressButton)(walk, rolls);
+      const stage = walk.walker.stage();
+      stagesMet.add(stage);
+      expectReminders(walk);
+      if (stage === "switchOff") expectWarnedFirst(walk);
+      if (stage !== "closed") expectRecordsPresent(walk);
+    }
+  });
+  await fc.assert(property, { seed: 5, numRuns: 25, endOnFailure: true });
+  expect(stagesMet).toEqual(new Set(Object.keys(BUTTONS)));
+});

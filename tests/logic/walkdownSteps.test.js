@@ -1,0 +1,167 @@
+import { nextToTest } from "../../src/rules/walkdownPlan.js";
+import { summaryLines } from "../../src/rules/walkdownSummary.js";
+import { walkdown } from "../../src/store/walkdownSlice.js";
+import { LOST, refusalOf, STILL, tickTheClock } from "./support/helpers.js";
+import { addSubPanel } from "./support/kitchen.js";
+import { openKitchenWalk } from "./support/kitchenWalk.js";
+
+tickTheClock();
+
+let home, walker, seven, nine, toaster;
+beforeEach(async () => {
+  home = await openKitchenWalk();
+  ({ walker, seven, nine, toaster } = home);
+});
+
+const linkOf = (fixtureId) => home.db.records.fixtures.get(fixtureId).circuitId;
+
+describe("saving a result", () => {
+  beforeEach(() => home.switchOff(seven, toaster, home.lamp));
+
+  test("no result is preselected, and a save without one keeps what was entered", async () => {
+    expect(walker.draft()).toMatchObject({ step: 3, result: null, link: true });
+    await walker.press(walkdown.entered({ note: "Flickered" }));
+    expect((await refusalOf(walker.save(null))).result).toMatch(/Choose/);
+    expect(walker.draft()).toMatchObject({ step: 3, note: "Flickered", ticks: { length: 2 } });
+  });
+
+  test("“Save and next” saves each tick and returns to step 2 on the same circuit", async () => {
+    await walker.save(LOST);
+    expect(home.read()).toMatchObject({ status: "observed", observations: { length: 2 } });
+    expect([linkOf(toaster), linkOf(home.light)]).toEqual([seven, null]);
+    expect(walker.draft()).toMatchObject({ step: 2, circuitId: seven, ticks: [], result: null });
+  });
+
+  test("“Done” saves, reminds, and then ends the walkdown", async () => {
+    await walker.save(LOST, "done");
+    expect([walker.stage(), walker.instruction()]).toEqual(["switchBack", "Switch 7 back on"]);
+    await walker.backOn();
+    await walker.restart();
+    expect(walker.draft()).toBeNull();
+    expect(home.read().status).toBe("observed");
+  });
+
+  test("“Next breaker” saves and moves on with one prompt", async () => {
+    await walker.save(LOST, "nextBreaker");
+    expect(walker.instruction()).toBe("Switch 7 back on, then 9 off");
+    await walker.switchedOff();
+    expect(walker.reminder()).toBe("Breaker 9 may still be off.");
+  });
+
+  test("Undo takes back the observations and links, and returns to step 3", async () => {
+    const before = home.db.records;
+    await walker.save(LOST, "nextBreaker");
+    await walker.undo();
+    expect(home.db.records).toEqual(before);
+    expect(walker.stage()).toBe("result");
+    expect(walker.draft()).toMatchObject({ circuitId: seven, ticks: { length: 2 }, result: null });
+  });
+
+  test("a conflict is reported at once, and the user can go on", async () => {
+    await home.see(toaster, STILL);
+    await walker.save(LOST);
+    expect(walker.draft().receipt.conflicts).toMatchObject([{ reason: "disagree" }]);
+    expect(walker.stage()).toBe("fixture");
+  });
+
+  test.each([
+    ["Keep", false],
+    ["Move", true],
+  ])("a fixture linked elsewhere: %s, then Undo", async (_, moved) => {
+    await home.link(toaster, nine);
+    await walker.save(LOST);
+    expect(walker.stage()).toBe("relink");
+    await walker.relink(moved);
+    expect([walker.stage(), linkOf(toaster)]).toEqual(["fixture", moved ? seven : nine]);
+    await walker.undo();
+    expect(linkOf(toaster)).toBe(nine);
+  });
+});
+
+describe("the next breaker", () => {
+  test("is the next untested one, wrapping round, and never one that was skipped", async () => {
+    await home.observe(home.eleven, toaster, LOST);
+    expect(nextToTest(home.house(), walker.draft()).slotName).toBe("7");
+    await walker.choose(nine);
+    await walker.skip();
+    expect(walker.instruction()).toBe("Switch 7 off");
+    await walker.skip();
+    expect(walker.stage()).toBe("closed");
+  });
+
+  test("is named with its panel when that changes", async () => {
+    await addSubPanel(home);
+    await home.switchOff(home.eleven);
+    await walker.skip();
+    expect(walker.instruction()).toBe("Switch Main 11 back on, then Garage 1 off");
+  });
+
+  test("is never below a feeder that was found off", async () => {
+    const { feeder } = await addSubPanel(home);
+    await walker.choose(feeder);
+    await walker.alreadyOff();
+    await walker.skip();
+    expect(walker.instruction()).toBe("Switch 7 off");
+  });
+});
+
+describe("reminders", () => {
+  test.each(["done", "back"])("%s in step 2 reminds the user", async (wayOut) => {
+    await home.switchOff(seven);
+    await walker[wayOut]();
+    expect([walker.stage(), walker.instruction()]).toEqual(["switchBack", "Switch 7 back on"]);
+  });
+
+  test.each([
+    ["at the prompt", () => walker.choose(seven)],
+    ["in step 2", () => home.switchOff(seven)],
+  ])("a breaker found already off %s is not to be switched on", async (_, reach) => {
+    await reach();
+    await walker.alreadyOff();
+    expect(walker.instruction()).toBe("Switch 9 off");
+    expect(summaryLines(home.house(), walker.draft())).toContain(
+      "Found already off and left that way: breaker 7.",
+    );
+  });
+
+  test("one found off, then tested after all, is no longer said to be left off", async () => {
+    await walker.choose(seven);
+    await walker.alreadyOff();
+    await walker.open({ circuitId: seven });
+    await walker.switchedOff();
+    expect(summaryLines(home.house(), walker.draft()).join()).not.toContain("already off");
+  });
+
+  test.each(["back", "skip"])(
+    "reopening a breaker that is still off, then %s, keeps its reminder",
+    async (wayOut) => {
+      await home.switchOff(seven);
+      await walker.skip();
+      await walker.open({ circuitId: seven });
+      await walker[wayOut]();
+      expect(walker.instruction()).toMatch(/^Switch 7 back on/);
+    },
+  );
+
+  test("one prompt never asks for the same breaker both on and off", async () => {
+    await home.switchOff(seven);
+    await walker.open({ circuitId: home.eleven });
+    await walker.skip();
+    expect(walker.instruction()).toBe("Switch 7 off");
+    await walker.skip();
+    expect(walker.instruction()).toBe("Switch 7 back on, then 9 off");
+  });
+});
+
+test("the summary says what was learned and what is left", async () => {
+  await home.observe(home.eleven, home.lamp, STILL);
+  await walker.press(walkdown.closed());
+  await walker.open();
+  await home.switchOff(seven, toaster, home.light);
+  await walker.save(LOST);
+  expect(summaryLines(home.house(), walker.draft())).toEqual([
+    "You recorded 2 observations on 1 breaker.",
+    "1 breaker still to test.",
+    "1 tested breaker is unresolved.",
+  ]);
+});
