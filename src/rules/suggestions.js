@@ -7,7 +7,7 @@ import {
   ROOM_NAMES,
 } from "./homeNames.js";
 import { LIMITS } from "./limits.js";
-import { findByName, nameKey, searchKey } from "./text.js";
+import { cleanLine, findByName, nameKey, searchKey } from "./text.js";
 
 const KIND_BY_DEVICE = new Map(
   Object.entries(DEVICES_BY_KIND).flatMap(([kind, names]) => names.map((n) => [nameKey(n), kind])),
@@ -37,7 +37,8 @@ export function freeName(fixtures, name) {
   let free = name;
   for (let number = 2; taken.has(nameKey(free)); number += 1) {
     const suffix = ` ${number}`;
-    free = withoutNumber(name).slice(0, LIMITS.name - suffix.length) + suffix;
+    // Cleaned as it will be stored, since the cut may fall on a space or inside an emoji.
+    free = cleanLine(withoutNumber(name).slice(0, LIMITS.name - suffix.length) + suffix);
   }
   return free;
 }
@@ -58,10 +59,19 @@ const usualDevices = (roomName) =>
 
 export const mentions = (label, name) => searchKey(label).includes(searchKey(name));
 
+const spacedWords = (text) =>
+  ` ${searchKey(text)
+    .replace(/[\s,.:;/&+()'"-]+/g, " ")
+    .trim()} `;
+
+/** By whole words, plural or not: "Bedrooms" names Bedroom, and "Garden" does not name Den. */
+export const labelNames = (label, name) =>
+  [name, `${name}s`].some((form) => spacedWords(label).includes(spacedWords(form)));
+
 /** Devices that suit a room, those in the circuit's label first. The order holds as they are added. */
 export function devicesFor(room, label) {
   const usual = room ? usualDevices(room.name) : ANY_ROOM_DEVICES;
-  const inLabel = (name) => new RegExp(`\\b${searchKey(name)}s?\\b`).test(searchKey(label));
+  const inLabel = (name) => labelNames(label, name);
   const named = Object.values(DEVICES_BY_KIND).flat().filter(inLabel);
   return distinctNames([...named, ...usual]);
 }
@@ -87,7 +97,7 @@ export function roomNames(house, usedNames = []) {
 /** Rooms that a circuit's label names come first, then those where its device usually is. */
 export const likelyRoomsFirst = (rooms, label) =>
   sortBy(rooms, ({ name }) => {
-    if (mentions(label, name)) return 0;
+    if (labelNames(label, name)) return 0;
     return usualDevices(name).some((device) => nameKey(device) === nameKey(label)) ? 1 : 2;
   });
 

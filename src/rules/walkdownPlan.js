@@ -4,7 +4,7 @@ import { isTested, lostPower, placeKey } from "./evidence.js";
 import { feedersAbove, withCircuitsBelow } from "./feeders.js";
 import { placeNameIn } from "./house.js";
 import { LIMITS } from "./limits.js";
-import { devicesFor, mentions, roomNames } from "./suggestions.js";
+import { devicesFor, labelNames, roomNames } from "./suggestions.js";
 import { listOf, nameKey } from "./text.js";
 
 /** The circuits found already off, with all that they feed: testing those would prove nothing. */
@@ -52,7 +52,7 @@ export function startingRoom(house, { fixtures, label }) {
 
   // "Main bedroom" must not open Bedroom just because that is the only one entered so far.
   const everyRoom = [...house.rooms, ...roomNames(house).map((name) => ({ name }))];
-  const named = everyRoom.filter(({ name }) => mentions(label, name));
+  const named = everyRoom.filter(({ name }) => labelNames(label, name));
   const [longest] = sortBy(named, ({ name }) => -name.length);
   if (longest) return longest.id ? longest : null;
 
