@@ -20,8 +20,6 @@ export const viewStyles = (palette) => ({
   },
   mapKeyEntry: { ...row, gap: 5 },
   mapCaption: {
-    flexDirection: "row",
-    gap: 8,
     paddingHorizontal: GUTTER,
     paddingVertical: 2,
     borderTopWidth: 1,
@@ -29,6 +27,6 @@ export const viewStyles = (palette) => ({
     backgroundColor: palette.surface,
   },
   mapCaptionBody: { flexGrow: 1, justifyContent: "center" },
-  selfCentred: { alignSelf: "center" },
+  mapCaptionScroll: { alignSelf: "stretch" },
   mapTools: { ...row, gap: 8 },
 });

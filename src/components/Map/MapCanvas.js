@@ -37,14 +37,18 @@ export function MapCanvas({ panel, view, choice, onChoose, ref }) {
     fit: () => camera.set(fitted(frame)),
   }));
 
-  const pinch = Gesture.Pinch()
-    .withTestId("map-pinch")
-    .onChange(({ scaleChange, focalX, focalY }) => {
-      camera.set(zoomed(camera.get(), frame, scaleChange, { x: focalX, y: focalY }));
-    });
+  // A browser gives the focal point within the page, and a phone within the view.
+  const focalOrigin = useSharedValue({ x: 0, y: 0 });
+  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+    const { x, y } = focalOrigin.get();
+    camera.set(zoomed(camera.get(), frame, scaleChange, { x: focalX - x, y: focalY - y }));
+  });
   const pan = Gesture.Pan()
     .averageTouches(true)
     .minDistance(TAP_SLOP)
+    .onBegin(({ x, y, absoluteX, absoluteY }) => {
+      if (ON_WEB) focalOrigin.set({ x: absoluteX - x, y: absoluteY - y });
+    })
     .onChange(({ changeX, changeY }) => {
       camera.set(moved(camera.get(), frame, changeX, changeY));
     });

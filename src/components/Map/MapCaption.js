@@ -6,26 +6,29 @@ import { useTextScale } from "../../device/textSize";
 import { IconButton } from "../Common/Buttons.js";
 import { Words } from "../Common/Words.js";
 
-/** The singled-out paths in words. Its height is fixed, so that a tap never moves the map. */
-export function MapCaption({ text, circuitId }) {
+/** The singled-out paths in words. `fixed` gives it three lines, so that a tap never resizes the map. */
+export function MapCaption({ text, circuitId, fixed }) {
   const { sheet } = useLook();
   const openDetail = useOpenDetail();
-  const height = 25 + 40 * useTextScale();
+  const height = 5 + 60 * useTextScale();
   return (
-    <View style={[sheet.mapCaption, { height }]}>
-      <ScrollView key={text} tabIndex={0} contentContainerStyle={sheet.mapCaptionBody}>
+    <View style={[sheet.inline, fixed && [sheet.mapCaption, { height }]]}>
+      <ScrollView
+        key={text}
+        tabIndex={0}
+        style={sheet.mapCaptionScroll}
+        contentContainerStyle={sheet.mapCaptionBody}
+      >
         <Words testID="map-caption" kind="detail" tone={text ? "ink" : "quiet"}>
           {text ?? "Tap a breaker or a room to single out its paths."}
         </Words>
       </ScrollView>
       {circuitId && (
-        <View style={sheet.selfCentred}>
-          <IconButton
-            label="Open circuit"
-            icon="chevron-right"
-            onPress={() => openDetail("CircuitDetail", { circuitId })}
-          />
-        </View>
+        <IconButton
+          label="Open circuit"
+          icon="chevron-right"
+          onPress={() => openDetail("CircuitDetail", { circuitId })}
+        />
       )}
     </View>
   );

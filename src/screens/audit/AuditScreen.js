@@ -11,6 +11,7 @@ import { TabPage } from "../../components/Common/TabPage.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { useLook } from "../../context/LookContext.js";
+import { useIsCramped } from "../../context/PaneContext.js";
 import { leftToDo } from "../../rules/evidence.js";
 import { unresolvedText } from "../../rules/evidenceWords.js";
 import { countOf, dotted } from "../../rules/text.js";
@@ -63,6 +64,7 @@ export function AuditScreen() {
   const house = useHouse();
   const dispatch = useDispatch();
   const openDetail = useOpenDetail();
+  const cramped = useIsCramped();
   const shown = useSelector((state) => selectAuditPart(state, house.id));
 
   if (house.circuits.length === 0) {
@@ -78,6 +80,9 @@ export function AuditScreen() {
   }
 
   const parts = partsOf(house);
+  const traceButton = (
+    <Button label="Outage trace" kind="main" onPress={() => openDetail("OutagePicker")} />
+  );
   const high = house.circuits.filter(({ load }) => load.high).length;
   return (
     <TabPage
@@ -86,10 +91,11 @@ export function AuditScreen() {
       footer={
         <>
           <PlanningBanner />
-          <Button label="Outage trace" kind="main" onPress={() => openDetail("OutagePicker")} />
+          {!cramped && traceButton}
         </>
       }
     >
+      {cramped && traceButton}
       <View role="radiogroup" aria-label="Show" style={sheet.wrap}>
         {Object.entries(parts).map(([part, { label }]) => (
           <Chip

@@ -94,16 +94,19 @@ const sectionsOf = (trace) => [
   },
 ];
 
+function scopeText(house, selected, { subPanels }) {
+  const breakers = selected.map((circuit) => breakerName(house, circuit));
+  const names = subPanels.map(({ name }) => name);
+  const below = names.length > 0 ? `, and so every circuit on ${listOf(names, 4)}` : "";
+  return `With ${listOf(breakers, 6)} off${below}. Only what has been recorded is listed.`;
+}
+
 export function OutageScreen({ route }) {
   const house = useHouse();
   const selected = route.params.circuitIds.flatMap((id) => house.circuitById.get(id) ?? []);
   if (selected.length === 0) return <Gone />;
 
   const trace = traceOutage(house, selected);
-  const subPanels = listOf(
-    trace.subPanels.map(({ name }) => name),
-    4,
-  );
   return (
     <Page
       title="Outage trace"
@@ -113,14 +116,7 @@ export function OutageScreen({ route }) {
       list={sectionList(sectionsOf(trace))}
       footer={<PlanningBanner>Things that are not listed may lose power too.</PlanningBanner>}
     >
-      {(selected.length > 1 || trace.subPanels.length > 0) && (
-        <Aside>
-          {`With ${listOf(
-            selected.map((circuit) => breakerName(house, circuit)),
-            6,
-          )} off${subPanels && `, and so every circuit on ${subPanels}`}.`}
-        </Aside>
-      )}
+      <Aside>{scopeText(house, selected, trace)}</Aside>
       {trace.isEmpty && (
         <Notice
           tone="warn"

@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Button, IconButton } from "../../components/Common/Buttons.js";
 import { Gone } from "../../components/Common/Gone.js";
@@ -13,6 +13,7 @@ import { MapKey } from "../../components/Map/MapKey.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { useLook } from "../../context/LookContext.js";
+import { useIsCramped } from "../../context/PaneContext.js";
 import { useTextScale } from "../../device/textSize";
 import { circuitPathsText, placePathsText } from "../../rules/mapPaths.js";
 import { LARGE_TEXT } from "../../styles/views.js";
@@ -30,6 +31,8 @@ function choiceText(panel, choice) {
 
 function DrawnMap({ panel, onLeave }) {
   const { sheet } = useLook();
+  const windowHeight = useWindowDimensions().height;
+  const still = !useIsCramped();
   const canvas = useRef(null);
   const [view, setView] = useState(null);
   const [tapped, setTapped] = useState(null);
@@ -46,7 +49,7 @@ function DrawnMap({ panel, onLeave }) {
   return (
     <Page
       {...headingOf(panel)}
-      still
+      still={still}
       pinned={<MapKey />}
       footer={
         <View style={sheet.mapTools}>
@@ -67,10 +70,14 @@ function DrawnMap({ panel, onLeave }) {
         </View>
       }
     >
-      <View testID="map-viewport" style={sheet.fill} onLayout={measure}>
+      <View
+        testID="map-viewport"
+        style={still ? sheet.fill : [sheet.edgeToEdge, { height: windowHeight * 0.6 }]}
+        onLayout={measure}
+      >
         {view && <MapCanvas ref={canvas} {...{ panel, view, choice }} onChoose={setTapped} />}
       </View>
-      <MapCaption text={text} circuitId={choice?.circuitId} />
+      <MapCaption fixed={still} text={text} circuitId={choice?.circuitId} />
     </Page>
   );
 }

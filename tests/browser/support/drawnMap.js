@@ -1,0 +1,46 @@
+/** Runs in the page. Reads the map as an eye would: each line's shape, and the boxes at its ends. */
+function readLines(whole) {
+  const boxes = [...whole.querySelectorAll("rect")].map((rect) => ({
+    bounds: rect.getBBox(),
+    rows: [...rect.parentNode.querySelectorAll("text")].map((text) => text.textContent),
+  }));
+  const rowsAt = ([x, y]) =>
+    boxes.find(
+      ({ bounds }) =>
+        Math.abs(x - bounds.x - bounds.width / 2) <= bounds.width / 2 + 0.1 &&
+        Math.abs(y - bounds.y - bounds.height / 2) <= bounds.height / 2,
+    )?.rows;
+
+  return [...whole.querySelectorAll("path")].map((path) => {
+    const points = path.getAttribute("d").slice(1).split("L");
+    const ends = [points[0], points.at(-1)].map((point) => point.split(" ").map(Number));
+    const shape = [
+      points.length > 2 ? "zig-zag" : "straight",
+      getComputedStyle(path).strokeDasharray !== "none" && "dashed",
+      path.parentNode !== whole && path.parentNode.textContent,
+    ];
+    return { from: rowsAt(ends[0]), to: rowsAt(ends[1]), shape: shape.filter(Boolean).join(" ") };
+  });
+}
+
+const MEANINGS = { straight: "observed", "straight dashed": "unverified", "zig-zag !": "conflict" };
+
+/** The drawn paths as sorted "7 → Kitchen: observed" entries, by each breaker's first slot. */
+export async function drawnPaths(app, part = "map-whole") {
+  const lines = await app.part(part).evaluate(readLines);
+  return lines
+    .map(({ from, to, shape }) => {
+      const place = to?.join(" ") ?? "no room recorded";
+      return `${/^\w+/.exec(from[0])} → ${place}: ${MEANINGS[shape]}`;
+    })
+    .sort();
+}
+
+/** The same entries, from the rows of the Text view. */
+export const writtenPaths = (rows) =>
+  rows
+    .flatMap((row) => {
+      const [, slot, ends] = /^Slot (\w+).* → (.*)$/.exec(row);
+      return ends.split("; ").map((end) => `${slot} → ${end}`);
+    })
+    .sort();
