@@ -6,7 +6,13 @@ import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { useLook } from "../../context/LookContext.js";
 import { groupBy, sortBy } from "../../rules/collections.js";
-import { fixturesIn, likelyRoomsFirst, mentions, roomNames } from "../../rules/suggestions.js";
+import {
+  fixturesIn,
+  labelNames,
+  likelyRoomsFirst,
+  mentions,
+  roomNames,
+} from "../../rules/suggestions.js";
 import { dotted, findByName } from "../../rules/text.js";
 import { NO_ROOM } from "../../rules/walkdownDraft.js";
 import { fixturesAmong } from "../../rules/walkdownResult.js";
@@ -31,7 +37,7 @@ function roomChoices(house, circuit, { roomId, ticks }) {
   const rank = ({ id, name }) => {
     if (id && id === roomId) return 0;
     if (ticked.has(id) || linked.has(id)) return 1;
-    return id || mentions(circuit.label, name) ? 2 : 3;
+    return id || labelNames(circuit.label, name) ? 2 : 3;
   };
   const likely = likelyRoomsFirst([...house.rooms, ...roomless, ...suggested], circuit.label);
   return sortBy(likely, rank).map(({ id, name }) => ({ id, name, ticks: ticked.get(id)?.length }));
