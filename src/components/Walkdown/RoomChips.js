@@ -69,7 +69,7 @@ export function RoomChips({ circuit, draft }) {
   const chipFor = ({ id, name, ticks }) =>
     id ? (
       <Chip
-        key={name}
+        key={id}
         label={dotted(name, ticks)}
         chosen={id === draft.roomId}
         onPress={() => open(id)}
@@ -92,7 +92,7 @@ export function RoomChips({ circuit, draft }) {
         ref={strip}
         horizontal
         data={choices}
-        keyExtractor={({ id, name }) => (id === NO_ROOM ? id : `room:${name}`)}
+        keyExtractor={({ id, name }) => id ?? name}
         renderItem={({ item }) => chipFor(item)}
         initialNumToRender={6}
         showsHorizontalScrollIndicator={false}
