@@ -18,6 +18,10 @@ const SettingsScreen = loadOnFirstUse(
   () => import("../screens/settings/SettingsScreen.js"),
   "SettingsScreen",
 );
+const FILE_SCREENS = ["Files", "Import", "Backup", "Restore"].map((name) => ({
+  name,
+  component: loadOnFirstUse(() => import("../screens/files/index.js"), `${name}Screen`),
+}));
 
 const guardScreen = ({ navigation, children }) => (
   <CrashGuard navigation={navigation}>{children}</CrashGuard>
@@ -49,6 +53,9 @@ export function RootStack() {
             <Stack.Screen name="Property" component={PropertyTabs} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Safety" component={SafetyScreen} />
+            {FILE_SCREENS.map((screen) => (
+              <Stack.Screen key={screen.name} {...screen} />
+            ))}
           </>
         )}
       </Stack.Navigator>

@@ -42,6 +42,7 @@ export function PropertiesScreen({ navigation }) {
       subtitle="Everything stays on this device"
       onBack={null}
       menu={[
+        { label: "Files", icon: "folder", onPress: () => navigation.navigate("Files") },
         { label: "Settings", icon: "settings", onPress: () => navigation.navigate("Settings") },
       ]}
       list={{
@@ -56,7 +57,12 @@ export function PropertiesScreen({ navigation }) {
           />
         ),
       }}
-      footer={<Button label="Add property" kind="main" onPress={addAndOpen} />}
+      footer={
+        <>
+          <Button label="Add property" kind="main" onPress={addAndOpen} />
+          <Button label="Import worksheet" onPress={() => navigation.navigate("Import")} />
+        </>
+      }
     >
       <Banner
         title="Know what every breaker controls"

@@ -10,6 +10,7 @@ import { useLook } from "../../context/LookContext.js";
 import { POWER_UNITS } from "../../rules/loadWords.js";
 import { SAFETY_LINE } from "../../rules/safety.js";
 import { saveSetting } from "../../services/settings.js";
+import { BackupCard } from "../files/BackupCard.js";
 
 const APPEARANCES = { system: "Match device", light: "Light", dark: "Dark" };
 
@@ -40,6 +41,9 @@ export function SettingsScreen({ navigation }) {
     <Page title="Settings">
       <SettingCard title="Appearance" setting="appearance" labels={APPEARANCES} />
       <SettingCard title="Units" setting="units" labels={POWER_UNITS} />
+      <BackupCard>
+        <Button label="Open Files" onPress={() => navigation.navigate("Files")} />
+      </BackupCard>
       <Card title="Safety">
         <Words>{SAFETY_LINE}</Words>
         <Button label="Read the safety text" onPress={() => navigation.navigate("Safety")} />

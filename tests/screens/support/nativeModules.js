@@ -13,3 +13,34 @@ jest.mock("expo-keep-awake", () => ({
 }));
 // expo-sqlite's inspector looks for a development server, which tests do not have.
 jest.mock("../../../node_modules/expo-sqlite/src/SQLiteDevToolsClient");
+// phoneFiles.js gives these three their behaviour.
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("expo-crypto", () => ({
+  getRandomValues: (bytes) => require("node:crypto").randomFillSync(bytes),
+}));
+// As WebCrypto, except that a failed tag is a plain native error.
+jest.mock("react-native-quick-crypto", () => {
+  const { subtle } = require("node:crypto").webcrypto;
+  return {
+    subtle: {
+      importKey: (...args) => subtle.importKey(...args),
+      deriveKey: (...args) => subtle.deriveKey(...args),
+      encrypt: (...args) => subtle.encrypt(...args),
+      decrypt: (...args) =>
+        subtle.decrypt(...args).catch(() => Promise.reject(new Error("Cipher.final(...): failed"))),
+    },
+  };
+});
+// Node's Buffer makes this library trust the global TextDecoder, which here is Expo's and lacks
+// UTF-16. Phones have no Buffer, so it looks at its surroundings without one.
+jest.mock("../../../node_modules/@exodus/bytes/fallback/platform.native.js", () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const platform = jest.requireActual(
+    "../../../node_modules/@exodus/bytes/fallback/platform.native.js",
+  );
+  globalThis.Buffer = Buffer;
+  return platform;
+});

@@ -1,0 +1,81 @@
+import { UNLABELLED } from "../rules/circuitWords.js";
+import { circuitFields } from "../rules/fields.js";
+import { circuitProblem } from "../rules/fit.js";
+import { LIMITS } from "../rules/limits.js";
+import { lastSlotOf, seatName, seatsOf } from "../rules/slots.js";
+import { nameKey } from "../rules/text.js";
+import { defaultVoltage, voltagesFor } from "../rules/voltage.js";
+import { causeOf, inQuotes, skipRow } from "./worksheetCells.js";
+import { rowFields } from "./worksheetRow.js";
+
+// These work on a panel of the plan: its own copy of `circuits`, and each of them in `bySeat`.
+
+const startOf = ({ startSlot, startHalf }) => seatName({ slot: startSlot, half: startHalf });
+
+const hasLabelOf = (circuit, { label }) => nameKey(label || UNLABELLED) === nameKey(circuit.label);
+
+export function seatCircuit(panel, circuit) {
+  panel.circuits.push(circuit);
+  for (const seat of seatsOf(circuit)) panel.bySeat.set(seatName(seat), circuit);
+}
+
+/** The circuit that a row is about: the one starting at its slot, or a later pole's by its label. */
+export function circuitFor(panel, values) {
+  const start = startOf(values);
+  const circuit = panel.bySeat.get(start);
+  if (!circuit || startOf(circuit) === start) return circuit;
+  return hasLabelOf(circuit, values) && !values.namesEveryPole ? circuit : undefined;
+}
+
+function circuitFrom(values) {
+  if (values.amps === null) skipRow("amps is blank, and no other row gives this circuit’s amps");
+  const poles = values.poles ?? (values.voltage === 240 ? 2 : 1);
+  if (!voltagesFor(poles)) skipRow(`a breaker has 1, 2 or 3 poles, not ${poles}`);
+  const voltage = values.voltage ?? defaultVoltage(poles);
+  return rowFields(circuitFields, { ...values, poles, voltage });
+}
+
+/** Adds the circuit that a row defines. Returns the cause if it cannot. */
+export function defineCircuit(panel, { number, values }) {
+  try {
+    const circuit = circuitFrom(values);
+    const last = lastSlotOf(circuit);
+    if (last <= LIMITS.slots) panel.slotsNeeded = Math.max(panel.slotsNeeded, last + (last % 2));
+    const problem = circuitProblem(panel, circuit, panel.circuits);
+    if (!problem) seatCircuit(panel, { ...circuit, row: number });
+    return problem?.cause;
+  } catch (error) {
+    return causeOf(error);
+  }
+}
+
+const sourceOf = ({ row }) => (row ? `row ${row}` : "the saved circuit");
+
+const RATING_VERBS = { poles: "disagree", amps: "disagree", voltage: "disagrees" };
+
+export function disagreement(circuit, values) {
+  const column = Object.keys(RATING_VERBS).find(
+    (name) => values[name] !== null && values[name] !== circuit[name],
+  );
+  if (!column) return null;
+  const figures = `${values[column]}, not ${circuit[column]}`;
+  return `${column} ${RATING_VERBS[column]} with ${sourceOf(circuit)} (${figures})`;
+}
+
+/** Adds a later row's notes to a new circuit. Returns what could not be taken as written. */
+export function mergeWords(circuit, values) {
+  const changes = [];
+  if (values.label && !hasLabelOf(circuit, values)) {
+    const kept = `${inQuotes(circuit.label)} from ${sourceOf(circuit)}`;
+    changes.push(`the label stays ${kept}, not ${inQuotes(values.label)}`);
+  } else if (values.isShortened && circuit.row) {
+    changes.push(`the label is shortened to ${LIMITS.name} characters and kept whole in the notes`);
+  }
+  if (circuit.notes.includes(values.notes)) return changes;
+
+  const notes = `${circuit.notes}\n${values.notes}`.trim();
+  if (!circuit.row) changes.push("the notes are left out, since import changes no saved circuit");
+  else if (notes.length > LIMITS.notes) changes.push("the notes are left out for lack of room");
+  else circuit.notes = notes;
+  return changes;
+}

@@ -1,0 +1,2 @@
+export const propertyOptions = ({ properties }) =>
+  [...properties.values()].map(({ id, name }) => ({ value: id, label: name }));

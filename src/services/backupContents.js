@@ -1,0 +1,140 @@
+import * as v from "valibot";
+
+import { SCHEMA_VERSION } from "../database/migrations.js";
+import { RECORD_TABLES } from "../database/tables.js";
+import { newerBackupError } from "../formats/backupEnvelope.js";
+import { fileError } from "../formats/fileError.js";
+import { groupBy, indexById } from "../rules/collections.js";
+import {
+  areaFields,
+  circuitFields,
+  fixtureFields,
+  panelFields,
+  propertyFields,
+  readFields,
+  resultFields,
+  roomFields,
+} from "../rules/fields.js";
+import { circuitProblem, feederProblem } from "../rules/fit.js";
+import { InputError } from "../rules/inputError.js";
+import { nameKey } from "../rules/text.js";
+
+const text = v.pipe(v.string(), v.nonEmpty());
+const optionalText = v.nullable(text);
+const whole = v.pipe(v.number(), v.safeInteger());
+// The latest moment that a Date can hold.
+const time = v.pipe(whole, v.minValue(0), v.maxValue(8.64e15));
+
+const table = (columns) => v.array(v.looseObject({ id: text, ...columns }));
+
+// Only the columns that the user never types are declared here. The rest follow FIELDS.
+const contentsShape = v.object({
+  savedAt: time,
+  tables: v.object({
+    properties: table({ createdAt: time, updatedAt: time }),
+    panels: table({ propertyId: text, sortIndex: whole }),
+    circuits: table({ panelId: text, updatedAt: time }),
+    rooms: table({ propertyId: text }),
+    deletedRooms: table({ propertyId: text }),
+    fixtures: table({ propertyId: text }),
+    observations: table({
+      circuitId: text,
+      fixtureId: optionalText,
+      areaText: optionalText,
+      observedAt: time,
+      subjectName: text,
+      roomId: optionalText,
+      roomName: optionalText,
+      slotName: text,
+    }),
+    settings: v.array(v.object({ key: text, value: v.string() })),
+  }),
+});
+
+const FIELDS = {
+  properties: propertyFields,
+  panels: panelFields,
+  circuits: circuitFields,
+  rooms: roomFields,
+  deletedRooms: roomFields,
+  fixtures: fixtureFields,
+  observations: resultFields,
+};
+
+function check(holds, cause) {
+  if (!holds) throw new InputError({ root: cause });
+}
+
+function checkUnique(rows, keyOf, what) {
+  check(new Set(rows.map(keyOf)).size === rows.length, `Two ${what} are the same.`);
+}
+
+function checkLinks({ properties, panels, circuits, rooms, deletedRooms, fixtures, observations }) {
+  for (const rows of [panels, rooms, deletedRooms, fixtures]) {
+    for (const row of rows.values()) {
+      check(properties.has(row.propertyId), `${row.name} belongs to no property.`);
+    }
+  }
+  for (const { panelId, label } of circuits.values()) {
+    check(panels.has(panelId), `${label} belongs to no panel.`);
+  }
+  for (const { name, propertyId, roomId, circuitId } of fixtures.values()) {
+    const isAtHome = (id, owner) => !id || owner?.propertyId === propertyId;
+    check(
+      isAtHome(roomId, rooms.get(roomId)) &&
+        isAtHome(circuitId, panels.get(circuits.get(circuitId)?.panelId)),
+      `The room or circuit of ${name} is not in its property.`,
+    );
+  }
+  for (const { circuitId, fixtureId, areaText } of observations.values()) {
+    check(circuits.has(circuitId), "An observation belongs to no circuit.");
+    check(!fixtureId !== !areaText, "An observation must name either a fixture or an area.");
+    if (areaText) readFields(areaFields, { name: areaText });
+  }
+}
+
+function checkPanels(records) {
+  const circuitsOf = groupBy(records.circuits.values(), ({ panelId }) => panelId);
+  for (const panel of records.panels.values()) {
+    const circuits = circuitsOf.get(panel.id) ?? [];
+    const checkFits = (problem) => check(!problem, `On ${panel.name}, ${problem?.cause}.`);
+    checkFits(feederProblem(panel, records));
+    for (const circuit of circuits) checkFits(circuitProblem(panel, circuit, circuits));
+  }
+}
+
+function checkedContents(contents) {
+  check(contents?.schemaVersion === SCHEMA_VERSION, "It does not name its format.");
+  const { output, issues } = v.safeParse(contentsShape, contents, { abortEarly: true });
+  check(!issues, `${issues && v.getDotPath(issues[0])} is missing or of the wrong type.`);
+  const { tables, savedAt } = output;
+
+  const records = {};
+  for (const name of Object.keys(RECORD_TABLES)) {
+    checkUnique(tables[name], ({ id }) => id, `ids in ${name}`);
+    const cleaned = tables[name].map((row) => Object.assign(row, readFields(FIELDS[name], row)));
+    records[name] = indexById(cleaned);
+  }
+  for (const name of ["panels", "rooms", "deletedRooms"]) {
+    checkUnique(
+      tables[name],
+      (row) => `${row.propertyId} ${nameKey(row.name)}`,
+      `names in ${name}`,
+    );
+  }
+  checkUnique(tables.settings, ({ key }) => key, "settings");
+  checkLinks(records);
+  checkPanels(records);
+  return { savedAt, records, settings: tables.settings };
+}
+
+/** A decrypted backup as `{ savedAt, records, settings }`, held to the same rules as the editors. */
+export function readContents(contents) {
+  if (contents?.schemaVersion > SCHEMA_VERSION) throw newerBackupError();
+  try {
+    return checkedContents(contents);
+  } catch (error) {
+    if (!(error instanceof InputError)) throw error;
+    throw fileError(`This backup holds records that the app cannot use. ${error.message}`);
+  }
+}

@@ -1,0 +1,53 @@
+import { planImport } from "../formats/worksheetPlan.js";
+import { panelFields, readFields } from "../rules/fields.js";
+import { houseIn } from "./guards.js";
+import { nextSortIndex } from "./panels.js";
+import { putProperty } from "./properties.js";
+import { takeOverPlaces } from "./rooms.js";
+
+async function addPlanned(tx, plan, propertyId, firstSortIndex) {
+  const newIds = new Map();
+  const idOf = (row) => {
+    if (!row.id && !newIds.has(row)) newIds.set(row, tx.newId());
+    return row.id ?? newIds.get(row);
+  };
+
+  const panels = plan.panels.map((panel, index) => ({
+    ...readFields(panelFields, panel),
+    id: idOf(panel),
+    propertyId,
+    sortIndex: firstSortIndex + index,
+  }));
+  const circuits = plan.circuits.map(({ fields, panel }) => ({
+    ...fields,
+    id: idOf(fields),
+    panelId: idOf(panel),
+    updatedAt: tx.now,
+  }));
+  const rooms = plan.rooms.map((room) => ({ ...room, id: idOf(room), propertyId }));
+  const fixtures = plan.fixtures.map(({ fields, circuit, room }) => ({
+    ...fields,
+    id: tx.newId(),
+    propertyId,
+    circuitId: idOf(circuit),
+    roomId: room && idOf(room),
+  }));
+
+  const added = { panels, circuits, rooms, fixtures };
+  for (const [table, rows] of Object.entries(added)) await tx.insert(table, rows);
+  return added;
+}
+
+/**
+ * Adds what is new in a worksheet of readWorksheet to the property `propertyId`, or without one to a
+ * new property called `name`. Resolves to that property's id and the plan that was carried out.
+ */
+export const importWorksheet = (db, worksheet, { propertyId, name, panelChoices }) =>
+  db.write(async (tx) => {
+    const house = propertyId ? houseIn(tx, propertyId) : null;
+    const targetId = house?.id ?? (await putProperty(tx, { name }));
+    const plan = planImport(worksheet, house, panelChoices);
+    const { rooms } = await addPlanned(tx, plan, targetId, house ? nextSortIndex(house) : 0);
+    if (house) await takeOverPlaces(tx, house, rooms);
+    return { propertyId: targetId, plan };
+  });
