@@ -1,5 +1,9 @@
+import { readFileSync } from "node:fs";
+
 import { LIMITS } from "../../../src/rules/limits.js";
+import { BACKUP_V1 } from "../../support/files.js";
 import { startProperty } from "../../support/records.js";
+import { pickWith, typePassword } from "./files.js";
 
 const asTyped = (name) => name;
 
@@ -105,7 +109,23 @@ async function walkdown({ app, open, back }) {
   await back();
 }
 
-export const TOURS = { firstRun, panels, otherTabs, walkdown };
+async function files({ app, at, open, back }) {
+  await app.menu("Files");
+  await at("Files");
+  await open("Save encrypted backup", "Save encrypted backup");
+  await back();
+  await pickWith(app, "Restore backup", "backup.json", readFileSync(BACKUP_V1));
+  await typePassword(app, "Password", "test1234");
+  await at("Restore backup");
+  await open("Open backup", "The backup holds");
+  await app.tap("Cancel");
+  const worksheet = readFileSync("tests/fixtures/worksheets/bad-rows.csv");
+  await pickWith(app, "Import worksheet", "Birch Road.csv", worksheet);
+  await at("Will be added");
+  await open("Import", "Import report");
+}
+
+export const TOURS = { firstRun, panels, otherTabs, walkdown, files };
 
 /** Walks one of TOURS, and awaits `visit(name)` on each screen. */
 export async function takeTour(app, tour, visit, named = asTyped) {
