@@ -1,8 +1,12 @@
 import { test as base, expect } from "@playwright/test";
+import { readFileSync } from "node:fs";
 
 import { openMemoryConnection } from "../../scripts/support/memoryConnection.js";
 import { openDatabase } from "../../src/database/database.js";
-import { startProperty } from "../support/records.js";
+import { backupFile } from "../../src/services/backups.js";
+import { openTestDatabase, startProperty } from "../support/records.js";
+import { seedSampleHouse } from "../support/sampleHouse.js";
+import { pickWith, typePassword } from "./support/files.js";
 import { startKillableBrowser } from "./support/killableBrowser.js";
 import { readStoredBytes } from "./support/storedDatabase.js";
 
@@ -49,6 +53,7 @@ async function kitchenToWalk(db) {
   const circuitId = await home.circuit(await home.panel(), 9);
   await home.fixture("Counter outlet", "Kitchen", { circuitId });
   for (const name of SAVES.flat()) await home.fixture(name, "Kitchen");
+  return db.records;
 }
 
 async function chooseLostPower(app, names) {
@@ -94,4 +99,65 @@ for (const [when, moment] of Object.entries(MOMENTS)) {
     await killDuring(() => app.tap("Save and next"), moment);
     expectSaved(await recordsAfterRestart(startBrowser), SAVES.slice(0, 2));
   });
+}
+
+const PASSWORD = "test1234";
+
+async function sampleBackup() {
+  const { db } = await openTestDatabase();
+  await seedSampleHouse(db);
+  return (await backupFile(db, crypto, { password: PASSWORD, repeated: PASSWORD }, 1)).bytes;
+}
+
+// Each brings in the sample house's 100 fixtures. `ownFixtures` is how many of the others stay.
+const BULK_WRITES = {
+  "an import": {
+    prepare: (app) =>
+      pickWith(
+        app,
+        "Import worksheet",
+        "Cabin.csv",
+        readFileSync("tests/fixtures/sample-house.csv"),
+      ),
+    start: "Import",
+    confirmation: "Import report",
+    ownFixtures: 7,
+  },
+  "a restore": {
+    async prepare(app) {
+      await app.menu("Files");
+      await pickWith(app, "Restore backup", "backup.json", await sampleBackup());
+      await typePassword(app, "Password", PASSWORD);
+      await app.tap("Open backup");
+    },
+    start: "Replace all data",
+    confirmation: "Backup restored",
+    ownFixtures: 0,
+  },
+};
+
+for (const [what, { prepare, start, confirmation, ownFixtures }] of Object.entries(BULK_WRITES)) {
+  test(`killed just after ${what} is confirmed, the app keeps all of it`, async ({
+    startBrowser,
+  }) => {
+    const { app, kill } = await startBrowser();
+    await app.launchWith(kitchenToWalk);
+    await prepare(app);
+    await app.tap(start);
+    await expect(app.named("heading", confirmation)).toBeVisible();
+    await kill();
+    expect((await recordsAfterRestart(startBrowser)).fixtures.size).toBe(100 + ownFixtures);
+  });
+
+  for (const [when, moment] of Object.entries(MOMENTS)) {
+    test(`killed in ${what} ${when}, the app keeps its records as they were`, async ({
+      startBrowser,
+    }) => {
+      const { app, killDuring } = await startBrowser();
+      const before = await app.launchWith(kitchenToWalk);
+      await prepare(app);
+      await killDuring(() => app.tap(start), moment);
+      expect(await recordsAfterRestart(startBrowser)).toEqual(before);
+    });
+  }
 }
