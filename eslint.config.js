@@ -52,7 +52,7 @@ const HERMES_LACKS = {
 };
 
 export default defineConfig([
-  { ignores: ["dist", ".expo", "android", "ios", "test-results"] },
+  { ignores: ["**/dist", ".expo", "android", "ios", "test-results"] },
   expoConfig,
   {
     rules: {
@@ -93,6 +93,7 @@ export default defineConfig([
     },
   },
   { ignores: ["App.js", "src/**"], languageOptions: { globals: globals.node } },
+  { files: ["bench/stopwatch.js"], languageOptions: { globals: globals.browser } },
   {
     files: ["tests/**"],
     ignores: ["tests/browser/**"],
