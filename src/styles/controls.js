@@ -3,6 +3,7 @@ import { TAP_TARGET } from "./layout.js";
 const centred = { flexDirection: "row", alignItems: "center", justifyContent: "center" };
 
 export const controlStyles = (palette) => ({
+  icon: { fontFamily: "feather", userSelect: "none" },
   pressed: { opacity: 0.65 },
   dimmed: { opacity: 0.45 },
   filled: { backgroundColor: palette.brandFill, borderColor: palette.brandFill },

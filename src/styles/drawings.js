@@ -1,4 +1,4 @@
-import { GUTTER } from "./layout.js";
+import { GUTTER, TAP_TARGET } from "./layout.js";
 
 export const TILE_GAP = 6;
 
@@ -13,7 +13,9 @@ export const drawingStyles = (palette) => ({
     borderRadius: 8,
     backgroundColor: palette.brandTint,
   },
+  stretchedTile: { flexGrow: 1 },
   tile: {
+    minHeight: TAP_TARGET,
     borderRadius: 18,
     borderWidth: 1,
     borderColor: palette.outline,

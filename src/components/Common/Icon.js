@@ -1,9 +1,21 @@
 import Feather from "@expo/vector-icons/Feather";
+import { Text } from "react-native";
 
 import { useLook } from "../../context/LookContext.js";
 
-/** Decoration only: the words beside it carry the meaning. */
+/**
+ * Decoration only: the words beside it carry the meaning. The font is loaded at start-up, so a bare
+ * Text does the work of Feather's own two components, in lists with dozens of icons.
+ */
 export function Icon({ name, tone = "brand", size = 22 }) {
-  const { palette } = useLook();
-  return <Feather aria-hidden name={name} size={size} color={palette[tone]} />;
+  const { sheet } = useLook();
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[sheet.icon, sheet[`${tone}Text`], { fontSize: size }]}
+    >
+      {String.fromCodePoint(Feather.glyphMap[name])}
+    </Text>
+  );
 }

@@ -1,5 +1,5 @@
 import { NavigationContext } from "@react-navigation/native";
-import { useContext, useState } from "react";
+import { memo, useCallback, useContext, useState } from "react";
 import {
   FlatList,
   KeyboardAvoidingView,
@@ -31,6 +31,27 @@ function useIsTallerThan(limit) {
     isTaller,
     ({ nativeEvent: { layout } }) => layout.height > 0 && setIsTaller(layout.height > limit),
   ];
+}
+
+// FlatList redraws all its rows each time that it adds or measures one.
+const Row = memo(function Row({ item, renderItem }) {
+  return renderItem({ item });
+});
+
+function RowList({ renderItem, ...list }) {
+  const renderRow = useCallback(
+    ({ item }) => <Row item={item} renderItem={renderItem} />,
+    [renderItem],
+  );
+  return (
+    <FlatList
+      keyExtractor={keyOf}
+      initialNumToRender={6}
+      windowSize={5}
+      renderItem={renderRow}
+      {...list}
+    />
+  );
 }
 
 const keyOf = (item) => item.key ?? item.id;
@@ -85,15 +106,7 @@ export function Page({ title, subtitle, menu, onBack, pinned, footer, list, stil
   let body = <View style={sheet.fill}>{children}</View>;
   if (list) {
     const header = (children || headerScrolls) && <View style={sheet.stack}>{content}</View>;
-    body = (
-      <FlatList
-        {...scrolling}
-        keyExtractor={keyOf}
-        windowSize={7}
-        ListHeaderComponent={header || null}
-        {...list}
-      />
-    );
+    body = <RowList {...scrolling} ListHeaderComponent={header || null} {...list} />;
   } else if (!still) {
     body = (
       <ScrollView {...scrolling} tabIndex={0}>

@@ -17,7 +17,7 @@ function spokenName({ seat, circuit, continued }) {
 }
 
 /** A breaker or an empty place. `legs` names its legs where no busbar is drawn beside it. */
-export function BreakerTile({ tile, legs, minHeight, onLayout, onPress }) {
+export function BreakerTile({ tile, legs, style, onLayout, onPress }) {
   const { sheet } = useLook();
   const { seat, circuit, continued } = tile;
   const subPanels = circuit?.feeds.map(({ name }) => `Feeds ${name}`) ?? [];
@@ -28,7 +28,7 @@ export function BreakerTile({ tile, legs, minHeight, onLayout, onPress }) {
         sheet.tile,
         !circuit && sheet.emptyTile,
         circuit?.status === "conflict" && sheet.conflictTile,
-        { minHeight },
+        style,
       ]}
       onPress={() => onPress(tile)}
     >

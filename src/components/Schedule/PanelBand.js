@@ -26,9 +26,13 @@ function trackHeights(band, measured) {
   return heights;
 }
 
-/** Some rows of the panel: odd slots, the busbar's legs, even slots. They line up at any text size. */
-export function PanelBand({ panel, band, onPress }) {
-  const { sheet } = useLook();
+/** For one breaker on each side, which flexbox lines up by itself. */
+const stretched = (sheet) => ({
+  tile: () => ({ style: sheet.stretchedTile }),
+  leg: () => sheet.fill,
+});
+
+function useMeasured(band) {
   const [measured, setMeasured] = useState({});
   const heights = trackHeights(band, measured);
   const heightOf = ({ top, span }) =>
@@ -40,19 +44,24 @@ export function PanelBand({ panel, band, onPress }) {
     if (height > USUAL_HEIGHT || key in measured)
       setMeasured((known) => ({ ...known, [key]: height }));
   };
+  return {
+    tile: (tile) => ({ style: { minHeight: heightOf(tile) }, onLayout: measure(tile.key) }),
+    leg: (top) => ({ height: heightOf({ top, span: 2 }) }),
+  };
+}
+
+/** Some rows of the panel: odd slots, the busbar's legs, even slots. They line up at any text size. */
+export function PanelBand({ panel, band, onPress }) {
+  const { sheet } = useLook();
+  const measured = useMeasured(band);
+  const sizing = band.tiles.length === 2 ? stretched(sheet) : measured;
 
   const side = (left) => (
     <View style={sheet.bandSide}>
       {band.tiles
         .filter((tile) => tile.left === left)
         .map((tile) => (
-          <BreakerTile
-            key={tile.key}
-            tile={tile}
-            minHeight={heightOf(tile)}
-            onLayout={measure(tile.key)}
-            onPress={onPress}
-          />
+          <BreakerTile key={tile.key} tile={tile} onPress={onPress} {...sizing.tile(tile)} />
         ))}
     </View>
   );
@@ -63,7 +72,7 @@ export function PanelBand({ panel, band, onPress }) {
       {side(true)}
       <View style={sheet.busbar}>
         {rowTops.map((top) => (
-          <View key={top} style={[sheet.leg, { height: heightOf({ top, span: 2 }) }]}>
+          <View key={top} style={[sheet.leg, sizing.leg(top)]}>
             <Words kind="tag" tone="brand">
               {legOf(panel, top + 1)}
             </Words>

@@ -132,7 +132,7 @@ export function CircuitDetailScreen({ route }) {
         },
         { label: "Delete circuit", icon: "trash-2", onPress: () => deleteCircuit(circuit) },
       ]}
-      list={list}
+      list={{ ...list, initialNumToRender: 3 }}
       footer={
         <ButtonRow>
           <Button label="Link fixture" onPress={() => openDetail("LinkFixture", { circuitId })} />

@@ -14,7 +14,7 @@ import { useTextScale } from "../../device/textSize";
 import { circuitTitle, legsText, panelText } from "../../rules/circuitWords.js";
 import { panelBands } from "../../rules/panelGrid.js";
 import { inSlotOrder } from "../../rules/slots.js";
-import { TAP_TARGET } from "../../styles/layout.js";
+
 import { useDeletePanel } from "./useDeletePanel.js";
 
 // Narrower than this, counted in normal-sized text, two columns would break words apart.
@@ -32,7 +32,7 @@ function asOneColumn(panel, bands, onPress) {
       <BreakerTile
         tile={item}
         legs={legsText(panel, item)}
-        minHeight={TAP_TARGET}
+
         onPress={onPress}
       />
     ),
@@ -42,7 +42,7 @@ function asOneColumn(panel, bands, onPress) {
 const asPanel = (panel, bands, onPress) => ({
   data: bands,
   keyExtractor: ({ top }) => String(top),
-  initialNumToRender: 7,
+
   renderItem: ({ item }) => <PanelBand panel={panel} band={item} onPress={onPress} />,
 });
 
