@@ -5,10 +5,18 @@ import { nextSortIndex } from "./panels.js";
 import { putProperty } from "./properties.js";
 import { takeOverPlaces } from "./rooms.js";
 
+/** Ids in rising order. Random ones scatter a large import over every page of each index. */
+function idSeries(tx) {
+  const prefix = tx.newId().slice(0, 12);
+  let count = 0;
+  return () => prefix + (count += 1).toString(36).padStart(4, "0");
+}
+
 async function addPlanned(tx, plan, propertyId, firstSortIndex) {
+  const nextId = idSeries(tx);
   const newIds = new Map();
   const idOf = (row) => {
-    if (!row.id && !newIds.has(row)) newIds.set(row, tx.newId());
+    if (!row.id && !newIds.has(row)) newIds.set(row, nextId());
     return row.id ?? newIds.get(row);
   };
 
@@ -27,7 +35,7 @@ async function addPlanned(tx, plan, propertyId, firstSortIndex) {
   const rooms = plan.rooms.map((room) => ({ ...room, id: idOf(room), propertyId }));
   const fixtures = plan.fixtures.map(({ fields, circuit, room }) => ({
     ...fields,
-    id: tx.newId(),
+    id: nextId(),
     propertyId,
     circuitId: idOf(circuit),
     roomId: room && idOf(room),
