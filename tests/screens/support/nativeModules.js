@@ -12,7 +12,7 @@ jest.mock("expo-keep-awake", () => ({
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
 // expo-sqlite's inspector looks for a development server, which tests do not have.
-jest.mock("../../../node_modules/expo-sqlite/src/SQLiteDevToolsClient");
+jest.mock("../../../node_modules/expo-sqlite/build/SQLiteDevToolsClient");
 // phoneFiles.js gives these three their behaviour.
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
