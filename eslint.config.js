@@ -58,6 +58,7 @@ export default defineConfig([
     rules: {
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
       "no-control-regex": "error",
+      "import/named": "error",
     },
   },
   {

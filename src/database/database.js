@@ -10,7 +10,10 @@ class DamagedDatabaseError extends Error {
 
 async function readStored(connection) {
   try {
-    await connection.execAsync("PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY;");
+    // With up to 32 MB of cache, a large import or restore writes each page once.
+    await connection.execAsync(
+      "PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -32768;",
+    );
     await migrate(connection);
     await connection.execAsync(WATCH_CHANGES);
     return await readTables(connection);

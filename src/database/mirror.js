@@ -54,6 +54,15 @@ export const isDamaged = (connection) =>
 
 const READ_CHANGES = `SELECT ${NAMES.map(changesAsJson)}`;
 
+function merged(before, touched, present) {
+  // After a restore every row is new, and their order is the stored one.
+  if ([...before.keys()].every((key) => touched.has(key))) return present;
+  const rows = new Map(before);
+  for (const key of touched) if (!present.has(key)) rows.delete(key);
+  for (const [key, row] of present) rows.set(key, row);
+  return rows;
+}
+
 /** New Maps for the tables that the open transaction touched; `tables` itself is left alone. */
 export async function readChangedTables(connection, tables) {
   const found = await connection.getFirstAsync(READ_CHANGES);
@@ -63,10 +72,7 @@ export async function readChangedTables(connection, tables) {
     const touched = JSON.parse(found[`${table}Touched`]);
     if (touched.length === 0) continue;
     const present = parseRows(table, found[table]);
-    const rows = new Map(tables[table]);
-    for (const key of touched) if (!present.has(key)) rows.delete(key);
-    for (const [key, row] of present) rows.set(key, row);
-    changed[table] = rows;
+    changed[table] = merged(tables[table], new Set(touched), present);
   }
   return changed;
 }

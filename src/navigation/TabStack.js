@@ -1,7 +1,7 @@
 import { CommonActions, useIsFocused } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useCallback, useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { Platform, useWindowDimensions, View } from "react-native";
 
 import { CrashGuard } from "../components/Common/CrashGuard.js";
 import { Gone } from "../components/Common/Gone.js";
@@ -55,6 +55,8 @@ function Panes({ tab, tabs, propertyId, state, stack, children }) {
   const { sheet } = useLook();
   const { List } = TABS[tab];
   const twoPanes = useIsWide() && !state.routes.some(({ name }) => FULL_WIDTH.includes(name));
+  // A browser would let the keyboard into a covered tab. Phones detach it by themselves.
+  const isCovered = !useIsFocused() && Platform.OS === "web";
   const [listWidth, setListWidth] = useState(0);
   const fillPane = useCallback(
     (name, params) =>
@@ -65,7 +67,7 @@ function Panes({ tab, tabs, propertyId, state, stack, children }) {
   );
 
   return (
-    <View style={[sheet.panes, !useIsFocused() && sheet.hidden]}>
+    <View style={[sheet.panes, isCovered && sheet.hidden]}>
       {twoPanes && (
         <View
           style={sheet.listPane}

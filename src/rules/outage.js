@@ -2,7 +2,6 @@ import { groupBy, sortBy, unique } from "./collections.js";
 import { findingOf, lostPower, subjectKey } from "./evidence.js";
 import { withCircuitsBelow } from "./feeders.js";
 import { nameKey } from "./text.js";
-import { importantWithoutBreaker } from "./walkdownPlan.js";
 
 const isImportant = (fixture) => Boolean(fixture?.important);
 
@@ -57,7 +56,7 @@ export function traceOutage(house, selected) {
     rooms: rooms.filter(({ affected }) => affected),
     seen,
     disputedRooms: rooms.filter(({ affected, conflicted }) => conflicted && !affected),
-    unknown: importantWithoutBreaker(house).filter((fixture) => !listed.has(fixture)),
+    unknown: house.fixtures.filter((f) => f.important && !f.circuit && !listed.has(f)),
     unconfirmed: house.fixtures.filter(
       (fixture) =>
         fixture.important && fixture.circuit && !listed.has(fixture) && !isConfirmed(fixture),

@@ -43,13 +43,15 @@ export function freeName(fixtures, name) {
   return free;
 }
 
+const importantUnplaced = (house) =>
+  house.fixtures.filter((f) => f.important && !f.room && !f.circuit);
+
 /**
  * The fixture that adding `name` to a room comes to. An important one that was named before the
  * walkdown, with no room or breaker yet, moves into the room in place of a twin.
  */
 export function fixtureToAdd(house, roomId, name) {
-  const unplaced = house.fixtures.filter((f) => f.important && !f.room && !f.circuit);
-  const waiting = roomId && findByName(unplaced, name);
+  const waiting = roomId && findByName(importantUnplaced(house), name);
   const free = freeName(fixturesIn(house, roomId), name);
   return { ...(waiting || deviceDefaults(name)), name: free, roomId };
 }
@@ -76,9 +78,20 @@ export function devicesFor(room, label) {
   return distinctNames([...named, ...usual]);
 }
 
-/** Without the appliances among `fixtures`: "Kettle 2" is more often a slip than a second kettle. */
-export const worthOffering = (names, fixtures) =>
-  names.filter((name) => deviceDefaults(name).kind !== "appliance" || !findByName(fixtures, name));
+/**
+ * The walkdown's suggestions for a room, each `{ name, label, added }`: important fixtures that
+ * still lack a room, then what suits it. A second appliance is more often a slip than a twin, so one
+ * that the room has is left out; if it is among `addedIds` it stays as `added`, and no chip moves.
+ */
+export function walkdownSuggestions(house, room, circuitLabel, addedIds) {
+  const unplaced = importantUnplaced(house).map(({ name }) => name);
+  return distinctNames([...unplaced, ...devicesFor(room, circuitLabel)]).flatMap((name) => {
+    const isSingle = deviceDefaults(name).kind === "appliance" && !unplaced.includes(name);
+    const present = isSingle && findByName(room.fixtures, name);
+    if (!present) return { name, label: freeName(room.fixtures, name) };
+    return addedIds.includes(present.id) ? { name, label: name, added: present } : [];
+  });
+}
 
 /** Every device name on offer: those that suit the room, those in use, then the whole list. */
 export const deviceNames = (house, room) =>

@@ -3,6 +3,11 @@ export const SERVICE_TYPES = {
   single_120: { name: "120 V single", volts: "120 V", poles: [1] },
 };
 
+export const SERVICE_OPTIONS = Object.entries(SERVICE_TYPES).map(([value, { name }]) => ({
+  value,
+  label: name,
+}));
+
 // The first of each is the default.
 const VOLTAGES_BY_POLES = { 1: [120], 2: [240, 208], 3: [208] };
 

@@ -1,6 +1,6 @@
 import { sortBy, unique } from "./collections.js";
 import { UNLABELLED } from "./circuitWords.js";
-import { isTested, lostPower, placeKey } from "./evidence.js";
+import { isTested, lostPower, placeKey, stayedOn } from "./evidence.js";
 import { feedersAbove, withCircuitsBelow } from "./feeders.js";
 import { placeNameIn } from "./house.js";
 import { LIMITS } from "./limits.js";
@@ -32,16 +32,24 @@ export function importantAtRisk(house, circuit) {
   return unique(reached).filter((fixture) => fixture?.important);
 }
 
-export const importantWithoutBreaker = (house) =>
-  house.fixtures.filter(({ important, circuit }) => important && !circuit);
+const stayedOnOwnBreaker = ({ observations, circuitId }) =>
+  observations.some((observation) => observation.circuitId === circuitId && stayedOn(observation));
+
+/** Important fixtures that any breaker may cut: unlinked, or seen staying on despite their link. */
+export const importantUntraced = (house) =>
+  house.fixtures.filter(
+    (fixture) => fixture.important && (!fixture.circuit || stayedOnOwnBreaker(fixture)),
+  );
 
 /** What to warn of before `circuit` is switched off. */
 export function warningsFor(house, draft, circuit) {
   const atRisk = importantAtRisk(house, circuit);
-  const unwarned = importantWithoutBreaker(house).filter(({ id }) => !draft.warnedIds.includes(id));
+  const unwarned = importantUntraced(house).filter(({ id }) => !draft.warnedIds.includes(id));
   // One traced only as far as a feeder may be on any breaker below it.
   const onFeeders = feedersAbove(circuit).flatMap(({ fixtures }) => fixtures);
-  const unknown = [...onFeeders, ...unwarned].filter((f) => f.important && !atRisk.includes(f));
+  const unknown = unique([...onFeeders, ...unwarned]).filter(
+    (f) => f.important && !atRisk.includes(f),
+  );
   return { atRisk, unknown, fixtures: [...atRisk, ...unknown] };
 }
 

@@ -2,9 +2,17 @@ import { newestFirst } from "./evidence.js";
 import { cuts } from "./feeders.js";
 import { conflictText } from "./evidenceWords.js";
 import { evidenceWith } from "./house.js";
+import { tellApart } from "./walkdownWords.js";
 
 export const fixturesAmong = (house, subjects) =>
   subjects.map(({ fixtureId }) => house.fixtureById.get(fixtureId)).filter(Boolean);
+
+export const subjectNames = (house, subjects) =>
+  tellApart(
+    subjects.map(
+      ({ fixtureId, areaText }) => house.fixtureById.get(fixtureId) ?? { name: areaText },
+    ),
+  );
 
 export const linkable = (fixtures) => fixtures.filter(({ circuit }) => !circuit);
 
@@ -28,7 +36,7 @@ export function describeSave(house, circuit, observations, link) {
     circuitId: circuit.id,
     result,
     observationIds: observations.map(({ id }) => id),
-    names: observations.map(({ subjectName }) => subjectName),
+    names: subjectNames(house, observations),
     relinked: link ? linkable(wentDark).map(({ id }) => ({ id, from: null })) : [],
     linkedElsewhere: wentDark
       .filter((fixture) => fixture.circuit && !cuts(circuit, fixture.circuit))

@@ -2,12 +2,19 @@ import { unique } from "./collections.js";
 import { RESULT_NAMES } from "./evidenceWords.js";
 import { listOf } from "./text.js";
 
-/** Slot names, with their panels where the breakers in `among` are not all on one. */
+/** A breaker from another property's walkdown carries that property's name. */
+export const panelAndProperty = ({ panelName, propertyName }) =>
+  propertyName ? `${panelName} at ${propertyName}` : panelName;
+
+const fullName = ({ panelName, slotName, propertyName }) =>
+  `${panelName} ${slotName}${propertyName ? ` at ${propertyName}` : ""}`;
+
+/** Slot names, in full unless the breakers in `among` are all on one panel here. */
 function numbers(breakers, among) {
-  const withPanel = unique(among.map(({ panelName }) => panelName)).length > 1;
-  return listOf(
-    breakers.map(({ slotName, panelName }) => (withPanel ? `${panelName} ${slotName}` : slotName)),
+  const isPlain = among.every(
+    ({ panelName, propertyName }) => !propertyName && panelName === among[0].panelName,
   );
+  return listOf(breakers.map((breaker) => (isPlain ? breaker.slotName : fullName(breaker))));
 }
 
 /** "Switch 9 back on, then 11 off". A breaker that may never have been switched is left to unsureText. */
@@ -23,17 +30,27 @@ export function switchText(off, next) {
 export function unsureText(off) {
   const unsure = off.filter((breaker) => breaker.unsure);
   if (unsure.length === 0) return null;
-  const names = listOf(unsure.map(({ panelName, slotName }) => `${panelName} ${slotName}`));
+  const names = listOf(unsure.map(fullName));
   return `If you switched ${names} off yourself, switch it back on.`;
 }
 
 export const maybeOffText = (breakers) =>
   `${breakers.length > 1 ? "Breakers" : "Breaker"} ${numbers(breakers, breakers)} may still be off.`;
 
+export const panelsText = (breakers) => `Panel: ${listOf(unique(breakers.map(panelAndProperty)))}.`;
+
 export const savedText = ({ result, names }) =>
   `Saved. ${RESULT_NAMES[result]}: ${listOf(names, 3)}.`;
 
 export const fixtureAndRoom = ({ name, room }) => (room ? `${name} (${room.name})` : name);
+
+/** Names for `{ name, room }` subjects, with the room where a name repeats. */
+export const tellApart = (subjects) =>
+  subjects.map((subject) =>
+    subjects.some((other) => other !== subject && other.name === subject.name)
+      ? fixtureAndRoom(subject)
+      : subject.name,
+  );
 
 export const BEFORE_YOU_START = [
   "Take a flashlight.",

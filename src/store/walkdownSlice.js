@@ -1,7 +1,13 @@
 import { createSlice } from "@reduxjs/toolkit";
 
 import { subjectKey } from "../rules/evidence.js";
-import { isSameBreaker, NOTHING_ENTERED, promptFor, stillOff } from "../rules/walkdownDraft.js";
+import {
+  breakersMaybeOff,
+  isSameBreaker,
+  NOTHING_ENTERED,
+  promptFor,
+  stillOff,
+} from "../rules/walkdownDraft.js";
 
 const isTicked = (draft, subject) =>
   draft.ticks.some((tick) => subjectKey(tick) === subjectKey(subject));
@@ -20,6 +26,9 @@ function putCircuitAway(draft) {
 }
 
 const dropPrompt = (draft) => Object.assign(draft, { off: stillOff(draft), next: null });
+
+// Backing out says nothing about the breaker that was asked for, so it gets a reminder too.
+const abandonPrompt = (draft) => Object.assign(draft, { off: breakersMaybeOff(draft), next: null });
 
 function forgetFoundOff(draft, { circuitId }) {
   draft.foundOff = draft.foundOff.filter((id) => id !== circuitId);
@@ -66,7 +75,7 @@ const draftChanges = {
   },
   movedOn: moveOn,
   foundAlreadyOff(draft, following) {
-    // In steps 2 and 3, the breaker under test is the only one off.
+    // In steps 2 and 3, the breaker under test comes first.
     const found = draft.next?.breaker ?? draft.off[0];
     forgetFoundOff(draft, found);
     draft.foundOff.push(found.circuitId);
@@ -76,10 +85,10 @@ const draftChanges = {
     headFor(draft, following);
   },
   promptCancelled(draft) {
-    const reminder = stillOff(draft).length > 0 ? "list" : null;
+    const reminder = breakersMaybeOff(draft).length > 0 ? "list" : null;
     // A walkdown opened on one circuit goes back to where it was opened.
     const exit = draft.next?.requested ? "summary" : reminder;
-    dropPrompt(draft);
+    abandonPrompt(draft);
     draft.exit = draft.circuitId ? null : exit;
   },
   leaving: (draft, exit) => void (draft.exit = exit),
@@ -118,7 +127,7 @@ const draftChanges = {
   undone(draft) {
     const { ticks, note, link } = draft.receipt.entered;
     tick(draft, ticks);
-    dropPrompt(draft);
+    abandonPrompt(draft);
     draft.passed = draft.passed.filter((id) => id !== draft.circuitId);
     Object.assign(draft, {
       note,

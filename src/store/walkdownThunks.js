@@ -11,9 +11,13 @@ import { recordObservations, undoObservations } from "../services/observations.j
 import { selectDraft, walkdown, walkdownSlice } from "./walkdownSlice.js";
 
 /** The property's unfinished draft, or a new one that inherits another property's reminders. */
-function draftFor(house, earlier) {
+function draftFor(house, earlier, { properties }) {
   if (earlier?.propertyId === house.id) return reconcile(earlier, house);
-  const off = earlier ? breakersMaybeOff(earlier) : [];
+  const propertyName = properties.get(earlier?.propertyId)?.name ?? "another property";
+  const off = (earlier ? breakersMaybeOff(earlier) : []).map((breaker) => ({
+    propertyName,
+    ...breaker,
+  }));
   return { ...newDraft(house.id, Date.now()), off, exit: off.length > 0 ? "list" : null };
 }
 
@@ -38,7 +42,10 @@ export const openWalkdown =
   ({ propertyId, panelId, circuitId, ticks = [] }) =>
   (dispatch, getState, { db }) => {
     const house = describeHouse(db.records, propertyId);
-    const draft = { ...draftFor(house, selectDraft(getState())), ...(panelId && { panelId }) };
+    const draft = {
+      ...draftFor(house, selectDraft(getState()), db.records),
+      ...(panelId && { panelId }),
+    };
     const circuit = house.circuitById.get(circuitId);
     dispatch(walkdown.opened(circuit ? aimAt(draft, circuit, ticks) : draft));
   };

@@ -1,6 +1,7 @@
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { breakerName } from "../../rules/circuitWords.js";
+import { lostPower } from "../../rules/evidence.js";
 import { momentText, RESULT_NAMES, statusText } from "../../rules/evidenceWords.js";
 import { evidenceWith } from "../../rules/house.js";
 import { capitalise } from "../../rules/text.js";
@@ -23,9 +24,14 @@ export function useDeleteObservation(observation) {
       circuit.observations.filter((other) => other.id !== id),
     );
     const verb = statusText(after) === statusText(circuit) ? "will still read" : "will then read";
+    const fixture = house.fixtureById.get(observation.fixtureId);
+    const link =
+      lostPower(observation) && fixture?.circuit === circuit
+        ? ` ${fixture.name} stays linked to it until you edit the fixture.`
+        : "";
     confirmDelete({
       title: "Delete this observation?",
-      message: `${what}.\n\n${capitalise(breakerName(house, circuit))} ${verb} ${statusText(after)}. This cannot be undone.`,
+      message: `${what}.\n\n${capitalise(breakerName(house, circuit))} ${verb} ${statusText(after)}.${link} This cannot be undone.`,
       remove: () => deleteObservation(db, id),
     });
   }

@@ -14,6 +14,7 @@ import { useLook } from "../../context/LookContext.js";
 import { drawListsPromptly } from "../../device/listScheduling";
 import { useTextScale } from "../../device/textSize";
 import { PageHeader } from "./PageHeader.js";
+import { TapShield } from "./TapShield.js";
 
 // To leave room for the work, the header scrolls away on a screen shorter than this (counted in
 // normal-sized text). So does a header or footer that long names or large text make too tall.
@@ -95,12 +96,15 @@ export function Page({ title, subtitle, menu, onBack, pinned, footer, list, stil
       onLayout={measureFooter}
     >
       <View style={sheet.footerBody}>{footer}</View>
+      <TapShield />
     </View>
   ) : null;
   const scrolling = {
     style: sheet.fill,
     contentContainerStyle: sheet.pageBody,
     keyboardShouldPersistTaps: "handled",
+    // A keyboard can then scroll a page that has no controls.
+    tabIndex: 0,
   };
 
   let body = <View style={sheet.fill}>{children}</View>;
@@ -109,7 +113,7 @@ export function Page({ title, subtitle, menu, onBack, pinned, footer, list, stil
     body = <RowList {...scrolling} ListHeaderComponent={header || null} {...list} />;
   } else if (!still) {
     body = (
-      <ScrollView {...scrolling} tabIndex={0}>
+      <ScrollView {...scrolling}>
         {content}
         {footerScrolls && bottom}
       </ScrollView>

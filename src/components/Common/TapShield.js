@@ -1,17 +1,23 @@
-import { useEffect, useState } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { useContext, useEffect, useState } from "react";
 import { View } from "react-native";
 
 import { useLook } from "../../context/LookContext.js";
 
 const DOUBLE_TAP_MS = 300;
 
-/** Covers what has just appeared, so that the second tap of a double tap cannot answer it. */
+/**
+ * Covers what has just appeared, or just been uncovered, so that the second tap of a double tap
+ * cannot answer it.
+ */
 export function TapShield() {
   const { sheet } = useLook();
+  const navigation = useContext(NavigationContext);
   const [raised, setRaised] = useState(true);
+  useEffect(() => navigation?.addListener("focus", () => setRaised(true)), [navigation]);
   useEffect(() => {
-    const timer = setTimeout(() => setRaised(false), DOUBLE_TAP_MS);
+    const timer = raised && setTimeout(() => setRaised(false), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [raised]);
   return raised ? <View testID="tap-shield" collapsable={false} style={sheet.overlay} /> : null;
 }

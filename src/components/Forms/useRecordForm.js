@@ -9,11 +9,18 @@ import { useDialogs } from "../Common/useDialogs.js";
 /**
  * A form whose rules are the service's. `submit(save)` calls `save(values)`, puts an InputError's
  * messages beside their fields and any other failure in `failure`, and keeps what was typed.
+ * With `isStored`, fields that the user has not touched follow the record as it changes elsewhere,
+ * so that saving cannot put old values back.
  */
-export function useRecordForm(defaultValues) {
-  const form = useForm({ defaultValues });
+export function useRecordForm(defaultValues, { isStored } = {}) {
+  const form = useForm({
+    defaultValues,
+    values: isStored ? defaultValues : undefined,
+    resetOptions: isStored ? { keepDirtyValues: true } : undefined,
+  });
   const saving = useRef(false);
-  const { errors, isDirty } = form.formState;
+  // Reading dirtyFields is what makes the form track them.
+  const { errors, dirtyFields } = form.formState;
 
   function showFailure(error) {
     const fields = error instanceof InputError ? Object.entries(error.fields) : [];
@@ -34,7 +41,7 @@ export function useRecordForm(defaultValues) {
   return {
     ...form,
     submit,
-    isDirty,
+    isDirty: Object.keys(dirtyFields).length > 0,
     isSaving: () => saving.current,
     failure: errors.root?.save?.message,
     hasFieldErrors: Object.keys(errors).some((name) => name !== "root"),

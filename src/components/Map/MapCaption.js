@@ -20,7 +20,7 @@ export function MapCaption({ text, circuitId, fixed }) {
         contentContainerStyle={sheet.mapCaptionBody}
       >
         <Words testID="map-caption" kind="detail" tone={text ? "ink" : "quiet"}>
-          {text ?? "Tap a breaker or a room to single out its paths."}
+          {text ?? "Tap a breaker or a room."}
         </Words>
       </ScrollView>
       {circuitId && (

@@ -5,13 +5,7 @@ import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { useLook } from "../../context/LookContext.js";
 import { areaFields, readFields } from "../../rules/fields.js";
-import {
-  deviceNames,
-  devicesFor,
-  fixturesIn,
-  freeName,
-  worthOffering,
-} from "../../rules/suggestions.js";
+import { deviceNames, walkdownSuggestions } from "../../rules/suggestions.js";
 import { addNamedFixture } from "../../services/fixtures.js";
 import { walkdown } from "../../store/walkdownSlice.js";
 import { Chip } from "../Common/Buttons.js";
@@ -27,10 +21,7 @@ export function AddSubjectChips({ circuit, draft: { roomId, addedIds } }) {
   const askName = useAskName();
   const { attempt } = useDialogs();
   const room = house.roomById.get(roomId);
-  const present = fixturesIn(house, roomId);
-  // What was added on this breaker keeps its chip, so that the others stay where they are.
-  const earlier = present.filter(({ id }) => !addedIds.includes(id));
-  const offered = room ? worthOffering(devicesFor(room, circuit.label), earlier) : [];
+  const offered = room ? walkdownSuggestions(house, room, circuit.label, addedIds) : [];
 
   async function add(name) {
     const fixtureId = await addNamedFixture(db, { propertyId: house.id, roomId: room?.id, name });
@@ -58,14 +49,19 @@ export function AddSubjectChips({ circuit, draft: { roomId, addedIds } }) {
 
   return (
     <View role="group" aria-label="Add what you checked" style={sheet.wrap}>
-      {offered.map((name) => (
-        <Chip
-          key={name}
-          label={freeName(present, name)}
-          adds
-          onPress={() => attempt(() => add(name))}
-        />
-      ))}
+      {offered.map(({ name, label, added }) =>
+        added ? (
+          <Chip
+            key={name}
+            label={label}
+            icon="check"
+            aria-label={`${label}, added`}
+            onPress={() => dispatch(walkdown.ticked([{ fixtureId: added.id }]))}
+          />
+        ) : (
+          <Chip key={name} label={label} adds onPress={() => attempt(() => add(name))} />
+        ),
+      )}
       {roomId && <Chip label="Other fixture" icon="edit-2" onPress={typeFixture} />}
       <Chip label="An area" icon="edit-2" onPress={typeArea} />
     </View>

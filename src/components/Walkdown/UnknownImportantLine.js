@@ -2,14 +2,14 @@ import { useSelector } from "react-redux";
 
 import { useHouse } from "../../context/HouseContext.js";
 import { listOf } from "../../rules/text.js";
-import { importantWithoutBreaker } from "../../rules/walkdownPlan.js";
+import { importantUntraced } from "../../rules/walkdownPlan.js";
 import { selectDraft } from "../../store/walkdownSlice.js";
 import { Notice } from "../Common/Surfaces.js";
 
 /** The standing line for important fixtures that the user has been warned of. */
 export function UnknownImportantLine() {
   const { warnedIds } = useSelector(selectDraft);
-  const names = importantWithoutBreaker(useHouse())
+  const names = importantUntraced(useHouse())
     .filter(({ id }) => warnedIds.includes(id))
     .map(({ name }) => name);
   return names.length > 0 ? (

@@ -14,9 +14,10 @@ export function useFollowingBreaker(circuit) {
     return next ? breakerOf(next) : null;
   };
   const breaker = following(draft);
+  const otherPanel = breaker?.panelName === circuit.panel.name ? "" : `${breaker?.panelName} `;
   return {
     breaker,
-    label: breaker ? `Next breaker: ${breaker.slotName}` : "Finish",
+    label: breaker ? `Next breaker: ${otherPanel}${breaker.slotName}` : "Finish",
     ifFoundOff: () => following({ ...draft, foundOff: [...draft.foundOff, circuit.id] }),
   };
 }

@@ -2,16 +2,11 @@ import { Button } from "../../components/Common/Buttons.js";
 import { Card, Notice } from "../../components/Common/Surfaces.js";
 import { ChoiceBox } from "../../components/Forms/ChoiceBox.js";
 import { LIMITS } from "../../rules/limits.js";
-import { SERVICE_TYPES } from "../../rules/voltage.js";
+import { SERVICE_OPTIONS } from "../../rules/voltage.js";
 
 const SLOT_OPTIONS = Array.from({ length: LIMITS.slots / 2 }, (_, row) => ({
   value: 2 * (row + 1),
   label: String(2 * (row + 1)),
-}));
-
-const SERVICE_OPTIONS = Object.entries(SERVICE_TYPES).map(([value, { name }]) => ({
-  value,
-  label: name,
 }));
 
 /** What a worksheet cannot say about a panel. `onChange` gets `{ slotCount, serviceType }`. */

@@ -2,7 +2,6 @@ import { Button } from "../../components/Common/Buttons.js";
 import { Icon } from "../../components/Common/Icon.js";
 import { Page } from "../../components/Common/Page.js";
 import { Banner, Card } from "../../components/Common/Surfaces.js";
-import { TapShield } from "../../components/Common/TapShield.js";
 import { useDialogs } from "../../components/Common/useDialogs.js";
 import { Words } from "../../components/Common/Words.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
@@ -31,21 +30,18 @@ export function SetupScreen() {
   const { attempt } = useDialogs();
   const finish = () => attempt(() => saveSetting(db, "setupSeenAt", Date.now()));
   return (
-    <>
-      <Page
-        title="Setup"
-        subtitle="Breaker Mapper"
-        onBack={null}
-        footer={<Button label="Get started" kind="main" onPress={finish} />}
-      >
-        <Banner title="Three steps to begin" />
-        {CARDS.map(({ icon, title, text }) => (
-          <Card key={title} title={title} corner={<Icon name={icon} size={26} />}>
-            <Words>{text}</Words>
-          </Card>
-        ))}
-      </Page>
-      <TapShield />
-    </>
+    <Page
+      title="Setup"
+      subtitle="Breaker Mapper"
+      onBack={null}
+      footer={<Button label="Get started" kind="main" onPress={finish} />}
+    >
+      <Banner title="Three steps to begin" />
+      {CARDS.map(({ icon, title, text }) => (
+        <Card key={title} title={title} corner={<Icon name={icon} size={26} />}>
+          <Words>{text}</Words>
+        </Card>
+      ))}
+    </Page>
   );
 }

@@ -57,6 +57,7 @@ function CircuitForm({ navigation, panel, circuit, position }) {
     formValues(
       circuit ?? { ...USUAL_BREAKER, ...(position ?? nextFreePosition(panel, panel.circuits, 1)) },
     ),
+    { isStored: Boolean(circuit) },
   );
 
   function repick(poles) {

@@ -29,8 +29,8 @@ export function CircuitRatingFields({ form, panel, onPolesEdit }) {
   });
 
   function changePoles(count) {
-    form.setValue("voltage", defaultVoltage(count));
-    if (count === 3) form.setValue("startHalf", "");
+    form.setValue("voltage", defaultVoltage(count), { shouldDirty: true });
+    if (count === 3) form.setValue("startHalf", "", { shouldDirty: true });
     onPolesEdit(count);
   }
 

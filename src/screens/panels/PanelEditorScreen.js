@@ -8,14 +8,9 @@ import { useHouse } from "../../context/HouseContext.js";
 import { circuitTitle } from "../../rules/circuitWords.js";
 import { withCircuitsBelow } from "../../rules/feeders.js";
 import { LIMITS } from "../../rules/limits.js";
-import { SERVICE_TYPES } from "../../rules/voltage.js";
+import { SERVICE_OPTIONS } from "../../rules/voltage.js";
 import { savePanel } from "../../services/panels.js";
 import { useDeletePanel } from "./useDeletePanel.js";
-
-const SERVICE_OPTIONS = Object.entries(SERVICE_TYPES).map(([value, { name }]) => ({
-  value,
-  label: name,
-}));
 
 /** Any circuit but the panel's own and those below it, which would make a loop. */
 function feederOptions(house, panel) {
@@ -28,14 +23,17 @@ function feederOptions(house, panel) {
 function PanelForm({ navigation, house, panel }) {
   const db = useDatabase();
   const deletePanel = useDeletePanel();
-  const form = useRecordForm({
-    name: panel?.name ?? (house.panels.length === 0 ? "Main" : ""),
-    location: panel?.location ?? "",
-    slotCount: asTyped(panel?.slotCount),
-    serviceType: panel?.serviceType ?? "split_120_240",
-    mainAmps: asTyped(panel?.mainAmps),
-    feederCircuitId: panel?.feederCircuitId ?? "",
-  });
+  const form = useRecordForm(
+    {
+      name: panel?.name ?? (house.panels.length === 0 ? "Main" : ""),
+      location: panel?.location ?? "",
+      slotCount: asTyped(panel?.slotCount),
+      serviceType: panel?.serviceType ?? "split_120_240",
+      mainAmps: asTyped(panel?.mainAmps),
+      feederCircuitId: panel?.feederCircuitId ?? "",
+    },
+    { isStored: Boolean(panel) },
+  );
   const feeders = feederOptions(house, panel);
 
   const save = () =>

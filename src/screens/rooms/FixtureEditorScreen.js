@@ -47,14 +47,17 @@ function FixtureForm({ navigation, house, fixture, preset }) {
   const askRoomName = useAskRoomName();
   const { confirmDelete } = useDialogs();
   const start = fixture ?? { name: "", kind: "other", important: false, ...preset };
-  const form = useRecordForm({
-    name: start.name,
-    roomId: start.roomId ?? "",
-    kind: start.kind,
-    watts: asTyped(start.watts),
-    important: start.important,
-    circuitId: start.circuitId ?? "",
-  });
+  const form = useRecordForm(
+    {
+      name: start.name,
+      roomId: start.roomId ?? "",
+      kind: start.kind,
+      watts: asTyped(start.watts),
+      important: start.important,
+      circuitId: start.circuitId ?? "",
+    },
+    { isStored: Boolean(fixture) },
+  );
   const roomId = useWatch({ control: form.control, name: "roomId" });
   // A new fixture's type and importance follow its name until the user sets them.
   const setByUser = useRef({ kind: Boolean(fixture), important: Boolean(fixture) });

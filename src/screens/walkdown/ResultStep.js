@@ -20,7 +20,8 @@ import { hapticTick } from "../../device/haptics";
 import { RESULTS } from "../../rules/evidence.js";
 import { RESULT_NAMES } from "../../rules/evidenceWords.js";
 import { listOf } from "../../rules/text.js";
-import { fixturesAmong, linkable } from "../../rules/walkdownResult.js";
+import { fixturesAmong, linkable, subjectNames } from "../../rules/walkdownResult.js";
+import { tellApart } from "../../rules/walkdownWords.js";
 import { walkdown } from "../../store/walkdownSlice.js";
 import { saveResult } from "../../store/walkdownThunks.js";
 import { RESULT_ICONS } from "../../styles/palettes.js";
@@ -51,10 +52,8 @@ export function ResultStep({ draft, circuit, menu }) {
   const [failure, setFailure] = useState(null);
   const saving = useRef(false);
 
-  const names = draft.ticks.map(
-    ({ fixtureId, areaText }) => areaText ?? house.fixtureById.get(fixtureId).name,
-  );
-  const unlinked = linkable(fixturesAmong(house, draft.ticks)).map(({ name }) => name);
+  const names = subjectNames(house, draft.ticks);
+  const unlinked = tellApart(linkable(fixturesAmong(house, draft.ticks)));
 
   function enter(fields) {
     if (saving.current) return;

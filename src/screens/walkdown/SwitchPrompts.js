@@ -14,7 +14,7 @@ import { countOf, dotted } from "../../rules/text.js";
 import { NO_ROOM } from "../../rules/walkdownDraft.js";
 import { startingRoom } from "../../rules/walkdownPlan.js";
 import { fixturesAmong } from "../../rules/walkdownResult.js";
-import { switchText, unsureText } from "../../rules/walkdownWords.js";
+import { panelAndProperty, switchText, unsureText } from "../../rules/walkdownWords.js";
 import { walkdown } from "../../store/walkdownSlice.js";
 
 function BreakerRow({ breaker, icon, instruction }) {
@@ -23,7 +23,7 @@ function BreakerRow({ breaker, icon, instruction }) {
     <ListRow
       icon={icon}
       title={dotted(`${instruction}: ${breaker.slotName}`, circuit?.label)}
-      detail={circuit ? whereText(circuit) : breaker.panelName}
+      detail={circuit ? whereText(circuit) : panelAndProperty(breaker)}
     />
   );
 }
@@ -86,14 +86,18 @@ export function SwitchOffPrompt({ draft, circuit }) {
 
 export function SwitchBackPrompt({ draft, onPause }) {
   const dispatch = useDispatch();
+  const onlyToCheck = draft.off.every(({ unsure }) => unsure);
   return (
     <StepPage
       title="Before you go"
       footer={
         <>
-          <Button label="Leave it off for now" onPress={onPause} />
           <Button
-            label="It is back on"
+            label={onlyToCheck ? "Remind me later" : "Leave it off for now"}
+            onPress={onPause}
+          />
+          <Button
+            label={onlyToCheck ? "I have checked" : "It is back on"}
             kind="main"
             onPress={() => dispatch(walkdown.switchedBackOn())}
           />
