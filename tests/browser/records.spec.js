@@ -104,3 +104,27 @@ test("the appearance is kept, and the safety text can be reopened", async ({ app
   await app.tap("Read the safety text");
   await expect(app.text("It does not diagnose")).toBeVisible();
 });
+
+test("an editor left open does not put back what was changed elsewhere", async ({ app }) => {
+  await app.openProperty();
+  await app.tab("Rooms");
+  await app.tap(/^Toaster/);
+  await app.field("Fixture name").fill("Big toaster");
+  await app.press(await app.scrollTo(app.button(/^9 · Counters/)));
+  await app.press(await app.scrollTo(app.button(/^Toaster/)));
+  await app.field("Nameplate watts (optional)").fill("900");
+  await app.tap("Save");
+  await app.button("Link fixture").waitFor();
+  await app.tap("Back");
+  await expect(app.field("Nameplate watts (optional)")).toHaveValue("900");
+  await app.tap("Save");
+  await expect(app.button(/^Big toaster/)).toContainText("900 W");
+});
+
+test("the second tap of a double tap does not answer the next screen", async ({ app }) => {
+  await app.openPanel();
+  await app.button("Add circuit").dblclick({ delay: 40 });
+  await expect(app.field("Start slot")).toHaveValue("1");
+  await app.button("Save").dblclick({ delay: 40 });
+  await expect(app.button(/^Breaker \d+,/)).toHaveCount(4);
+});

@@ -30,6 +30,14 @@ test("a fixture that must not lose power is warned of once by name, then by a st
   await app.tap("Next breaker: 11");
   await expect(instruction(app)).toHaveText("Switch 9 back on, then 11 off");
   await expect(app.text("Important, breaker unknown: Medical equipment")).toBeVisible();
+
+  await app.tap("I switched 11 off");
+  await app.tap("Add Medical equipment");
+  await app.tap("Continue with 1");
+  await app.pick("Lost power");
+  await app.tap("Save and next");
+  await expect(app.named("checkbox", /^Medical equipment/)).toContainText("Linked here");
+  await expect(app.text("Important, breaker unknown")).toHaveCount(0);
 });
 
 test("a feeder warns of what is below it, and can be skipped", async ({ app }) => {
@@ -75,6 +83,29 @@ test.describe(() => {
     await expect(
       app.text("Found already off and left that way: breaker 11 and breaker 13."),
     ).toBeVisible();
+  });
+
+  test("backing out of the prompt for the next breaker reminds of that one too", async ({
+    app,
+  }) => {
+    await switchNineOff(app);
+    await app.tap("Next breaker: 11");
+    await app.tap("Back");
+    await app.tap("Done");
+    await expect(instruction(app)).toHaveText("Switch 9 back on");
+    await expect(app.text("If you switched Main 11 off yourself")).toBeVisible();
+  });
+
+  test("starting on another breaker asks before it drops an unsaved result", async ({ app }) => {
+    await switchNineOff(app);
+    await report(app, "Toaster", "Lost power");
+    await restart(app);
+    await app.openCircuit("11");
+    await app.tap("Start walkdown");
+    await expect(app.dialog).toContainText("1 tick without a saved result");
+    await app.tapInDialog("Cancel");
+    await app.tap(/^Breaker 9 may still be off. Panel: Main/);
+    await expect(app.named("radio", "Lost power")).toBeChecked();
   });
 
   test("a reload at each step resumes there, with the same ticks", async ({ app }) => {

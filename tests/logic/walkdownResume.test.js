@@ -78,7 +78,10 @@ test("nobody is told to switch off a slot that now holds another circuit", async
 test("the reminder outlives its property, and comes first in another’s walkdown", async () => {
   const { propertyId } = await startProperty(db, "Cabin");
   await resumeAfter(() => deleteProperty(db, home.propertyId), { propertyId });
-  expect([walker.stage(), walker.instruction()]).toEqual(["switchBack", "Switch 7 back on"]);
+  expect([walker.stage(), walker.instruction()]).toEqual([
+    "switchBack",
+    "Switch Main 7 at another property back on",
+  ]);
 });
 
 test("a save whose observation was deleted is no longer reported as saved", async () => {

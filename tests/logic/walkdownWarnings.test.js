@@ -21,6 +21,8 @@ async function warningOn(circuitId) {
   if (names.length > 0) await walker.goAhead();
   expect(walker.stage()).toBe("switchOff");
   await walker.back();
+  expect(walker.instruction()).toMatch(/^Check /);
+  await walker.backOn();
   return names;
 }
 
@@ -37,7 +39,12 @@ test("so is one seen losing power, though linked elsewhere", async () => {
   expect(await warningOn(seven)).toEqual(["Oxygen"]);
 });
 
-test("so is one on a sub-panel, at any depth", async () => {
+test("one that stayed on with its own breaker off is warned of on the others too", async () => {
+  await home.see(await addOxygen(seven), "still_on");
+  expect(await warningOn(nine)).toEqual(["Oxygen"]);
+});
+
+test("a feeder warns of one on a sub-panel, at any depth", async () => {
   const garage = await addSubPanel(home);
   const shed = await addSubPanel(home, garage.panelId, "Shed");
   await addOxygen(shed.below);

@@ -2,6 +2,14 @@ import { saveSetting } from "../../../src/services/settings.js";
 import { openTestDatabase } from "../../support/records.js";
 import { writeStoredBytes } from "./storedDatabase.js";
 
+/** Runs in the page: waits while a guard against double taps lies over the control. */
+async function untilUnshielded(control) {
+  const isOver = (shield) => shield.parentElement.contains(control);
+  while ([...document.querySelectorAll("[data-testid=tap-shield]")].some(isOver)) {
+    await new Promise((resolve) => setTimeout(resolve, 10));
+  }
+}
+
 /** The app as a user meets it: controls by role and name, and only what is showing. */
 export function appOn(page, address) {
   const named = (role, name) => page.getByRole(role, { name, exact: typeof name === "string" });
@@ -11,8 +19,7 @@ export function appOn(page, address) {
     page.waitForFunction(() => !document.querySelector("[data-testid=tap-shield]"));
 
   async function press(control) {
-    await control.waitFor();
-    await settle();
+    await control.evaluate(untilUnshielded);
     await control.click();
   }
 
