@@ -59,7 +59,7 @@ function Box({ box, chosen }) {
           key={index}
           x={x + width / 2}
           y={top + index * MAP_TEXT.leading + BASELINE}
-          fontFamily={index < face.heavy.length ? FONTS.heavy : FONTS.regular}
+          fontFamily={index < face.heavy.length ? FONTS.heavy : undefined}
         >
           {row}
         </Text>
@@ -104,7 +104,7 @@ const Everything = memo(function Everything({ layout }) {
 /** A choice fades the whole and draws its own parts again on top, so a tap redraws only those. */
 export function MapDrawing({ layout, choice }) {
   return (
-    <G fontSize={MAP_TEXT.size} textAnchor="middle">
+    <G fontFamily={FONTS.regular} fontSize={MAP_TEXT.size} textAnchor="middle">
       <Busbars busbars={layout.busbars} stubs={layout.stubs} />
       <G testID="map-whole" opacity={choice ? FADED : 1}>
         <Everything layout={layout} />

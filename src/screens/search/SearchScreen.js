@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
@@ -16,11 +17,16 @@ import { matchLines, searchProperty } from "../../rules/propertySearch.js";
 import { countOf, dotted } from "../../rules/text.js";
 import { searchTyped, selectSearchText } from "../../store/listsSlice.js";
 
-const renderHit = (hit) => (
-  <CircuitRow circuit={hit.circuit}>
-    <Words kind="detail">{matchLines(hit).join("\n")}</Words>
-  </CircuitRow>
-);
+// Most keystrokes leave most rows as they were.
+const Hit = memo(function Hit({ circuit, matched }) {
+  return (
+    <CircuitRow circuit={circuit}>
+      <Words kind="detail">{matched}</Words>
+    </CircuitRow>
+  );
+});
+
+const renderHit = (hit) => <Hit circuit={hit.circuit} matched={matchLines(hit).join("\n")} />;
 
 export function SearchScreen() {
   const { sheet } = useLook();
@@ -70,8 +76,9 @@ export function SearchScreen() {
       list={{
         ...list,
         ListEmptyComponent: nothing,
-        // Each keystroke redraws every row that is mounted.
+        // A keystroke may redraw every row that is mounted.
         initialNumToRender: 6,
+        maxToRenderPerBatch: 4,
         windowSize: 3,
       }}
     />
