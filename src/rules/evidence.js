@@ -110,13 +110,12 @@ export function circuitEvidence(observations, linkedFixtures, placeNamed) {
 export const isTested = (circuit) => circuit.observations.length > 0;
 
 /** Unverified only because something stayed on, which more testing will not change. */
-export const onlyStayedOn = ({ status, paths }) =>
+const onlyStayedOn = ({ status, paths }) =>
   status === "unverified" &&
   paths.length > 0 &&
   paths.every((path) => path.status === "observed" || path.reason === "still_on");
 
-export const isUnresolved = (circuit) =>
-  circuit.status !== "observed" || circuit.fixtures.length === 0;
+const isUnresolved = (circuit) => circuit.status !== "observed" || circuit.fixtures.length === 0;
 
 /** The unresolved circuits, conflicts first and those that only stayed on last. */
 export const leftToDo = (circuits) =>

@@ -86,7 +86,7 @@ export const placeNameIn = (house, key) =>
 export const evidenceWith = (house, circuit, observations) =>
   circuitEvidence(observations, circuit.fixtures, (key) => placeNameIn(house, key));
 
-export const tallyOf = (circuits) => ({
+const tallyOf = (circuits) => ({
   circuits: circuits.length,
   tested: circuits.filter(isTested).length,
   conflicts: circuits.filter(({ status }) => status === "conflict").length,

@@ -4,7 +4,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { AccessibilityInfo, BackHandler } from "react-native";
 
 import { smallHome } from "../support/smallHome.js";
-import { find, findText, launchWith, relaunch, settle, tap } from "./support/phone.js";
+import { find, findText, launchWith, layOutLists, relaunch, settle, tap } from "./support/phone.js";
 
 async function switchNineOff(device) {
   await launchWith(smallHome(), device);
@@ -37,6 +37,8 @@ test("a save ticks, is announced, and keeps a conflict; the screen stays awake m
   expect(deactivateKeepAwake).not.toHaveBeenCalled();
   await tap("It is back on");
   expect(await findText("Results disagree for Toaster")).toBeOnTheScreen();
+  layOutLists();
+  await findText("Lost power: Toaster");
   expect(screen.getAllByTestId("observation")).toHaveLength(2);
   expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
 });
@@ -72,5 +74,6 @@ test("with doubled text the schedule is one column that still names each leg", a
   await launchWith(smallHome(), { width: 320, fontScale: 2 });
   await tap(/^Maple Street/);
   await tap(/^Main/);
+  layOutLists();
   expect(await find("button", /^Breaker 9,/)).toHaveTextContent(/L1 · 20 A · 120 V/);
 });

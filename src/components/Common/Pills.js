@@ -45,7 +45,3 @@ export function HighPill() {
 export function ImportantPill() {
   return <Pill label="Important" icon="heart" />;
 }
-
-export function LookPill() {
-  return <Pill label="Needs a look" tone="warn" icon="eye" />;
-}

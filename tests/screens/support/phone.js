@@ -41,6 +41,14 @@ export async function choose(label, option) {
   if (Platform.OS === "ios") await tap("Choose");
 }
 
+/** Nothing is laid out under Jest, so lists stop at their first rows until they are given a size. */
+export function layOutLists() {
+  for (const list of screen.UNSAFE_root.findAllByType("RCTScrollView")) {
+    fireEvent(list, "layout", { nativeEvent: { layout: { width: 390, height: 844 } } });
+    fireEvent(list, "contentSizeChange", 390, 844);
+  }
+}
+
 async function launchOn(bytes, { width = 390, fontScale = 1 } = {}) {
   const size = { width, height: 844, scale: 2, fontScale };
   Dimensions.set({ window: size, screen: size });
