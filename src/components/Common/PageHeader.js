@@ -12,6 +12,8 @@ import { Aside, Words } from "./Words.js";
 
 const LONG_TITLE = 30;
 
+const keepUnitsOnLine = (text) => text.replace(/(\d) ([AV]\b)/g, "$1\u00A0$2");
+
 export function PageHeader({ title, subtitle, onBack, menu }) {
   const { sheet } = useLook();
   const { chooseFrom } = useDialogs();
@@ -36,7 +38,7 @@ export function PageHeader({ title, subtitle, onBack, menu }) {
         <Words ref={heading} role="heading" kind={kind} style={sheet.pageTitle}>
           {title}
         </Words>
-        <Aside>{subtitle}</Aside>
+        <Aside>{subtitle && keepUnitsOnLine(subtitle)}</Aside>
       </View>
       {!stacked && more}
     </View>

@@ -12,7 +12,7 @@ import { useHouse } from "../../context/HouseContext.js";
 import { useLook } from "../../context/LookContext.js";
 import { MUST_NOT_LOSE_POWER } from "../../rules/homeNames.js";
 import { findByName, listOf } from "../../rules/text.js";
-import { BEFORE_YOU_START, WHEN_TO_STOP } from "../../rules/walkdownWords.js";
+import { BEFORE_YOU_START, tellApart, WHEN_TO_STOP } from "../../rules/walkdownWords.js";
 import { markImportant } from "../../services/fixtures.js";
 import { briefedSetting, saveSetting } from "../../services/settings.js";
 
@@ -61,10 +61,7 @@ export function BriefingCard({ onRead }) {
         </View>
         {important.length > 0 && (
           <Notice icon="heart" title="Important:">
-            {listOf(
-              important.map(({ name }) => name),
-              12,
-            )}
+            {listOf(tellApart(important), 12)}
           </Notice>
         )}
       </Card>
