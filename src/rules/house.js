@@ -71,6 +71,7 @@ function linkRows(index, property) {
     rooms,
     deletedRooms,
     fixtures,
+    important: fixtures.filter(({ important }) => important),
     panelById: indexById(panels),
     circuitById,
     roomById,

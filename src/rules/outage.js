@@ -56,7 +56,7 @@ export function traceOutage(house, selected) {
     rooms: rooms.filter(({ affected }) => affected),
     seen,
     disputedRooms: rooms.filter(({ affected, conflicted }) => conflicted && !affected),
-    unknown: house.fixtures.filter((f) => f.important && !f.circuit && !listed.has(f)),
+    unknown: house.important.filter((fixture) => !fixture.circuit && !listed.has(fixture)),
     unconfirmed: house.fixtures.filter(
       (fixture) =>
         fixture.important && fixture.circuit && !listed.has(fixture) && !isConfirmed(fixture),

@@ -44,7 +44,7 @@ export function freeName(fixtures, name) {
 }
 
 const importantUnplaced = (house) =>
-  house.fixtures.filter((f) => f.important && !f.room && !f.circuit);
+  house.important.filter(({ room, circuit }) => !room && !circuit);
 
 /**
  * The fixture that adding `name` to a room comes to. An important one that was named before the

@@ -37,20 +37,21 @@ const stayedOnOwnBreaker = ({ observations, circuitId }) =>
 
 /** Important fixtures that any breaker may cut: unlinked, or seen staying on despite their link. */
 export const importantUntraced = (house) =>
-  house.fixtures.filter(
-    (fixture) => fixture.important && (!fixture.circuit || stayedOnOwnBreaker(fixture)),
-  );
+  house.important.filter((fixture) => !fixture.circuit || stayedOnOwnBreaker(fixture));
 
 /** What to warn of before `circuit` is switched off. */
 export function warningsFor(house, draft, circuit) {
   const atRisk = importantAtRisk(house, circuit);
-  const unwarned = importantUntraced(house).filter(({ id }) => !draft.warnedIds.includes(id));
+  const named = new Set(draft.warnedIds);
+  const unwarned = importantUntraced(house).filter(({ id }) => !named.has(id));
   // One traced only as far as a feeder may be on any breaker below it.
   const onFeeders = feedersAbove(circuit).flatMap(({ fixtures }) => fixtures);
-  const unknown = unique([...onFeeders, ...unwarned]).filter(
-    (f) => f.important && !atRisk.includes(f),
-  );
-  return { atRisk, unknown, fixtures: [...atRisk, ...unknown] };
+  const fixtures = unique([
+    ...atRisk,
+    ...onFeeders.filter(({ important }) => important),
+    ...unwarned,
+  ]);
+  return { atRisk, unknown: fixtures.slice(atRisk.length), fixtures };
 }
 
 /** The room to open for a circuit, where its fixtures or its label leave little doubt. */

@@ -49,12 +49,16 @@ async function addPlanned(tx, plan, propertyId, firstSortIndex) {
 /**
  * Adds what is new in a worksheet of readWorksheet to the property `propertyId`, or without one to a
  * new property called `name`. Resolves to that property's id and the plan that was carried out.
+ * `previewed` is `{ records, plan }` for the same choices, and is used if no record has changed since.
  */
-export const importWorksheet = (db, worksheet, { propertyId, name, panelChoices }) =>
+export const importWorksheet = (db, worksheet, { propertyId, name, panelChoices, previewed }) =>
   db.write(async (tx) => {
     const house = propertyId ? houseIn(tx, propertyId) : null;
     const targetId = house?.id ?? (await putProperty(tx, { name }));
-    const plan = planImport(worksheet, house, panelChoices);
+    const plan =
+      previewed?.records === tx.records
+        ? previewed.plan
+        : planImport(worksheet, house, panelChoices);
     const { rooms } = await addPlanned(tx, plan, targetId, house ? nextSortIndex(house) : 0);
     if (house) await takeOverPlaces(tx, house, rooms);
     return { propertyId: targetId, plan };

@@ -36,7 +36,13 @@ export function ImportPreview({ task, worksheet, onChooseAnother, onImported }) 
 
   const save = () =>
     task.run("Importing…", async (target) =>
-      onImported(await importWorksheet(db, worksheet, { ...target, panelChoices })),
+      onImported(
+        await importWorksheet(db, worksheet, {
+          ...target,
+          panelChoices,
+          previewed: { records, plan },
+        }),
+      ),
     );
 
   const newPanels = {

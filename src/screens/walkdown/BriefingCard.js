@@ -22,7 +22,7 @@ export function BriefingCard({ onRead }) {
   const house = useHouse();
   const askName = useAskName();
   const { attempt } = useDialogs();
-  const important = house.fixtures.filter((fixture) => fixture.important);
+  const { important } = house;
 
   const add = (name) => markImportant(db, { propertyId: house.id, name });
   const finish = async () =>
