@@ -7,7 +7,7 @@ import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 import { CrashGuard } from "./src/components/Common/CrashGuard.js";
 import { DialogHost } from "./src/components/Common/DialogHost.js";
 import { DatabaseContext, useSetting } from "./src/context/DatabaseContext.js";
-import { LookProvider, useLook } from "./src/context/LookContext.js";
+import { AppearanceProvider, useAppearance } from "./src/context/AppearanceContext.js";
 import { startUp } from "./src/context/startUp.js";
 import { RootStack } from "./src/navigation/RootStack.js";
 import { CannotOpenScreen } from "./src/screens/onboarding/CannotOpenScreen.js";
@@ -15,7 +15,7 @@ import { CannotOpenScreen } from "./src/screens/onboarding/CannotOpenScreen.js";
 preventAutoHideAsync();
 
 function Frame({ children }) {
-  const { scheme, sheet } = useLook();
+  const { scheme, sheet } = useAppearance();
   return (
     <SafeAreaView role="main" edges={["left", "right"]} style={sheet.page}>
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
@@ -28,11 +28,11 @@ function Frame({ children }) {
 
 function OpenApp() {
   return (
-    <LookProvider appearance={useSetting("appearance")}>
+    <AppearanceProvider appearance={useSetting("appearance")}>
       <Frame>
         <RootStack />
       </Frame>
-    </LookProvider>
+    </AppearanceProvider>
   );
 }
 
@@ -44,11 +44,11 @@ export default function App() {
   return (
     <SafeAreaProvider>
       {started?.error && (
-        <LookProvider>
+        <AppearanceProvider>
           <Frame>
             <CannotOpenScreen error={started.error} />
           </Frame>
-        </LookProvider>
+        </AppearanceProvider>
       )}
       {started?.db && (
         <DatabaseContext value={started.db}>

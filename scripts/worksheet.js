@@ -6,7 +6,7 @@ import { refuseOversize } from "../src/formats/fileError.js";
 import { exportFile } from "../src/formats/worksheetExport.js";
 import { reportLine } from "../src/formats/worksheetPlan.js";
 import { readWorksheet, WORKSHEET_FILE } from "../src/formats/worksheetReader.js";
-import { describeHouse } from "../src/rules/house.js";
+import { describeHouse } from "../src/rules/records/house.js";
 import { importWorksheet } from "../src/services/worksheets.js";
 import { openMemoryConnection } from "./support/memoryConnection.js";
 

@@ -4,6 +4,7 @@ import Feather from "@expo/vector-icons/Feather";
 import { loadAsync } from "expo-font";
 
 import { openDatabase } from "../database/database.js";
+import { drawListsPromptly } from "../device/listScheduling";
 import { openConnection } from "../device/storage";
 import { createAppStore } from "../store/appStore.js";
 import { FONTS } from "../styles/typography.js";
@@ -12,6 +13,7 @@ const DATABASE_NAME = "breaker-mapper.db";
 
 /** Resolves to `{ db, store }`, or to `{ error }` when the data cannot be opened. */
 export async function startUp() {
+  drawListsPromptly();
   // Without the fonts the system's own are used, which is no reason to keep the user out.
   const fonts = loadAsync({
     [FONTS.regular]: AtkinsonHyperlegibleNext_500Medium,

@@ -2,7 +2,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { Platform } from "react-native";
 
 import { fileError, refuseOversize } from "../formats/fileError.js";
-import { InputError } from "../rules/inputError.js";
+import { InputError } from "../rules/records/inputError.js";
 import { openPicked } from "./files";
 
 const PICKER_OPTIONS = {

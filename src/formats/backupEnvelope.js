@@ -1,7 +1,7 @@
 import { fromBase64, toBase64 } from "@exodus/bytes/base64.js";
 import { utf8fromString, utf8fromStringLoose, utf8toString } from "@exodus/bytes/utf8.js";
 
-import { InputError } from "../rules/inputError.js";
+import { InputError } from "../rules/records/inputError.js";
 import { fileError, refuseOversize } from "./fileError.js";
 
 // `cipher` is WebCrypto's `{ subtle, getRandomValues }`. docs/file-formats.md describes the format.

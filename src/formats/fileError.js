@@ -1,4 +1,4 @@
-import { InputError } from "../rules/inputError.js";
+import { InputError } from "../rules/records/inputError.js";
 
 /** A refusal of a whole file. */
 export const fileError = (message) => new InputError({ root: message });

@@ -1,4 +1,4 @@
-import { cleanLine } from "../rules/text.js";
+import { cleanLine } from "../rules/text/text.js";
 
 const MAX_STEM = 40;
 

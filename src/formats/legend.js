@@ -1,9 +1,9 @@
-import { circuitTitle, panelText } from "../rules/circuitWords.js";
-import { STATUS_NAMES } from "../rules/evidenceWords.js";
-import { panelBands } from "../rules/panelGrid.js";
-import { SAFETY_LINE } from "../rules/safety.js";
-import { seatName } from "../rules/slots.js";
-import { dotted } from "../rules/text.js";
+import { STATUS_NAMES } from "../rules/evidence/statusText.js";
+import { circuitTitle, panelText } from "../rules/panel/circuitText.js";
+import { panelBands } from "../rules/panel/grid.js";
+import { seatName } from "../rules/panel/slots.js";
+import { SAFETY_LINE } from "../rules/text/safety.js";
+import { dotted } from "../rules/text/text.js";
 import { fileName } from "./fileNames.js";
 import { TEXT_BOX_CSS, textBox } from "./textBox.js";
 
@@ -51,10 +51,10 @@ function tileBoxes({ seat, circuit, continued, left, top, span }, track) {
   const { slotName = seatName(seat), label = "", amps, status } = circuit ?? {};
   const doubt = circuit && status !== "observed" && STATUS_NAMES[status];
   return [
-    cell(slotName, 0, SLOT_WIDTH, { size: 13, bold: true, oneLine: true, look: "cell slot" }),
+    cell(slotName, 0, SLOT_WIDTH, { size: 13, bold: true, oneLine: true, className: "cell slot" }),
     cell(continued ? `Second pole of ${slotName}` : label, SLOT_WIDTH, LABEL_WIDTH, {
       size: 15,
-      look: "cell",
+      className: "cell",
     }),
     cell(
       circuit ? `${amps}\u00A0A ${doubt || ""}`.trim() : "",
@@ -63,7 +63,7 @@ function tileBoxes({ seat, circuit, continued, left, top, span }, track) {
       {
         size: 12,
         bold: status === "conflict",
-        look: "cell end",
+        className: "cell end",
       },
     ),
   ];

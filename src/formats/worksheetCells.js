@@ -1,6 +1,6 @@
-import { typedNumber } from "../rules/fields.js";
-import { seatName, seatsOf } from "../rules/slots.js";
-import { listOf } from "../rules/text.js";
+import { seatName, seatsOf } from "../rules/panel/slots.js";
+import { typedNumber } from "../rules/records/fields.js";
+import { listOf } from "../rules/text/text.js";
 
 // Each reader takes a cleaned cell and returns its value, null for a blank, or throws a RowProblem.
 

@@ -1,10 +1,10 @@
-import { UNLABELLED } from "../rules/circuitWords.js";
-import { circuitFields } from "../rules/fields.js";
-import { circuitProblem } from "../rules/fit.js";
-import { LIMITS } from "../rules/limits.js";
-import { lastSlotOf, seatName, seatsOf } from "../rules/slots.js";
-import { nameKey } from "../rules/text.js";
-import { defaultVoltage, voltagesFor } from "../rules/voltage.js";
+import { UNLABELLED } from "../rules/panel/circuitText.js";
+import { circuitProblem } from "../rules/panel/fit.js";
+import { lastSlotOf, seatName, seatsOf } from "../rules/panel/slots.js";
+import { defaultVoltage, voltagesFor } from "../rules/panel/voltage.js";
+import { circuitFields } from "../rules/records/fields.js";
+import { LIMITS } from "../rules/records/limits.js";
+import { nameKey } from "../rules/text/text.js";
 import { causeOf, inQuotes, skipRow } from "./worksheetCells.js";
 import { rowFields } from "./worksheetRow.js";
 

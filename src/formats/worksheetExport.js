@@ -1,6 +1,6 @@
 import { utf8fromString } from "@exodus/bytes/utf8.js";
 
-import { STATUS_NAMES } from "../rules/evidenceWords.js";
+import { STATUS_NAMES } from "../rules/evidence/statusText.js";
 import { csvText, guardFormula } from "./csv.js";
 import { fileName } from "./fileNames.js";
 import { mayBeThousands } from "./worksheetCells.js";

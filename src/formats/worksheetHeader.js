@@ -1,5 +1,5 @@
 import { sortBy } from "../rules/collections.js";
-import { cleanLine, listOf } from "../rules/text.js";
+import { cleanLine, listOf } from "../rules/text/text.js";
 import { csvRows } from "./csv.js";
 import { fileError } from "./fileError.js";
 

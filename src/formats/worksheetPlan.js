@@ -1,5 +1,5 @@
 import { groupBy } from "../rules/collections.js";
-import { nameKey } from "../rules/text.js";
+import { nameKey } from "../rules/text/text.js";
 import { inQuotes } from "./worksheetCells.js";
 import {
   circuitFor,

@@ -1,8 +1,8 @@
-import { fixtureFields, readFields } from "../rules/fields.js";
-import { InputError } from "../rules/inputError.js";
-import { LIMITS } from "../rules/limits.js";
-import { deviceDefaults } from "../rules/suggestions.js";
-import { cleanLine, cleanText, countOf, nameKey } from "../rules/text.js";
+import { fixtureFields, readFields } from "../rules/records/fields.js";
+import { InputError } from "../rules/records/inputError.js";
+import { LIMITS } from "../rules/records/limits.js";
+import { deviceDefaults } from "../rules/rooms/suggestions.js";
+import { cleanLine, cleanText, countOf, nameKey } from "../rules/text/text.js";
 import { unguardFormula } from "./csv.js";
 import {
   inQuotes,

@@ -4,7 +4,7 @@ import { useEffect, useMemo } from "react";
 
 import { CrashGuard } from "../components/Common/CrashGuard.js";
 import { useSetting } from "../context/DatabaseContext.js";
-import { useLook } from "../context/LookContext.js";
+import { useAppearance } from "../context/AppearanceContext.js";
 import { SafetyScreen } from "../screens/onboarding/SafetyScreen.js";
 import { SetupScreen } from "../screens/onboarding/SetupScreen.js";
 import { PropertiesScreen } from "../screens/properties/PropertiesScreen.js";
@@ -30,7 +30,7 @@ const guardScreen = ({ navigation, children }) => (
 const DOCUMENT_TITLE = { formatter: () => "Breaker Mapper" };
 
 export function RootStack() {
-  const { scheme, palette } = useLook();
+  const { scheme, palette } = useAppearance();
   const acknowledged = useSetting("safetyAcknowledgedAt");
   const setupSeen = useSetting("setupSeenAt");
 

@@ -3,8 +3,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon } from "../components/Common/Icon.js";
 import { Tappable } from "../components/Common/Tappable.js";
-import { Words } from "../components/Common/Words.js";
-import { useLook } from "../context/LookContext.js";
+import { BodyText } from "../components/Common/Texts.js";
+import { useAppearance } from "../context/AppearanceContext.js";
 import { useTextScale } from "../device/textSize";
 import { LARGE_TEXT } from "../styles/views.js";
 import { TABS } from "./propertyRoutes.js";
@@ -12,7 +12,7 @@ import { TABS } from "./propertyRoutes.js";
 const LABEL_SIZE = 13;
 
 export function TabBar({ current, onChoose }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const paddingBottom = useSafeAreaInsets().bottom;
   // Four names share one line, so they stop growing where they would break apart.
   const fontSize = LABEL_SIZE * Math.min(useTextScale(), LARGE_TEXT);
@@ -31,14 +31,14 @@ export function TabBar({ current, onChoose }) {
             <View style={[sheet.tabIcon, tab === current && sheet.tinted]}>
               <Icon name={icon} tone={tone} />
             </View>
-            <Words
+            <BodyText
               kind="tag"
               tone={tone}
               allowFontScaling={false}
               style={{ fontSize, lineHeight: fontSize * 1.4 }}
             >
               {tab}
-            </Words>
+            </BodyText>
           </Tappable>
         );
       })}

@@ -4,14 +4,14 @@ import { useCallback, useState } from "react";
 import { Platform, useWindowDimensions, View } from "react-native";
 
 import { CrashGuard } from "../components/Common/CrashGuard.js";
-import { Gone } from "../components/Common/Gone.js";
+import { DeletedRecord } from "../components/Common/DeletedRecord.js";
 import { EmptyState } from "../components/Common/Surfaces.js";
+import { useAppearance } from "../context/AppearanceContext.js";
 import { useRecords } from "../context/DatabaseContext.js";
 import { AboveTabsContext, FillPaneContext } from "../context/DetailContext.js";
 import { HouseContext } from "../context/HouseContext.js";
-import { useLook } from "../context/LookContext.js";
 import { ListWidthContext } from "../context/PaneContext.js";
-import { describeHouse } from "../rules/house.js";
+import { describeHouse } from "../rules/records/house.js";
 import { TWO_PANE_WIDTH } from "../styles/layout.js";
 import { DETAILS, FULL_WIDTH, TABS } from "./propertyRoutes.js";
 import { STACK_OPTIONS } from "./stackOptions.js";
@@ -23,7 +23,7 @@ const useIsWide = () => useWindowDimensions().width >= TWO_PANE_WIDTH;
 
 function HouseScope({ propertyId, children }) {
   const house = describeHouse(useRecords(), propertyId);
-  return house ? <HouseContext value={house}>{children}</HouseContext> : <Gone />;
+  return house ? <HouseContext value={house}>{children}</HouseContext> : <DeletedRecord />;
 }
 
 function ListWithBar({ tab, tabs, children }) {
@@ -37,7 +37,7 @@ function ListWithBar({ tab, tabs, children }) {
 
 /** The stack's first screen: the list on a phone, and the empty second pane on a tablet. */
 function FirstScreen({ tab, tabs }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const { List, icon, prompt } = TABS[tab];
   return useIsWide() ? (
     <View style={sheet.emptyPane}>
@@ -52,7 +52,7 @@ function FirstScreen({ tab, tabs }) {
 
 /** The stack keeps its place in the tree at any width, so resizing keeps its screens and their text. */
 function Panes({ tab, tabs, propertyId, state, stack, children }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const { List } = TABS[tab];
   const twoPanes = useIsWide() && !state.routes.some(({ name }) => FULL_WIDTH.includes(name));
   // A browser would let the keyboard into a covered tab. Phones detach it by themselves.

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { ActivityIndicator } from "react-native";
 
-import { useLook } from "../context/LookContext.js";
+import { useAppearance } from "../context/AppearanceContext.js";
 
 /**
  * A screen whose code is fetched when it first shows, or sooner through its `preload()`.
@@ -12,7 +12,7 @@ export function loadOnFirstUse(importModule, exportName) {
   const preload = async () => (loaded ??= { Screen: (await importModule())[exportName] });
 
   function LateScreen(props) {
-    const { sheet, palette } = useLook();
+    const { sheet, palette } = useAppearance();
     const [outcome, setOutcome] = useState(loaded);
     useEffect(() => void preload().then(setOutcome, (error) => setOutcome({ error })), []);
 

@@ -5,6 +5,7 @@ import { RECORD_TABLES } from "../database/tables.js";
 import { newerBackupError } from "../formats/backupEnvelope.js";
 import { fileError } from "../formats/fileError.js";
 import { groupBy, indexById } from "../rules/collections.js";
+import { circuitProblem, feederProblem } from "../rules/panel/fit.js";
 import {
   areaFields,
   circuitFields,
@@ -14,10 +15,9 @@ import {
   readFields,
   resultFields,
   roomFields,
-} from "../rules/fields.js";
-import { circuitProblem, feederProblem } from "../rules/fit.js";
-import { InputError } from "../rules/inputError.js";
-import { nameKey } from "../rules/text.js";
+} from "../rules/records/fields.js";
+import { InputError } from "../rules/records/inputError.js";
+import { nameKey } from "../rules/text/text.js";
 
 const text = v.pipe(v.string(), v.nonEmpty());
 const optionalText = v.nullable(text);

@@ -4,7 +4,7 @@ import { SCHEMA_VERSION } from "../database/migrations.js";
 import { RECORD_TABLES } from "../database/tables.js";
 import { sealBackup, unsealBackup } from "../formats/backupEnvelope.js";
 import { fileName } from "../formats/fileNames.js";
-import { readFields } from "../rules/fields.js";
+import { readFields } from "../rules/records/fields.js";
 import { readContents } from "./backupContents.js";
 import { DRAFT_SETTING } from "./settings.js";
 

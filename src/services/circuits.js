@@ -1,6 +1,6 @@
-import { circuitFields, readFields } from "../rules/fields.js";
-import { canFeed, editorProblem } from "../rules/fit.js";
-import { planSwap } from "../rules/slots.js";
+import { canFeed, editorProblem } from "../rules/panel/fit.js";
+import { planSwap } from "../rules/panel/slots.js";
+import { circuitFields, readFields } from "../rules/records/fields.js";
 import { houseOfPanel, mustFind, putRow, refuse } from "./guards.js";
 
 function fedPanelProblem(circuit, feeds) {

@@ -1,6 +1,6 @@
-import { fixtureFields, readFields } from "../rules/fields.js";
-import { deviceDefaults, fixtureToAdd } from "../rules/suggestions.js";
-import { nameKey } from "../rules/text.js";
+import { fixtureFields, readFields } from "../rules/records/fields.js";
+import { deviceDefaults, fixtureToAdd } from "../rules/rooms/suggestions.js";
+import { nameKey } from "../rules/text/text.js";
 import { houseIn, houseOfCircuit, mustFind, putRow } from "./guards.js";
 
 async function putFixture(tx, house, { id, ...input }) {

@@ -1,7 +1,7 @@
-import { problemText } from "../rules/fit.js";
-import { describeHouse } from "../rules/house.js";
-import { InputError } from "../rules/inputError.js";
-import { findByName } from "../rules/text.js";
+import { problemText } from "../rules/panel/fit.js";
+import { describeHouse } from "../rules/records/house.js";
+import { InputError } from "../rules/records/inputError.js";
+import { findByName } from "../rules/text/text.js";
 
 /** The row of `rows` with this id. `what` names it if it has been deleted meanwhile. */
 export function mustFind(rows, id, what, field = "root") {

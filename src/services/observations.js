@@ -1,8 +1,8 @@
-import { subjectKey } from "../rules/evidence.js";
-import { areaFields, readFields, resultFields } from "../rules/fields.js";
-import { InputError } from "../rules/inputError.js";
-import { findByName } from "../rules/text.js";
-import { describeSave } from "../rules/walkdownResult.js";
+import { subjectKey } from "../rules/evidence/status.js";
+import { areaFields, readFields, resultFields } from "../rules/records/fields.js";
+import { InputError } from "../rules/records/inputError.js";
+import { findByName } from "../rules/text/text.js";
+import { describeSave } from "../rules/walkdown/result.js";
 import { houseOfCircuit, mustFind } from "./guards.js";
 import { DRAFT_SETTING, putSetting } from "./settings.js";
 

@@ -1,5 +1,5 @@
-import { panelFields, readFields } from "../rules/fields.js";
-import { feederProblem, panelProblem } from "../rules/fit.js";
+import { feederProblem, panelProblem } from "../rules/panel/fit.js";
+import { panelFields, readFields } from "../rules/records/fields.js";
 import { houseIn, putRow, refuse, refuseTakenName } from "./guards.js";
 
 export const nextSortIndex = (house) => (house.panels.at(-1)?.sortIndex ?? -1) + 1;

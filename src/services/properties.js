@@ -1,4 +1,4 @@
-import { propertyFields, readFields } from "../rules/fields.js";
+import { propertyFields, readFields } from "../rules/records/fields.js";
 import { putRow } from "./guards.js";
 import { briefedSetting, putSetting } from "./settings.js";
 

@@ -1,5 +1,5 @@
-import { readFields, roomFields } from "../rules/fields.js";
-import { nameKey } from "../rules/text.js";
+import { readFields, roomFields } from "../rules/records/fields.js";
+import { nameKey } from "../rules/text/text.js";
 import { houseIn, mustFind, putRow, refuseTakenName } from "./guards.js";
 
 /**

@@ -1,5 +1,5 @@
 import { planImport } from "../formats/worksheetPlan.js";
-import { panelFields, readFields } from "../rules/fields.js";
+import { panelFields, readFields } from "../rules/records/fields.js";
 import { houseIn } from "./guards.js";
 import { nextSortIndex } from "./panels.js";
 import { putProperty } from "./properties.js";

@@ -1,13 +1,13 @@
 import { createSlice } from "@reduxjs/toolkit";
 
-import { subjectKey } from "../rules/evidence.js";
+import { subjectKey } from "../rules/evidence/status.js";
 import {
   breakersMaybeOff,
   isSameBreaker,
   NOTHING_ENTERED,
   promptFor,
   stillOff,
-} from "../rules/walkdownDraft.js";
+} from "../rules/walkdown/draft.js";
 
 const isTicked = (draft, subject) =>
   draft.ticks.some((tick) => subjectKey(tick) === subjectKey(subject));

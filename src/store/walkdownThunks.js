@@ -1,4 +1,4 @@
-import { describeHouse } from "../rules/house.js";
+import { describeHouse } from "../rules/records/house.js";
 import {
   breakerOf,
   breakersMaybeOff,
@@ -6,7 +6,7 @@ import {
   NOTHING_ENTERED,
   promptFor,
   reconcile,
-} from "../rules/walkdownDraft.js";
+} from "../rules/walkdown/draft.js";
 import { recordObservations, undoObservations } from "../services/observations.js";
 import { selectDraft, walkdown, walkdownSlice } from "./walkdownSlice.js";
 

@@ -27,7 +27,7 @@ export const controlStyles = (palette) => ({
   },
   buttonInRow: { flexGrow: 1, flexShrink: 1 },
   destructive: { backgroundColor: palette.dangerFill, borderColor: palette.dangerFill },
-  iconButton: { ...centred, minWidth: TAP_TARGET, minHeight: TAP_TARGET, borderRadius: 18 },
+  squareButton: { ...centred, minWidth: TAP_TARGET, minHeight: TAP_TARGET, borderRadius: 18 },
   chip: {
     ...centred,
     gap: 6,

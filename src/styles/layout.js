@@ -41,10 +41,10 @@ export const layoutStyles = (palette) => ({
   },
   scrollingHeader: { margin: -GUTTER, marginBottom: 0 },
   scrollingFooter: { margin: -GUTTER, marginTop: 0 },
-  pageTitle: { outlineStyle: "solid", outlineWidth: 0 },
+  withoutFocusRing: { outlineStyle: "solid", outlineWidth: 0 },
   pageFooter: { backgroundColor: palette.surface, borderTopWidth: 1, borderColor: palette.outline },
   footerBody: { ...column, paddingHorizontal: GUTTER, paddingVertical: 12, gap: 10 },
-  sectionTitle: { marginTop: 8 },
+  sectionStart: { marginTop: 8 },
 
   panes: { flex: 1, flexDirection: "row" },
   hidden: { display: "none" },

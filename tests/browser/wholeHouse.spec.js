@@ -1,5 +1,5 @@
 import { groupBy } from "../../src/rules/collections.js";
-import { describeHouse } from "../../src/rules/house.js";
+import { describeHouse } from "../../src/rules/records/house.js";
 import { SAMPLE_ROWS, seedSampleHouse } from "../support/sampleHouse.js";
 import { readStoredDatabase } from "./support/storedDatabase.js";
 import { expect, test } from "./support/test.js";

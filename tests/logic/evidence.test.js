@@ -1,11 +1,11 @@
-import { leftToDo } from "../../src/rules/evidence.js";
+import { leftToDo } from "../../src/rules/evidence/status.js";
 import {
   CONFLICT_ADVICE,
   conflictText,
   fixtureEvidenceText,
   pathReasonText,
-} from "../../src/rules/evidenceWords.js";
-import { evidenceWith } from "../../src/rules/house.js";
+} from "../../src/rules/evidence/statusText.js";
+import { evidenceWith } from "../../src/rules/records/house.js";
 import { deleteFixture } from "../../src/services/fixtures.js";
 import { deleteObservation } from "../../src/services/observations.js";
 import { deleteRoom } from "../../src/services/rooms.js";

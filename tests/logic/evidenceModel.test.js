@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 
 import { sortBy } from "../../src/rules/collections.js";
-import { describeHouse } from "../../src/rules/house.js";
+import { describeHouse } from "../../src/rules/records/house.js";
 import { openTestDatabase, startProperty } from "../support/records.js";
 import { isAccepted, LOST, pick, STILL, UNSURE } from "./support/helpers.js";
 import { OPERATIONS } from "./support/recordOperations.js";

@@ -1,12 +1,12 @@
-import { toTenth } from "../../src/rules/load.js";
+import { toTenth } from "../../src/rules/load/load.js";
 import {
   loadText,
   oneLegText,
   totalsNotes,
   totalsText,
   withoutWattsText,
-} from "../../src/rules/loadWords.js";
-import { defaultVoltage, voltageNotes } from "../../src/rules/voltage.js";
+} from "../../src/rules/load/loadText.js";
+import { defaultVoltage, voltageNotes } from "../../src/rules/panel/voltage.js";
 import { openTestDatabase, openTestHome } from "../support/records.js";
 import { seedSampleHouse } from "../support/sampleHouse.js";
 import { isAccepted, refusalOf } from "./support/helpers.js";

@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
 
-import { choiceAt, layOutMap } from "../../src/rules/mapLayout.js";
-import { circuitPathsText, placePathsText } from "../../src/rules/mapPaths.js";
-import { textWidth, wrapText } from "../../src/rules/mapText.js";
+import { choiceAt, layOutMap } from "../../src/rules/map/layout.js";
+import { textWidth, wrapText } from "../../src/rules/map/lettering.js";
+import { circuitPathsText, placePathsText } from "../../src/rules/map/paths.js";
 import { enterPlan, housePlans } from "../support/housePlans.js";
 import { openTestDatabase, openTestHome } from "../support/records.js";
 

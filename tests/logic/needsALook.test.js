@@ -1,4 +1,4 @@
-import { lookText } from "../../src/rules/evidenceWords.js";
+import { lookText } from "../../src/rules/evidence/statusText.js";
 import { editCircuit } from "./support/edits.js";
 import { LOST, STILL } from "./support/helpers.js";
 import { addSubPanel, openKitchen } from "./support/kitchen.js";

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { importantInDoubt, traceOutage } from "../../src/rules/outage.js";
+import { importantInDoubt, traceOutage } from "../../src/rules/evidence/outage.js";
 import { deleteFixture } from "../../src/services/fixtures.js";
 import { enterPlan, housePlans } from "../support/housePlans.js";
 import { openTestDatabase, openTestHome } from "../support/records.js";

@@ -1,4 +1,4 @@
-import { CIRCUIT_LABELS } from "../../src/rules/homeNames.js";
+import { CIRCUIT_LABELS } from "../../src/rules/rooms/homeNames.js";
 import { deleteCircuit } from "../../src/services/circuits.js";
 import { deletePanel } from "../../src/services/panels.js";
 import { saveRoom } from "../../src/services/rooms.js";

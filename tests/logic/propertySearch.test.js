@@ -1,4 +1,4 @@
-import { matchLines, searchProperty } from "../../src/rules/propertySearch.js";
+import { matchLines, searchProperty } from "../../src/rules/search/propertySearch.js";
 import { openTestHome, startProperty } from "../support/records.js";
 
 let home;

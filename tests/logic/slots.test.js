@@ -1,4 +1,4 @@
-import { legsOf, nextFreePosition, positionAfter, seatName } from "../../src/rules/slots.js";
+import { legsOf, nextFreePosition, positionAfter, seatName } from "../../src/rules/panel/slots.js";
 import { deleteCircuit } from "../../src/services/circuits.js";
 import { openTestHome } from "../support/records.js";
 import { editCircuit } from "./support/edits.js";

@@ -1,6 +1,6 @@
-import { filterCircuits } from "../../src/rules/circuitSearch.js";
-import { deviceNames, devicesFor, roomNames } from "../../src/rules/suggestions.js";
-import { labelFromEvidence, startingRoom } from "../../src/rules/walkdownPlan.js";
+import { deviceNames, devicesFor, roomNames } from "../../src/rules/rooms/suggestions.js";
+import { filterCircuits } from "../../src/rules/search/circuitSearch.js";
+import { labelFromEvidence, startingRoom } from "../../src/rules/walkdown/plan.js";
 import { relabelCircuit } from "../../src/services/circuits.js";
 import { addNamedFixture, markImportant } from "../../src/services/fixtures.js";
 import { LOST, STILL } from "./support/helpers.js";

@@ -1,5 +1,5 @@
-import { nextToTest } from "../../src/rules/walkdownPlan.js";
-import { summaryLines } from "../../src/rules/walkdownSummary.js";
+import { nextToTest } from "../../src/rules/walkdown/plan.js";
+import { summaryLines } from "../../src/rules/walkdown/summary.js";
 import { walkdown } from "../../src/store/walkdownSlice.js";
 import { LOST, refusalOf, STILL, tickTheClock } from "./support/helpers.js";
 import { addSubPanel } from "./support/kitchen.js";

@@ -3,7 +3,7 @@ import { csvRows } from "../../src/formats/csv.js";
 import { exportFile } from "../../src/formats/worksheetExport.js";
 import { reportLine } from "../../src/formats/worksheetPlan.js";
 import { readWorksheet } from "../../src/formats/worksheetReader.js";
-import { describeHouse } from "../../src/rules/house.js";
+import { describeHouse } from "../../src/rules/records/house.js";
 import { backupFile, openBackup, restoreBackup } from "../../src/services/backups.js";
 import { deleteRoom } from "../../src/services/rooms.js";
 import { importWorksheet } from "../../src/services/worksheets.js";

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 
-import { RESULTS } from "../../src/rules/evidence.js";
-import { hasRoomFor } from "../../src/rules/slots.js";
+import { RESULTS } from "../../src/rules/evidence/status.js";
+import { hasRoomFor } from "../../src/rules/panel/slots.js";
 import { startProperty } from "./records.js";
 
 const ROOMS = ["Kitchen", "Den", "Guest bathroom", "Wäscherei", "Attic", "Shed", null];

@@ -1,8 +1,8 @@
 import { openMemoryConnection } from "../../scripts/support/memoryConnection.js";
 import { openDatabase } from "../../src/database/database.js";
-import { describeHouse } from "../../src/rules/house.js";
-import { findByName } from "../../src/rules/text.js";
-import { defaultVoltage } from "../../src/rules/voltage.js";
+import { defaultVoltage } from "../../src/rules/panel/voltage.js";
+import { describeHouse } from "../../src/rules/records/house.js";
+import { findByName } from "../../src/rules/text/text.js";
 import { saveCircuit } from "../../src/services/circuits.js";
 import { saveFixture } from "../../src/services/fixtures.js";
 import { recordObservations } from "../../src/services/observations.js";

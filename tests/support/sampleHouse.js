@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 
-import { deviceDefaults } from "../../src/rules/suggestions.js";
+import { deviceDefaults } from "../../src/rules/rooms/suggestions.js";
 import { startProperty } from "./records.js";
 
 const [header, ...lines] = readFileSync("tests/fixtures/sample-house.csv", "utf8")

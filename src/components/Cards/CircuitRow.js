@@ -1,6 +1,6 @@
 import { useOpenDetail } from "../../context/DetailContext.js";
-import { ratingText } from "../../rules/circuitWords.js";
-import { dotted } from "../../rules/text.js";
+import { ratingText } from "../../rules/panel/circuitText.js";
+import { dotted } from "../../rules/text/text.js";
 import { StatusPill } from "../Common/Pills.js";
 import { ListRow } from "../Common/Rows.js";
 

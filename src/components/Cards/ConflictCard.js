@@ -1,59 +1,61 @@
 import { View } from "react-native";
 
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { useLook } from "../../context/LookContext.js";
-import { lostPower, stayedOn } from "../../rules/evidence.js";
+import { lostPower, stayedOn } from "../../rules/evidence/status.js";
 import {
   CONFLICT_ADVICE,
   conflictPlaces,
   conflictText,
-  momentText,
   RESULT_NAMES,
   subjectText,
-} from "../../rules/evidenceWords.js";
-import { Button, IconButton } from "../Common/Buttons.js";
+} from "../../rules/evidence/statusText.js";
+import { momentText } from "../../rules/text/dates.js";
+import { Button, SquareButton } from "../Common/Buttons.js";
 import { StatusPill } from "../Common/Pills.js";
 import { Card } from "../Common/Surfaces.js";
-import { Aside, Words } from "../Common/Words.js";
+import { BodyText, QuietText } from "../Common/Texts.js";
 import { useStartWalkdown } from "../Walkdown/useStartWalkdown.js";
 import { useDeleteObservation } from "./useDeleteObservation.js";
 
 const MOST_PER_SIDE = 3;
 
 function Sighting({ observation, disputed }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const subject = subjectText(useHouse(), observation);
   const deletion = useDeleteObservation(observation);
   return (
     <View style={sheet.sighting}>
       <View style={sheet.spreadTight}>
-        <Words kind="label">{RESULT_NAMES[observation.result]}</Words>
-        {disputed && <IconButton {...deletion} />}
+        <BodyText kind="label">{RESULT_NAMES[observation.result]}</BodyText>
+        {disputed && <SquareButton {...deletion} />}
       </View>
-      {(!disputed || subject !== observation.subjectName) && <Words kind="detail">{subject}</Words>}
-      <Words kind="fine" tone="quiet">
+      {(!disputed || subject !== observation.subjectName) && (
+        <BodyText kind="detail">{subject}</BodyText>
+      )}
+      <BodyText kind="fine" tone="quiet">
         {momentText(observation.observedAt)}
-      </Words>
+      </BodyText>
     </View>
   );
 }
 
 function Side({ observations, disputed }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const hidden = observations.length - MOST_PER_SIDE;
   return (
     <View style={sheet.conflictSide}>
       {observations.slice(0, MOST_PER_SIDE).map((observation) => (
         <Sighting key={observation.id} observation={observation} disputed={disputed} />
       ))}
-      <Aside>{hidden > 0 && `${hidden} more in the history`}</Aside>
+      <QuietText>{hidden > 0 && `${hidden} more in the history`}</QuietText>
     </View>
   );
 }
 
 /** One conflict in a householder's words. A shared room is normal, so it offers no deleting. */
 export function ConflictCard({ circuit, conflict }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const house = useHouse();
   const startWalkdown = useStartWalkdown();
   const { reason, observations } = conflict;
@@ -69,17 +71,17 @@ export function ConflictCard({ circuit, conflict }) {
       title={conflictPlaces(house, conflict)}
       corner={<StatusPill status="conflict" />}
     >
-      <Words kind="strong">
+      <BodyText kind="strong">
         {disputed ? conflictText(conflict) : `Shared room: ${conflictText(conflict)}`}
-      </Words>
+      </BodyText>
       <View style={sheet.sideBySide}>
         <Side observations={observations.filter(lostPower)} disputed={disputed} />
         <Side observations={observations.filter(stayedOn)} disputed={disputed} />
       </View>
-      <Words kind="detail">{CONFLICT_ADVICE[reason]}</Words>
+      <BodyText kind="detail">{CONFLICT_ADVICE[reason]}</BodyText>
       {disputed && (
         <>
-          <Aside>Both stay on record until you delete one.</Aside>
+          <QuietText>Both stay on record until you delete one.</QuietText>
           <Button
             label="Test again"
             onPress={() => startWalkdown({ circuitId: circuit.id, ticks })}

@@ -1,9 +1,9 @@
 import { useUnits } from "../../context/DatabaseContext.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
-import { powerText } from "../../rules/loadWords.js";
+import { powerText } from "../../rules/load/loadText.js";
 import { ImportantPill, StatusPill } from "../Common/Pills.js";
 import { ListRow } from "../Common/Rows.js";
-import { Words } from "../Common/Words.js";
+import { BodyText } from "../Common/Texts.js";
 
 /** A fixture in a list; it opens the Fixture editor. */
 export function FixtureRow({ fixture, detail, conflicted }) {
@@ -14,7 +14,7 @@ export function FixtureRow({ fixture, detail, conflicted }) {
     <ListRow
       title={name}
       detail={detail}
-      corner={watts !== null && <Words kind="strong">{powerText(watts, units)}</Words>}
+      corner={watts !== null && <BodyText kind="strong">{powerText(watts, units)}</BodyText>}
       pills={
         (important || conflicted) && (
           <>

@@ -1,12 +1,11 @@
 import { View } from "react-native";
 
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { useUnits } from "../../context/DatabaseContext.js";
-import { useLook } from "../../context/LookContext.js";
-import { isHigh, percentOf } from "../../rules/load.js";
+import { isHigh, percentOf } from "../../rules/load/load.js";
 import {
   atLeast,
   currentText,
-  legsIn,
   loadText,
   oneLegText,
   percentText,
@@ -15,25 +14,26 @@ import {
   totalsNotes,
   totalsText,
   withoutWattsText,
-} from "../../rules/loadWords.js";
-import { capitalise, dotted } from "../../rules/text.js";
-import { voltageNotes } from "../../rules/voltage.js";
+} from "../../rules/load/loadText.js";
+import { legsIn } from "../../rules/panel/slots.js";
+import { voltageNotes } from "../../rules/panel/voltage.js";
+import { capitalise, dotted } from "../../rules/text/text.js";
 import { HighPill } from "../Common/Pills.js";
 import { Card, Meter } from "../Common/Surfaces.js";
-import { Aside, Words } from "../Common/Words.js";
+import { BodyText, QuietText } from "../Common/Texts.js";
 
 function Figure({ text, high }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   return (
     <View style={sheet.spread}>
-      <Words kind="strong">{text}</Words>
+      <BodyText kind="strong">{text}</BodyText>
       {high && <HighPill />}
     </View>
   );
 }
 
 function Notes({ lines }) {
-  return lines.map((line) => <Aside key={line}>{line}</Aside>);
+  return lines.map((line) => <QuietText key={line}>{line}</QuietText>);
 }
 
 export function CircuitLoadCard({ circuit }) {
@@ -47,10 +47,10 @@ export function CircuitLoadCard({ circuit }) {
       corner={<Figure text={atLeast(load, percentText(load.percent))} high={load.high} />}
     >
       <Meter fraction={load.percent / 100} high={load.high} />
-      <Words>{dotted(loadText(load, units), withoutWattsText(load))}</Words>
-      {oneLeg && <Words>{`Feeds 120 V loads: ${oneLeg}`}</Words>}
+      <BodyText>{dotted(loadText(load, units), withoutWattsText(load))}</BodyText>
+      {oneLeg && <BodyText>{`Feeds 120 V loads: ${oneLeg}`}</BodyText>}
       {circuit.feeds.map((panel) => (
-        <Words key={panel.id}>{`Feeds ${panel.name}: ${totalsText(panel, units)}`}</Words>
+        <BodyText key={panel.id}>{`Feeds ${panel.name}: ${totalsText(panel, units)}`}</BodyText>
       ))}
       <Notes lines={[...voltageNotes(circuit), PLANNING_DISCLAIMER]} />
     </Card>
@@ -58,7 +58,7 @@ export function CircuitLoadCard({ circuit }) {
 }
 
 function LegBar({ panel: { totals, mainAmps }, leg }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const percent = mainAmps && percentOf(totals[leg], mainAmps);
   const high = Boolean(mainAmps) && isHigh(percent);
   // Without a main, the bars only compare the legs with each other.
@@ -68,23 +68,23 @@ function LegBar({ panel: { totals, mainAmps }, leg }) {
     <View style={sheet.tightStack}>
       <Figure text={`${leg} ${atLeast(totals, currentText(totals[leg]))}`} high={high} />
       <Meter fraction={totals[leg] / full} high={high} />
-      <Aside>{share}</Aside>
+      <QuietText>{share}</QuietText>
     </View>
   );
 }
 
 /** A panel's current per leg. `title` replaces "Panel load" where several are listed. */
-export function PanelLoadCard({ panel, title = "Panel load", withDisclaimer = true }) {
+export function PanelLoadCard({ panel, title = "Panel load" }) {
   const { totals } = panel;
   const watts = capitalise(atLeast(totals, powerText(totals.watts, useUnits())));
   return (
     <Card testID="panel-load" title={title}>
-      <Words>{dotted(watts, withoutWattsText(totals))}</Words>
+      <BodyText>{dotted(watts, withoutWattsText(totals))}</BodyText>
       {legsIn(panel).map((leg) => (
         <LegBar key={leg} panel={panel} leg={leg} />
       ))}
       <Notes lines={totalsNotes(totals)} />
-      <Aside>{withDisclaimer && PLANNING_DISCLAIMER}</Aside>
+      <QuietText>{PLANNING_DISCLAIMER}</QuietText>
     </Card>
   );
 }

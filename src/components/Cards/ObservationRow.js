@@ -1,19 +1,19 @@
 import { useHouse } from "../../context/HouseContext.js";
-import { circuitTitle } from "../../rules/circuitWords.js";
 import {
   CONFLICT_NAMES,
   filedRoomText,
-  momentText,
   RESULT_NAMES,
   subjectText,
   testedAsText,
-} from "../../rules/evidenceWords.js";
-import { dotted } from "../../rules/text.js";
+} from "../../rules/evidence/statusText.js";
+import { circuitTitle } from "../../rules/panel/circuitText.js";
+import { momentText } from "../../rules/text/dates.js";
+import { dotted } from "../../rules/text/text.js";
 import { RESULT_ICONS } from "../../styles/palettes.js";
-import { IconButton } from "../Common/Buttons.js";
+import { SquareButton } from "../Common/Buttons.js";
 import { StatusPill } from "../Common/Pills.js";
 import { ListRow } from "../Common/Rows.js";
-import { Words } from "../Common/Words.js";
+import { BodyText } from "../Common/Texts.js";
 import { useDeleteObservation } from "./useDeleteObservation.js";
 
 /** An entry of a history. In a fixture's own history, `withBreaker` names the circuit as well. */
@@ -41,9 +41,9 @@ export function ObservationRow({ observation, withBreaker }) {
           />
         )
       }
-      end={<IconButton {...deletion} />}
+      end={<SquareButton {...deletion} />}
     >
-      {observation.note ? <Words kind="detail">{observation.note}</Words> : null}
+      {observation.note ? <BodyText kind="detail">{observation.note}</BodyText> : null}
     </ListRow>
   );
 }

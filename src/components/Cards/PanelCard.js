@@ -1,34 +1,34 @@
 import { View } from "react-native";
 
-import { useLook } from "../../context/LookContext.js";
-import { panelText } from "../../rules/circuitWords.js";
-import { progressText } from "../../rules/evidenceWords.js";
-import { countOf, dotted } from "../../rules/text.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
+import { progressText } from "../../rules/evidence/statusText.js";
+import { panelText } from "../../rules/panel/circuitText.js";
+import { countOf, dotted } from "../../rules/text/text.js";
 import { ConflictCount } from "../Common/Pills.js";
 import { Meter } from "../Common/Surfaces.js";
 import { Tappable } from "../Common/Tappable.js";
-import { Aside, Words } from "../Common/Words.js";
+import { BodyText, QuietText } from "../Common/Texts.js";
 
 export function PanelCard({ panel, onPress }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const { tally, feeder } = panel;
   return (
     <Tappable style={sheet.card} onPress={onPress}>
       <View style={sheet.spread}>
-        <Words kind="heading">{panel.name}</Words>
+        <BodyText kind="heading">{panel.name}</BodyText>
         <ConflictCount count={tally.conflicts} />
       </View>
-      <Aside>
+      <QuietText>
         {dotted(panelText(panel), feeder && `fed by ${feeder.panel.name} ${feeder.slotName}`)}
-      </Aside>
+      </QuietText>
       <Meter fraction={tally.tested / tally.circuits} />
-      <Aside>
+      <QuietText>
         {dotted(
           countOf(panel.slotCount, "slot"),
           countOf(tally.circuits, "circuit"),
           tally.circuits > 0 && progressText(tally),
         )}
-      </Aside>
+      </QuietText>
     </Tappable>
   );
 }

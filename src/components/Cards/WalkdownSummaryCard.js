@@ -1,9 +1,9 @@
 import { useHouse } from "../../context/HouseContext.js";
-import { progressText } from "../../rules/evidenceWords.js";
-import { summaryLines } from "../../rules/walkdownSummary.js";
+import { progressText } from "../../rules/evidence/statusText.js";
+import { summaryLines } from "../../rules/walkdown/summary.js";
 import { ConflictCount } from "../Common/Pills.js";
 import { Card, Meter } from "../Common/Surfaces.js";
-import { Words } from "../Common/Words.js";
+import { BodyText } from "../Common/Texts.js";
 
 export function WalkdownSummaryCard({ walk, children }) {
   const house = useHouse();
@@ -11,7 +11,7 @@ export function WalkdownSummaryCard({ walk, children }) {
   return (
     <Card title={progressText(tally)} corner={<ConflictCount count={tally.conflicts} />}>
       <Meter fraction={tally.tested / tally.circuits} />
-      <Words>{summaryLines(house, walk).join(" ")}</Words>
+      <BodyText>{summaryLines(house, walk).join(" ")}</BodyText>
       {children}
     </Card>
   );

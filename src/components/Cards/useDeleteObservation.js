@@ -1,14 +1,15 @@
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { breakerName } from "../../rules/circuitWords.js";
-import { lostPower } from "../../rules/evidence.js";
-import { momentText, RESULT_NAMES, statusText } from "../../rules/evidenceWords.js";
-import { evidenceWith } from "../../rules/house.js";
-import { capitalise } from "../../rules/text.js";
+import { lostPower } from "../../rules/evidence/status.js";
+import { RESULT_NAMES, statusAndReason } from "../../rules/evidence/statusText.js";
+import { breakerName } from "../../rules/panel/circuitText.js";
+import { evidenceWith } from "../../rules/records/house.js";
+import { momentText } from "../../rules/text/dates.js";
+import { capitalise } from "../../rules/text/text.js";
 import { deleteObservation } from "../../services/observations.js";
 import { useDialogs } from "../Common/useDialogs.js";
 
-/** IconButton props that delete an observation, after showing the status that will follow. */
+/** SquareButton props that delete an observation, after showing the status that will follow. */
 export function useDeleteObservation(observation) {
   const db = useDatabase();
   const house = useHouse();
@@ -23,7 +24,8 @@ export function useDeleteObservation(observation) {
       circuit,
       circuit.observations.filter((other) => other.id !== id),
     );
-    const verb = statusText(after) === statusText(circuit) ? "will still read" : "will then read";
+    const verb =
+      statusAndReason(after) === statusAndReason(circuit) ? "will still read" : "will then read";
     const fixture = house.fixtureById.get(observation.fixtureId);
     const link =
       lostPower(observation) && fixture?.circuit === circuit
@@ -31,7 +33,7 @@ export function useDeleteObservation(observation) {
         : "";
     confirmDelete({
       title: "Delete this observation?",
-      message: `${what}.\n\n${capitalise(breakerName(house, circuit))} ${verb} ${statusText(after)}.${link} This cannot be undone.`,
+      message: `${what}.\n\n${capitalise(breakerName(house, circuit))} ${verb} ${statusAndReason(after)}.${link} This cannot be undone.`,
       remove: () => deleteObservation(db, id),
     });
   }

@@ -1,10 +1,10 @@
 import { createContext, useContext } from "react";
 import { View } from "react-native";
 
-import { useLook } from "../../context/LookContext.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { Icon } from "./Icon.js";
 import { Tappable } from "./Tappable.js";
-import { Words } from "./Words.js";
+import { BodyText } from "./Texts.js";
 
 const InRowContext = createContext(false);
 
@@ -16,22 +16,22 @@ const BUTTON_KINDS = {
 };
 
 export function Button({ label, kind = "plain", icon, ...props }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const { style, tone } = BUTTON_KINDS[kind];
   const inRow = useContext(InRowContext);
   return (
     <Tappable style={[sheet.button, sheet[style], inRow && sheet.buttonInRow]} {...props}>
       {icon && <Icon name={icon} tone={tone} size={20} />}
-      <Words kind="strong" tone={tone} style={sheet.centredText}>
+      <BodyText kind="strong" tone={tone} style={sheet.centredText}>
         {label}
-      </Words>
+      </BodyText>
     </Tappable>
   );
 }
 
 /** Buttons side by side, one above the other where they do not fit. */
 export function ButtonRow({ children }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   return (
     <View style={sheet.sideBySide}>
       <InRowContext value>{children}</InRowContext>
@@ -39,10 +39,10 @@ export function ButtonRow({ children }) {
   );
 }
 
-export function IconButton({ label, icon, tone, bare, ...props }) {
-  const { sheet } = useLook();
+export function SquareButton({ label, icon, tone, bare, ...props }) {
+  const { sheet } = useAppearance();
   return (
-    <Tappable aria-label={label} style={[sheet.iconButton, !bare && sheet.tinted]} {...props}>
+    <Tappable aria-label={label} style={[sheet.squareButton, !bare && sheet.tinted]} {...props}>
       <Icon name={icon} tone={tone} />
     </Tappable>
   );
@@ -50,7 +50,7 @@ export function IconButton({ label, icon, tone, bare, ...props }) {
 
 /** With `adds`, a suggestion that one tap creates. With `chosen` set, one of a radio group. */
 export function Chip({ label, adds, icon = adds && "plus", chosen, ...props }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const tone = chosen ? "onFill" : "brand";
   return (
     <Tappable
@@ -60,9 +60,9 @@ export function Chip({ label, adds, icon = adds && "plus", chosen, ...props }) {
       {...props}
     >
       {icon && <Icon name={icon} tone={tone} size={16} />}
-      <Words kind="label" tone={tone}>
+      <BodyText kind="label" tone={tone}>
         {label}
-      </Words>
+      </BodyText>
     </Tappable>
   );
 }

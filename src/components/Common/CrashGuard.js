@@ -4,7 +4,7 @@ import { ErrorBoundary } from "react-error-boundary";
 import { Button } from "./Buttons.js";
 import { Page } from "./Page.js";
 import { EmptyState } from "./Surfaces.js";
-import { Aside } from "./Words.js";
+import { QuietText } from "./Texts.js";
 
 export function TroublePage({ title, text, error, children }) {
   return (
@@ -23,7 +23,7 @@ export function TroublePage({ title, text, error, children }) {
       }
     >
       <EmptyState icon="alert-triangle" title={title} text={text} />
-      <Aside selectable>{`Details: ${error.message}`}</Aside>
+      <QuietText selectable>{`Details: ${error.message}`}</QuietText>
     </Page>
   );
 }

@@ -3,25 +3,25 @@ import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { DialogContext } from "../../context/DialogContext.js";
-import { useLook } from "../../context/LookContext.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { TapShield } from "./TapShield.js";
 
 /** The app's one Modal, since iOS cannot present a second while the first is showing or leaving. */
 export function DialogHost({ children }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const insets = useSafeAreaInsets();
   const [dialogs, setDialogs] = useState([]);
   const count = useRef(0);
 
   const show = useCallback(
-    (render) =>
+    ({ title, holdsTyping }, render) =>
       new Promise((resolve) => {
         const key = (count.current += 1);
         const close = (answer) => {
           setDialogs((open) => open.filter((dialog) => dialog.key !== key));
           resolve(answer);
         };
-        const dialog = { key, close, element: render(close) };
+        const dialog = { key, title, holdsTyping, close, element: render(close) };
         setDialogs((open) => [...open, dialog]);
       }),
     [],
@@ -30,7 +30,7 @@ export function DialogHost({ children }) {
   const [dialog] = dialogs;
   const dismiss = () => dialog?.close(undefined);
   // A stray tap beside a dialog must not throw away what was typed in it.
-  const dismissesOnTap = !dialog?.element.props.field;
+  const dismissesOnTap = !dialog?.holdsTyping;
 
   return (
     <DialogContext value={show}>
@@ -41,7 +41,7 @@ export function DialogHost({ children }) {
         navigationBarTranslucent
         supportedOrientations={["portrait", "landscape"]}
         visible={Boolean(dialog)}
-        aria-label={dialog?.element.props.title}
+        aria-label={dialog?.title}
         onRequestClose={dismiss}
       >
         {dialog && (

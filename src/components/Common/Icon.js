@@ -1,14 +1,14 @@
 import Feather from "@expo/vector-icons/Feather";
 import { Text } from "react-native";
 
-import { useLook } from "../../context/LookContext.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
 
 /**
  * Decoration only: the words beside it carry the meaning. The font is loaded at start-up, so a bare
  * Text does the work of Feather's own two components, in lists with dozens of icons.
  */
 export function Icon({ name, tone = "brand", size = 22 }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   return (
     <Text
       aria-hidden

@@ -9,9 +9,8 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { AboveTabsContext } from "../../context/DetailContext.js";
-import { useLook } from "../../context/LookContext.js";
-import { drawListsPromptly } from "../../device/listScheduling";
 import { useTextScale } from "../../device/textSize";
 import { PageHeader } from "./PageHeader.js";
 import { TapShield } from "./TapShield.js";
@@ -21,8 +20,6 @@ import { TapShield } from "./TapShield.js";
 const ROOMY_HEIGHT = 480;
 const HEADER_SHARE = 0.3;
 const FOOTER_SHARE = 0.4;
-
-drawListsPromptly();
 
 /** Whether the view given the returned onLayout is taller than `limit`. */
 function useIsTallerThan(limit) {
@@ -66,7 +63,7 @@ const keyOf = (item) => item.key ?? item.id;
  * - `still`: the children fill the page and do not scroll.
  */
 export function Page({ title, subtitle, menu, onBack, pinned, footer, list, still, children }) {
-  const { sheet, palette } = useLook();
+  const { sheet, palette } = useAppearance();
   const navigation = useContext(NavigationContext);
   const insets = useSafeAreaInsets();
   const homeBarHeight = useContext(AboveTabsContext) ? 0 : insets.bottom;

@@ -1,30 +1,30 @@
 import { useEffect, useRef } from "react";
 import { View } from "react-native";
 
-import { useLook } from "../../context/LookContext.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { moveFocusTo } from "../../device/screenReader";
 import { useTextScale } from "../../device/textSize";
 import { LARGE_TEXT } from "../../styles/views.js";
-import { IconButton } from "./Buttons.js";
+import { SquareButton } from "./Buttons.js";
+import { BodyText, QuietText } from "./Texts.js";
 import { useDialogs } from "./useDialogs.js";
 import { useIsNarrow } from "./useIsNarrow.js";
-import { Aside, Words } from "./Words.js";
 
 const LONG_TITLE = 30;
 
 const keepUnitsOnLine = (text) => text.replace(/(\d) ([AV]\b)/g, "$1\u00A0$2");
 
 export function PageHeader({ title, subtitle, onBack, menu }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const { chooseFrom } = useDialogs();
 
   // Keyboards and screen readers start each page at its title.
   const heading = useRef(null);
   useEffect(() => void (heading.current && moveFocusTo(heading.current)), []);
 
-  const back = onBack && <IconButton label="Back" icon="chevron-left" onPress={onBack} />;
+  const back = onBack && <SquareButton label="Back" icon="chevron-left" onPress={onBack} />;
   const more = menu && (
-    <IconButton label="Menu" icon="more-horizontal" onPress={() => chooseFrom(title, menu)} />
+    <SquareButton label="Menu" icon="more-horizontal" onPress={() => chooseFrom(title, menu)} />
   );
   // Large text gets the whole width, or its words would break apart between the buttons.
   const stacked = useTextScale() >= LARGE_TEXT && Boolean(back);
@@ -35,10 +35,10 @@ export function PageHeader({ title, subtitle, onBack, menu }) {
       {back}
       {stacked && more}
       <View style={stacked ? sheet.wholeLine : sheet.grow}>
-        <Words ref={heading} role="heading" kind={kind} style={sheet.pageTitle}>
+        <BodyText ref={heading} role="heading" kind={kind} style={sheet.withoutFocusRing}>
           {title}
-        </Words>
-        <Aside>{subtitle && keepUnitsOnLine(subtitle)}</Aside>
+        </BodyText>
+        <QuietText>{subtitle && keepUnitsOnLine(subtitle)}</QuietText>
       </View>
       {!stacked && more}
     </View>

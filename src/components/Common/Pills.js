@@ -1,20 +1,20 @@
 import { View } from "react-native";
 
-import { useLook } from "../../context/LookContext.js";
-import { STATUS_NAMES } from "../../rules/evidenceWords.js";
-import { countOf } from "../../rules/text.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
+import { STATUS_NAMES } from "../../rules/evidence/statusText.js";
+import { countOf } from "../../rules/text/text.js";
 import { STATUS_TONES } from "../../styles/palettes.js";
 import { Icon } from "./Icon.js";
-import { Words } from "./Words.js";
+import { BodyText } from "./Texts.js";
 
 export function Pill({ label, tone = "brand", icon, mark }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   return (
     <View style={[sheet.pill, sheet[`${tone}Ground`]]}>
       {icon ? <Icon name={icon} tone={tone} size={14} /> : mark}
-      <Words kind="tag" tone={tone}>
+      <BodyText kind="tag" tone={tone}>
         {label}
-      </Words>
+      </BodyText>
     </View>
   );
 }
@@ -23,7 +23,7 @@ const STATUS_ICONS = { observed: "check", conflict: "alert-triangle" };
 
 /** A status is always a word and a shape as well as a colour. */
 export function StatusPill({ status, label = STATUS_NAMES[status] }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   return (
     <Pill
       label={label}

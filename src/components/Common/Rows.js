@@ -1,9 +1,9 @@
 import { View } from "react-native";
 
-import { useLook } from "../../context/LookContext.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { Icon } from "./Icon.js";
 import { Tappable } from "./Tappable.js";
-import { Aside, Words } from "./Words.js";
+import { BodyText, QuietText } from "./Texts.js";
 
 /**
  * A list's row; a control when it has `onPress`. `corner` sits opposite the title and drops below it
@@ -21,17 +21,17 @@ export function ListRow({
   children,
   ...props
 }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const Frame = props.onPress ? Tappable : View;
   return (
     <Frame style={[sheet.listRow, chosen && sheet.chosen]} {...props}>
       {icon ? <Icon name={icon} /> : start}
       <View style={[sheet.grow, sheet.tightStack]}>
         <View style={sheet.spread}>
-          <Words kind="strong">{title}</Words>
+          <BodyText kind="strong">{title}</BodyText>
           {corner}
         </View>
-        <Aside>{detail}</Aside>
+        <QuietText>{detail}</QuietText>
         {children}
         {pills ? <View style={sheet.wrap}>{pills}</View> : null}
       </View>
@@ -41,7 +41,7 @@ export function ListRow({
 }
 
 export function TickRow({ ticked, role = "checkbox", ...props }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const box = (
     <View style={[sheet.tickBox, ticked && sheet.filled]}>
       {ticked && <Icon name="check" tone="onFill" size={18} />}

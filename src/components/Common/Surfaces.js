@@ -1,13 +1,13 @@
 import { View } from "react-native";
 
-import { useLook } from "../../context/LookContext.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { Icon } from "./Icon.js";
 import { Tappable } from "./Tappable.js";
-import { Heading, Words } from "./Words.js";
+import { BodyText, Heading } from "./Texts.js";
 
 /** `corner` sits opposite the title. */
 export function Card({ title, corner, children, ...props }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   return (
     <View style={sheet.card} {...props}>
       {title ? (
@@ -22,13 +22,13 @@ export function Card({ title, corner, children, ...props }) {
 }
 
 export function Banner({ title, text }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   return (
     <View style={sheet.banner}>
       <Heading kind="display" tone="onFill">
         {title}
       </Heading>
-      {text ? <Words tone="onFill">{text}</Words> : null}
+      {text ? <BodyText tone="onFill">{text}</BodyText> : null}
     </View>
   );
 }
@@ -44,19 +44,19 @@ export function Notice({
   action,
   ...props
 }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const Frame = props.onPress ? Tappable : View;
   return (
     <Frame style={[sheet.notice, sheet[`${tone}Ground`]]} {...props}>
       <Icon name={icon} tone={tone} size={20} />
-      <Words kind="detail" tone={tone} style={sheet.grow}>
+      <BodyText kind="detail" tone={tone} style={sheet.grow}>
         {title ? (
-          <Words kind="label" tone={tone}>
+          <BodyText kind="label" tone={tone}>
             {title}{" "}
-          </Words>
+          </BodyText>
         ) : null}
         {children}
-      </Words>
+      </BodyText>
       {props.onPress ? <Icon name="chevron-right" tone={tone} size={20} /> : action}
     </Frame>
   );
@@ -71,23 +71,23 @@ export function ErrorNotice({ message }) {
 }
 
 export function EmptyState({ icon, title, text }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   return (
     <View style={sheet.emptyState}>
       <View style={sheet.emblem}>
         <Icon name={icon} size={32} />
       </View>
       <Heading style={sheet.centredText}>{title}</Heading>
-      <Words tone="quiet" style={sheet.centredText}>
+      <BodyText tone="quiet" style={sheet.centredText}>
         {text}
-      </Words>
+      </BodyText>
     </View>
   );
 }
 
 /** A bar for a figure that is also written out beside it. */
 export function Meter({ fraction, high }) {
-  const { sheet, palette } = useLook();
+  const { sheet, palette } = useAppearance();
   const width = `${Math.min(fraction || 0, 1) * 100}%`;
   return (
     <View aria-hidden style={sheet.meter}>

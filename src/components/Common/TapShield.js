@@ -2,7 +2,7 @@ import { NavigationContext } from "@react-navigation/native";
 import { useContext, useEffect, useState } from "react";
 import { View } from "react-native";
 
-import { useLook } from "../../context/LookContext.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
 
 const DOUBLE_TAP_MS = 300;
 
@@ -11,7 +11,7 @@ const DOUBLE_TAP_MS = 300;
  * cannot answer it.
  */
 export function TapShield() {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const navigation = useContext(NavigationContext);
   const [raised, setRaised] = useState(true);
   useEffect(() => navigation?.addListener("focus", () => setRaised(true)), [navigation]);

@@ -1,10 +1,10 @@
 import { Pressable } from "react-native";
 
-import { useLook } from "../../context/LookContext.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
 
 /** The base of every control: it has a role and shows that it was pressed. */
 export function Tappable({ role = "button", style, onPress, disabled, ...props }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
 
   // In a browser only buttons answer the space bar by themselves.
   const pressOnSpace = (event) => {

@@ -1,4 +1,4 @@
-import { InputError } from "../../rules/inputError.js";
+import { InputError } from "../../rules/records/inputError.js";
 
 export const failureText = (error) =>
   error instanceof InputError

@@ -1,4 +1,4 @@
-import { Aside, SectionTitle } from "./Words.js";
+import { QuietText, SectionHeading } from "./Texts.js";
 
 /**
  * Page's `list` from sections, each `{ title, note, items, render }`.
@@ -9,8 +9,8 @@ export function sectionList(sections) {
     if (items.length === 0 && !empty) return [];
     const line = items.length === 0 ? empty : note;
     return [
-      title && { key: `${section}`, render: () => <SectionTitle>{title}</SectionTitle> },
-      line && { key: `${section}.note`, render: () => <Aside>{line}</Aside> },
+      title && { key: `${section}`, render: () => <SectionHeading>{title}</SectionHeading> },
+      line && { key: `${section}.note`, render: () => <QuietText>{line}</QuietText> },
       ...items.map((item) => ({ key: `${section}:${item.key ?? item.id}`, render, item })),
     ].filter(Boolean);
   });

@@ -4,13 +4,13 @@ import { useShowDialog } from "../../context/DialogContext.js";
 import { Button, ButtonRow } from "./Buttons.js";
 import { failureText } from "./failureText.js";
 import { ListRow } from "./Rows.js";
-import { Heading, Words } from "./Words.js";
+import { BodyText, Heading } from "./Texts.js";
 
 function Question({ title, message, confirm, cancel = "Cancel", kind = "main", close }) {
   return (
     <>
       <Heading>{title}</Heading>
-      {message ? <Words>{message}</Words> : null}
+      {message ? <BodyText>{message}</BodyText> : null}
       <ButtonRow>
         <Button label={cancel} onPress={() => close(false)} />
         {confirm && <Button label={confirm} kind={kind} onPress={() => close(true)} />}
@@ -35,7 +35,8 @@ export function useDialogs() {
   const show = useShowDialog();
   return useMemo(() => {
     /** Resolves to true when the user picks `confirm`. */
-    const ask = (question) => show((close) => <Question {...question} close={close} />);
+    const ask = (question) =>
+      show({ title: question.title }, (close) => <Question {...question} close={close} />);
 
     /** Runs a write that has no form. A failure is shown; resolves to whether it worked. */
     async function attempt(work) {
@@ -54,7 +55,9 @@ export function useDialogs() {
       confirmDelete: async ({ title, message, remove }) =>
         (await ask({ title, message, confirm: "Delete", kind: "destructive" })) && attempt(remove),
       async chooseFrom(title, items) {
-        const item = await show((close) => <Menu title={title} items={items} close={close} />);
+        const item = await show({ title }, (close) => (
+          <Menu title={title} items={items} close={close} />
+        ));
         item?.onPress();
       },
     };

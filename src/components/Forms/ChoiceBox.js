@@ -2,16 +2,16 @@ import { Picker } from "@react-native-picker/picker";
 import { useState } from "react";
 import { Platform, View } from "react-native";
 
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { useShowDialog } from "../../context/DialogContext.js";
-import { useLook } from "../../context/LookContext.js";
 import { Button } from "../Common/Buttons.js";
 import { Icon } from "../Common/Icon.js";
 import { Tappable } from "../Common/Tappable.js";
-import { Heading, Words } from "../Common/Words.js";
+import { BodyText, Heading } from "../Common/Texts.js";
 import { FieldFrame } from "./FieldFrame.js";
 
 function OptionPicker({ label, options, value, onChange, style }) {
-  const { sheet, palette } = useLook();
+  const { sheet, palette } = useAppearance();
   const { fontFamily, fontSize } = sheet.body;
   return (
     <Picker
@@ -44,18 +44,18 @@ function Wheel({ title, options, value, close }) {
 
 // iOS draws the picker as a tall wheel, so there it opens in the dialog.
 function WheelOpener({ label, options, value, onChange, style }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const show = useShowDialog();
   const text = options.find((option) => option.value === value)?.label;
   const open = async () => {
-    const choice = await show((close) => (
+    const choice = await show({ title: label }, (close) => (
       <Wheel title={label} options={options} value={value} close={close} />
     ));
     if (choice && choice.value !== value) onChange(choice.value);
   };
   return (
     <Tappable aria-label={label} aria-valuetext={text} style={[style, sheet.inline]} onPress={open}>
-      <Words style={sheet.grow}>{text}</Words>
+      <BodyText style={sheet.grow}>{text}</BodyText>
       <Icon name="chevron-down" />
     </Tappable>
   );
@@ -63,7 +63,7 @@ function WheelOpener({ label, options, value, onChange, style }) {
 
 /** One choice among `options`, each `{ value, label }`. */
 export function ChoiceBox({ hint, error, ...choice }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const frame = [sheet.input, error && sheet.invalid];
   return (
     <FieldFrame label={choice.label} hint={hint} error={error}>

@@ -1,28 +1,28 @@
 import { View } from "react-native";
 
-import { useLook } from "../../context/LookContext.js";
-import { Aside, Words } from "../Common/Words.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
+import { BodyText, QuietText } from "../Common/Texts.js";
 
 /** A field's label above it and its error or hint below. `beside` is a field that shares both. */
 export function FieldFrame({ label, hint, error, beside, children }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   return (
     <View style={sheet.field}>
       <View style={sheet.sideBySide}>
         <View style={[sheet.half, sheet.field]}>
-          <Words aria-hidden kind="label">
+          <BodyText aria-hidden kind="label">
             {label}
-          </Words>
+          </BodyText>
           {children}
         </View>
         {beside ? <View style={sheet.half}>{beside}</View> : null}
       </View>
       {error ? (
-        <Words role="alert" kind="label" tone="bad">
+        <BodyText role="alert" kind="label" tone="bad">
           {error}
-        </Words>
+        </BodyText>
       ) : (
-        <Aside>{hint}</Aside>
+        <QuietText>{hint}</QuietText>
       )}
     </View>
   );

@@ -1,12 +1,12 @@
 import { TextInput, View } from "react-native";
 
-import { useLook } from "../../context/LookContext.js";
-import { matchingNames } from "../../rules/suggestions.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
+import { matchingNames } from "../../rules/rooms/suggestions.js";
 import { Chip } from "../Common/Buttons.js";
 import { FieldFrame } from "./FieldFrame.js";
 
 function Input({ label, invalid, ...props }) {
-  const { sheet, palette } = useLook();
+  const { sheet, palette } = useAppearance();
   // Without a line height: iOS sets single-line text off centre when it has one.
   const { fontFamily, fontSize } = sheet.body;
   return (
@@ -28,7 +28,7 @@ function Input({ label, invalid, ...props }) {
 
 /** `suggestions` are names to offer under the input as the user types. */
 export function TextBox({ label, hint, error, beside, suggestions, ...props }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const offered = suggestions ? matchingNames(suggestions, props.value) : [];
   return (
     <View style={sheet.field}>

@@ -1,7 +1,7 @@
 import { useShowDialog } from "../../context/DialogContext.js";
 import { Button, ButtonRow } from "../Common/Buttons.js";
 import { ErrorNotice } from "../Common/Surfaces.js";
-import { Heading, Words } from "../Common/Words.js";
+import { BodyText, Heading } from "../Common/Texts.js";
 import { TextField } from "./Fields.js";
 import { useRecordForm } from "./useRecordForm.js";
 
@@ -21,7 +21,7 @@ function NameForm({
   return (
     <>
       <Heading>{title}</Heading>
-      {message ? <Words>{message}</Words> : null}
+      {message ? <BodyText>{message}</BodyText> : null}
       <TextField
         form={form}
         name="name"
@@ -46,5 +46,8 @@ function NameForm({
  */
 export function useAskName() {
   const show = useShowDialog();
-  return (question) => show((close) => <NameForm {...question} close={close} />);
+  return (question) =>
+    show({ title: question.title, holdsTyping: true }, (close) => (
+      <NameForm {...question} close={close} />
+    ));
 }

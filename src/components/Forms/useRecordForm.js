@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { useForm } from "react-hook-form";
 
-import { InputError } from "../../rules/inputError.js";
+import { InputError } from "../../rules/records/inputError.js";
 import { failureText } from "../Common/failureText.js";
 import { useDialogs } from "../Common/useDialogs.js";
 

@@ -4,8 +4,8 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-g
 import Animated, { useAnimatedProps, useSharedValue } from "react-native-reanimated";
 import Svg, { G } from "react-native-svg";
 
-import { useLook } from "../../context/LookContext.js";
-import { choiceAt, layOutMap } from "../../rules/mapLayout.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
+import { choiceAt, layOutMap } from "../../rules/map/layout.js";
 import { fitted, moved, opening, zoomed } from "./camera.js";
 import { MapDrawing } from "./MapDrawing.js";
 
@@ -23,7 +23,7 @@ const MovingGroup = Animated.createAnimatedComponent(function Group({ matrix, ..
  * bitmap, and a group moves inside it. `ref` gets `zoomBy(factor)` and `fit()`.
  */
 export function MapCanvas({ panel, view, choice, onChoose, ref }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const layout = useMemo(() => layOutMap(panel, view), [panel, view]);
   const { width, height } = layout;
   const frame = useMemo(() => ({ view, map: { width, height } }), [view, width, height]);

@@ -1,14 +1,14 @@
 import { ScrollView, View } from "react-native";
 
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
-import { useLook } from "../../context/LookContext.js";
 import { useTextScale } from "../../device/textSize";
-import { IconButton } from "../Common/Buttons.js";
-import { Words } from "../Common/Words.js";
+import { SquareButton } from "../Common/Buttons.js";
+import { BodyText } from "../Common/Texts.js";
 
 /** The singled-out paths in words. `fixed` gives it three lines, so that a tap never resizes the map. */
 export function MapCaption({ text, circuitId, fixed }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const openDetail = useOpenDetail();
   const height = 5 + 60 * useTextScale();
   return (
@@ -19,12 +19,12 @@ export function MapCaption({ text, circuitId, fixed }) {
         style={sheet.mapCaptionScroll}
         contentContainerStyle={sheet.mapCaptionBody}
       >
-        <Words testID="map-caption" kind="detail" tone={text ? "ink" : "quiet"}>
+        <BodyText testID="map-caption" kind="detail" tone={text ? "ink" : "quiet"}>
           {text ?? "Tap a breaker or a room."}
-        </Words>
+        </BodyText>
       </ScrollView>
       {circuitId && (
-        <IconButton
+        <SquareButton
           label="Open circuit"
           icon="chevron-right"
           onPress={() => openDetail("CircuitDetail", { circuitId })}

@@ -1,9 +1,9 @@
 import { memo } from "react";
 import { G, Path, Rect, Text } from "react-native-svg";
 
-import { useLook } from "../../context/LookContext.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { sortBy } from "../../rules/collections.js";
-import { MAP_TEXT } from "../../rules/mapSizes.js";
+import { MAP_TEXT } from "../../rules/map/sizes.js";
 import { FONTS } from "../../styles/typography.js";
 import { PathLine } from "./PathLine.js";
 
@@ -11,7 +11,7 @@ const FADED = 0.2;
 const BASELINE = 11;
 
 function Busbars({ busbars, stubs }) {
-  const { palette } = useLook();
+  const { palette } = useAppearance();
   const outline = (parts, trace) => parts.map(trace).join("");
   return (
     <G testID="busbars" strokeLinecap="round">
@@ -41,7 +41,7 @@ function Busbars({ busbars, stubs }) {
 }
 
 function Box({ box, chosen }) {
-  const { palette } = useLook();
+  const { palette } = useAppearance();
   const { x, y, width, height, face, circuitId, placeKey } = box;
   const rows = [...face.heavy, ...face.quiet];
   const top = y + (height - rows.length * MAP_TEXT.leading) / 2;

@@ -1,15 +1,15 @@
 import { View } from "react-native";
 import Svg from "react-native-svg";
 
-import { useLook } from "../../context/LookContext.js";
-import { STATUS_NAMES } from "../../rules/evidenceWords.js";
-import { Words } from "../Common/Words.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
+import { STATUS_NAMES } from "../../rules/evidence/statusText.js";
+import { BodyText } from "../Common/Texts.js";
 import { PathLine } from "./PathLine.js";
 
 const [WIDTH, HEIGHT] = [40, 18];
 
 export function MapKey() {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   return (
     <View testID="map-key" style={sheet.mapKey}>
       {Object.entries(STATUS_NAMES).map(([status, name]) => (
@@ -21,7 +21,7 @@ export function MapKey() {
               to={{ x: WIDTH, y: HEIGHT / 2 }}
             />
           </Svg>
-          <Words kind="fine">{name}</Words>
+          <BodyText kind="fine">{name}</BodyText>
         </View>
       ))}
     </View>

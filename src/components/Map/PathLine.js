@@ -1,6 +1,6 @@
 import { Circle, G, Path, Text } from "react-native-svg";
 
-import { useLook } from "../../context/LookContext.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { STATUS_TONES } from "../../styles/palettes.js";
 import { FONTS } from "../../styles/typography.js";
 
@@ -22,7 +22,7 @@ function zigZag(from, to) {
 
 /** Solid for observed, dashed for unverified, and a zig-zag with a "!" for conflict. */
 export function PathLine({ from, to, status, heavy, testID }) {
-  const { palette } = useLook();
+  const { palette } = useAppearance();
   const colour = palette[STATUS_TONES[status]];
   const points = status === "conflict" ? zigZag(from, to) : [from, to];
   const line = (

@@ -1,13 +1,13 @@
 import { View } from "react-native";
 
-import { useLook } from "../../context/LookContext.js";
-import { ratingText } from "../../rules/circuitWords.js";
-import { STATUS_NAMES } from "../../rules/evidenceWords.js";
-import { seatName } from "../../rules/slots.js";
-import { dotted } from "../../rules/text.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
+import { STATUS_NAMES } from "../../rules/evidence/statusText.js";
+import { ratingText } from "../../rules/panel/circuitText.js";
+import { seatName } from "../../rules/panel/slots.js";
+import { dotted } from "../../rules/text/text.js";
 import { StatusPill } from "../Common/Pills.js";
 import { Tappable } from "../Common/Tappable.js";
-import { Aside, Words } from "../Common/Words.js";
+import { BodyText, QuietText } from "../Common/Texts.js";
 
 function spokenName({ seat, circuit, continued }) {
   if (!circuit) return `Slot ${seatName(seat)}, empty`;
@@ -18,7 +18,7 @@ function spokenName({ seat, circuit, continued }) {
 
 /** A breaker or an empty place. `legs` names its legs where no busbar is drawn beside it. */
 export function BreakerTile({ tile, legs, style, onLayout, onPress }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const { seat, circuit, continued } = tile;
   const subPanels = circuit?.feeds.map(({ name }) => `Feeds ${name}`) ?? [];
   return (
@@ -34,17 +34,17 @@ export function BreakerTile({ tile, legs, style, onLayout, onPress }) {
     >
       <View style={sheet.tileBody} onLayout={onLayout}>
         <View style={[sheet.spread, sheet.tileHead]}>
-          <Words kind="strong" tone="brand">
+          <BodyText kind="strong" tone="brand">
             {circuit?.slotName ?? seatName(seat)}
-          </Words>
-          <Words kind="fine" tone="quiet">
+          </BodyText>
+          <BodyText kind="fine" tone="quiet">
             {dotted(legs, circuit ? ratingText(circuit) : "Empty")}
-          </Words>
+          </BodyText>
         </View>
         {circuit && (
           <>
-            <Words kind="label">{circuit.label}</Words>
-            <Aside kind="fine">{dotted(continued && "Second pole", ...subPanels)}</Aside>
+            <BodyText kind="label">{circuit.label}</BodyText>
+            <QuietText kind="fine">{dotted(continued && "Second pole", ...subPanels)}</QuietText>
             <StatusPill status={circuit.status} />
           </>
         )}

@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { View } from "react-native";
 
-import { useLook } from "../../context/LookContext.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { sortBy, sumOf } from "../../rules/collections.js";
-import { legOf } from "../../rules/slots.js";
+import { legOf } from "../../rules/panel/slots.js";
 import { TILE_GAP } from "../../styles/drawings.js";
 import { TAP_TARGET } from "../../styles/layout.js";
-import { Words } from "../Common/Words.js";
+import { BodyText } from "../Common/Texts.js";
 import { BreakerTile } from "./BreakerTile.js";
 
 // What a tile with a one-line label needs, used until it has been measured.
@@ -52,7 +52,7 @@ function useMeasured(band) {
 
 /** Some rows of the panel: odd slots, the busbar's legs, even slots. They line up at any text size. */
 export function PanelBand({ panel, band, onPress }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const measured = useMeasured(band);
   const sizing = band.tiles.length === 2 ? stretched(sheet) : measured;
 
@@ -73,9 +73,9 @@ export function PanelBand({ panel, band, onPress }) {
       <View style={sheet.busbar}>
         {rowTops.map((top) => (
           <View key={top} style={[sheet.leg, sizing.leg(top)]}>
-            <Words kind="tag" tone="brand">
+            <BodyText kind="tag" tone="brand">
               {legOf(panel, top + 1)}
-            </Words>
+            </BodyText>
           </View>
         ))}
       </View>

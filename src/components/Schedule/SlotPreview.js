@@ -1,14 +1,14 @@
 import { View } from "react-native";
 
-import { useLook } from "../../context/LookContext.js";
-import { legOf, seatName, seatsOf } from "../../rules/slots.js";
-import { listOf } from "../../rules/text.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
+import { legOf, seatName, seatsOf } from "../../rules/panel/slots.js";
+import { listOf } from "../../rules/text/text.js";
 import { Pill } from "../Common/Pills.js";
-import { Words } from "../Common/Words.js";
+import { BodyText } from "../Common/Texts.js";
 
 /** The slots and legs that a circuit being edited will take. */
 export function SlotPreview({ panel, circuit }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const seats = seatsOf(circuit).map((seat) => `${seatName(seat)} on ${legOf(panel, seat.slot)}`);
   return (
     <View
@@ -17,7 +17,7 @@ export function SlotPreview({ panel, circuit }) {
       aria-label={`Takes slot ${listOf(seats)}`}
       style={[sheet.wrap, sheet.centredItems]}
     >
-      <Words kind="label">{seats.length > 1 ? "Takes slots" : "Takes slot"}</Words>
+      <BodyText kind="label">{seats.length > 1 ? "Takes slots" : "Takes slot"}</BodyText>
       {seats.map((seat) => (
         <Pill key={seat} label={seat} />
       ))}

@@ -1,11 +1,11 @@
 import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { useLook } from "../../context/LookContext.js";
-import { areaFields, readFields } from "../../rules/fields.js";
-import { deviceNames, walkdownSuggestions } from "../../rules/suggestions.js";
+import { areaFields, readFields } from "../../rules/records/fields.js";
+import { deviceNames, walkdownSuggestions } from "../../rules/rooms/suggestions.js";
 import { addNamedFixture } from "../../services/fixtures.js";
 import { walkdown } from "../../store/walkdownSlice.js";
 import { Chip } from "../Common/Buttons.js";
@@ -14,7 +14,7 @@ import { useAskName } from "../Forms/useAskName.js";
 
 /** One tap creates a fixture that suits the open room, already ticked. Any name or area can be typed. */
 export function AddSubjectChips({ circuit, draft: { roomId, addedIds } }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const db = useDatabase();
   const house = useHouse();
   const dispatch = useDispatch();

@@ -1,6 +1,6 @@
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { labelFromEvidence } from "../../rules/walkdownPlan.js";
+import { labelFromEvidence } from "../../rules/walkdown/plan.js";
 import { relabelCircuit } from "../../services/circuits.js";
 import { Button } from "../Common/Buttons.js";
 import { useDialogs } from "../Common/useDialogs.js";

@@ -2,25 +2,25 @@ import { useEffect, useRef, useState } from "react";
 import { FlatList, View } from "react-native";
 import { useDispatch } from "react-redux";
 
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { useLook } from "../../context/LookContext.js";
 import { groupBy, sortBy } from "../../rules/collections.js";
+import { fixturesIn } from "../../rules/rooms/fixtures.js";
 import {
-  fixturesIn,
   labelNames,
   likelyRoomsFirst,
   mentions,
   roomNames,
-} from "../../rules/suggestions.js";
-import { dotted, findByName } from "../../rules/text.js";
-import { NO_ROOM } from "../../rules/walkdownDraft.js";
-import { fixturesAmong } from "../../rules/walkdownResult.js";
+} from "../../rules/rooms/suggestions.js";
+import { dotted, findByName } from "../../rules/text/text.js";
+import { NO_ROOM } from "../../rules/walkdown/draft.js";
+import { fixturesAmong } from "../../rules/walkdown/result.js";
 import { saveRoom } from "../../services/rooms.js";
 import { walkdown } from "../../store/walkdownSlice.js";
-import { Chip, IconButton } from "../Common/Buttons.js";
+import { Chip, SquareButton } from "../Common/Buttons.js";
+import { Heading } from "../Common/Texts.js";
 import { useDialogs } from "../Common/useDialogs.js";
-import { Heading } from "../Common/Words.js";
 import { SearchBox } from "../Forms/Inputs.js";
 import { useAskName } from "../Forms/useAskName.js";
 
@@ -45,7 +45,7 @@ function roomChoices(house, circuit, { roomId, ticks }) {
 
 /** A strip of rooms while one is open, and all of them laid out while none is. */
 export function RoomChips({ circuit, draft }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const db = useDatabase();
   const house = useHouse();
   const dispatch = useDispatch();
@@ -99,7 +99,7 @@ export function RoomChips({ circuit, draft }) {
         style={sheet.edgeToEdge}
         contentContainerStyle={sheet.chipStrip}
         ListHeaderComponent={
-          <IconButton label="All rooms" icon="grid" onPress={() => open(null)} />
+          <SquareButton label="All rooms" icon="grid" onPress={() => open(null)} />
         }
         ListFooterComponent={otherRoom}
       />

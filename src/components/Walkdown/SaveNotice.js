@@ -1,8 +1,8 @@
 import { useDispatch, useSelector } from "react-redux";
 
 import { announce } from "../../device/screenReader";
-import { CONFLICT_ADVICE } from "../../rules/evidenceWords.js";
-import { savedText } from "../../rules/walkdownWords.js";
+import { CONFLICT_ADVICE } from "../../rules/evidence/statusText.js";
+import { savedText } from "../../rules/walkdown/walkdownText.js";
 import { selectDraft } from "../../store/walkdownSlice.js";
 import { undoSave } from "../../store/walkdownThunks.js";
 import { Chip } from "../Common/Buttons.js";

@@ -1,41 +1,41 @@
 import { View } from "react-native";
 import { useSelector } from "react-redux";
 
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { useLook } from "../../context/LookContext.js";
-import { progressText } from "../../rules/evidenceWords.js";
-import { dotted } from "../../rules/text.js";
+import { progressText } from "../../rules/evidence/statusText.js";
+import { dotted } from "../../rules/text/text.js";
 import { selectDraft } from "../../store/walkdownSlice.js";
 import { Icon } from "../Common/Icon.js";
 import { Page } from "../Common/Page.js";
 import { ErrorNotice, Notice } from "../Common/Surfaces.js";
+import { BodyText } from "../Common/Texts.js";
 import { useIsNarrow } from "../Common/useIsNarrow.js";
-import { Words } from "../Common/Words.js";
 
 const STEPS = ["Circuit", "Fixture", "Result"];
 
 export const whereText = ({ panel, amps }) => dotted(panel.name, panel.location, `${amps} A`);
 
 function OffBar({ circuit }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   return (
     <View accessible style={sheet.offBar}>
       <Icon name="power" tone="onFill" size={26} />
       <View style={sheet.grow}>
-        <Words
+        <BodyText
           kind={useIsNarrow() ? "strong" : "heading"}
           tone="onFill"
-        >{`Breaker ${circuit.slotName} should be OFF`}</Words>
-        <Words kind="detail" tone="onFill">
+        >{`Breaker ${circuit.slotName} should be OFF`}</BodyText>
+        <BodyText kind="detail" tone="onFill">
           {whereText(circuit)}
-        </Words>
+        </BodyText>
       </View>
     </View>
   );
 }
 
 function Stepper({ step }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   return (
     <View
       accessible
@@ -45,7 +45,10 @@ function Stepper({ step }) {
     >
       {STEPS.map((name, index) => (
         <View key={name} style={[sheet.step, index < step && sheet.stepReached]}>
-          <Words kind="tag" tone={index < step ? "brand" : "quiet"}>{`${index + 1} ${name}`}</Words>
+          <BodyText
+            kind="tag"
+            tone={index < step ? "brand" : "quiet"}
+          >{`${index + 1} ${name}`}</BodyText>
         </View>
       ))}
     </View>

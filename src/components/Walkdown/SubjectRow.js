@@ -1,16 +1,16 @@
 import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { useLook } from "../../context/LookContext.js";
-import { breakerName } from "../../rules/circuitWords.js";
-import { isInConflict } from "../../rules/evidence.js";
-import { fixtureEvidenceText } from "../../rules/evidenceWords.js";
-import { dotted } from "../../rules/text.js";
+import { isInConflict } from "../../rules/evidence/status.js";
+import { fixtureEvidenceText } from "../../rules/evidence/statusText.js";
+import { breakerName } from "../../rules/panel/circuitText.js";
+import { dotted } from "../../rules/text/text.js";
 import { deleteFixture } from "../../services/fixtures.js";
 import { walkdown } from "../../store/walkdownSlice.js";
-import { IconButton } from "../Common/Buttons.js";
+import { SquareButton } from "../Common/Buttons.js";
 import { ImportantPill, StatusPill } from "../Common/Pills.js";
 import { TickRow } from "../Common/Rows.js";
 import { useDialogs } from "../Common/useDialogs.js";
@@ -22,7 +22,7 @@ function linkText(house, fixture, circuit) {
 
 /** A fixture to tick. One added by a slip of the thumb can be removed until it has any record. */
 export function SubjectRow({ fixture, circuit, draft }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const db = useDatabase();
   const house = useHouse();
   const dispatch = useDispatch();
@@ -49,7 +49,7 @@ export function SubjectRow({ fixture, circuit, draft }) {
         />
       </View>
       {removable && (
-        <IconButton bare label={`Remove ${name}`} icon="x" tone="quiet" onPress={remove} />
+        <SquareButton bare label={`Remove ${name}`} icon="x" tone="quiet" onPress={remove} />
       )}
     </View>
   );

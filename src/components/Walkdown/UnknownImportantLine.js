@@ -1,8 +1,8 @@
 import { useSelector } from "react-redux";
 
 import { useHouse } from "../../context/HouseContext.js";
-import { listOf } from "../../rules/text.js";
-import { importantUntraced } from "../../rules/walkdownPlan.js";
+import { listOf } from "../../rules/text/text.js";
+import { importantUntraced } from "../../rules/walkdown/plan.js";
 import { selectDraft } from "../../store/walkdownSlice.js";
 import { Notice } from "../Common/Surfaces.js";
 

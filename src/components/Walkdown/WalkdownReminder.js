@@ -1,7 +1,7 @@
 import { useSelector } from "react-redux";
 
-import { breakersMaybeOff } from "../../rules/walkdownDraft.js";
-import { maybeOffText, panelsText } from "../../rules/walkdownWords.js";
+import { breakersMaybeOff } from "../../rules/walkdown/draft.js";
+import { maybeOffText, panelsText } from "../../rules/walkdown/walkdownText.js";
 import { selectDraft } from "../../store/walkdownSlice.js";
 import { Notice } from "../Common/Surfaces.js";
 

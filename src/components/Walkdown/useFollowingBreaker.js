@@ -1,8 +1,8 @@
 import { useSelector } from "react-redux";
 
 import { useHouse } from "../../context/HouseContext.js";
-import { breakerOf } from "../../rules/walkdownDraft.js";
-import { nextToTest } from "../../rules/walkdownPlan.js";
+import { breakerOf } from "../../rules/walkdown/draft.js";
+import { nextToTest } from "../../rules/walkdown/plan.js";
 import { selectDraft } from "../../store/walkdownSlice.js";
 
 /** The breaker after `circuit`: if that is tested or skipped, and if it is found already off. */

@@ -2,7 +2,7 @@ import { useStore } from "react-redux";
 
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { countOf } from "../../rules/text.js";
+import { countOf } from "../../rules/text/text.js";
 import { selectDraft } from "../../store/walkdownSlice.js";
 import { openWalkdown } from "../../store/walkdownThunks.js";
 import { useDialogs } from "../Common/useDialogs.js";

@@ -8,13 +8,13 @@ import { Button, Chip } from "../../components/Common/Buttons.js";
 import { sectionList } from "../../components/Common/sectionList.js";
 import { EmptyState } from "../../components/Common/Surfaces.js";
 import { TabPage } from "../../components/Common/TabPage.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { useLook } from "../../context/LookContext.js";
 import { useIsCramped } from "../../context/PaneContext.js";
-import { leftToDo } from "../../rules/evidence.js";
-import { unresolvedText } from "../../rules/evidenceWords.js";
-import { countOf, dotted } from "../../rules/text.js";
+import { leftToDo } from "../../rules/evidence/status.js";
+import { unresolvedText } from "../../rules/evidence/statusText.js";
+import { countOf, dotted } from "../../rules/text/text.js";
 import { auditPartChosen, selectAuditPart } from "../../store/listsSlice.js";
 import { LoadRow } from "./LoadRow.js";
 import { PlanningBanner } from "./PlanningBanner.js";
@@ -60,7 +60,7 @@ function partsOf({ panels, circuits, looks }) {
 }
 
 export function AuditScreen() {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const house = useHouse();
   const dispatch = useDispatch();
   const openDetail = useOpenDetail();

@@ -1,7 +1,7 @@
 import { CircuitRow } from "../../components/Cards/CircuitRow.js";
 import { HighPill } from "../../components/Common/Pills.js";
 import { Meter } from "../../components/Common/Surfaces.js";
-import { Aside, Words } from "../../components/Common/Words.js";
+import { BodyText, QuietText } from "../../components/Common/Texts.js";
 import { useUnits } from "../../context/DatabaseContext.js";
 import {
   loadText,
@@ -9,9 +9,9 @@ import {
   percentText,
   totalsText,
   withoutWattsText,
-} from "../../rules/loadWords.js";
-import { capitalise, dotted } from "../../rules/text.js";
-import { voltageNotes } from "../../rules/voltage.js";
+} from "../../rules/load/loadText.js";
+import { voltageNotes } from "../../rules/panel/voltage.js";
+import { capitalise, dotted } from "../../rules/text/text.js";
 
 export function LoadRow({ circuit }) {
   const units = useUnits();
@@ -25,9 +25,9 @@ export function LoadRow({ circuit }) {
   ];
   return (
     <CircuitRow circuit={circuit} mark={load.high && <HighPill />}>
-      <Words>{capitalise(dotted(loadText(load, units), percentText(load.percent)))}</Words>
+      <BodyText>{capitalise(dotted(loadText(load, units), percentText(load.percent)))}</BodyText>
       <Meter fraction={load.percent / 100} high={load.high} />
-      <Aside>{remarks.filter(Boolean).join("\n")}</Aside>
+      <QuietText>{remarks.filter(Boolean).join("\n")}</QuietText>
     </CircuitRow>
   );
 }

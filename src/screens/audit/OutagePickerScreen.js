@@ -8,10 +8,10 @@ import { EmptyState } from "../../components/Common/Surfaces.js";
 import { SearchBox } from "../../components/Forms/Inputs.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { filterCircuits } from "../../rules/circuitSearch.js";
-import { circuitTitle } from "../../rules/circuitWords.js";
 import { toggled } from "../../rules/collections.js";
-import { countOf } from "../../rules/text.js";
+import { circuitTitle } from "../../rules/panel/circuitText.js";
+import { filterCircuits } from "../../rules/search/circuitSearch.js";
+import { countOf } from "../../rules/text/text.js";
 import { PlanningBanner } from "./PlanningBanner.js";
 
 export function OutagePickerScreen() {

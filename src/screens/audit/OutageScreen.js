@@ -1,19 +1,20 @@
 import { CircuitRow } from "../../components/Cards/CircuitRow.js";
 import { FixtureRow } from "../../components/Cards/FixtureRow.js";
-import { Gone } from "../../components/Common/Gone.js";
+import { DeletedRecord } from "../../components/Common/DeletedRecord.js";
 import { Page } from "../../components/Common/Page.js";
 import { ImportantPill, StatusPill } from "../../components/Common/Pills.js";
 import { ListRow } from "../../components/Common/Rows.js";
 import { sectionList } from "../../components/Common/sectionList.js";
 import { Notice } from "../../components/Common/Surfaces.js";
-import { Aside } from "../../components/Common/Words.js";
+import { QuietText } from "../../components/Common/Texts.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { breakerName, circuitTitle } from "../../rules/circuitWords.js";
-import { isInConflict } from "../../rules/evidence.js";
-import { dayText, filedRoomText, fixtureSummary, subjectText } from "../../rules/evidenceWords.js";
-import { importantInDoubt, traceOutage } from "../../rules/outage.js";
-import { countOf, dotted, listOf } from "../../rules/text.js";
+import { importantInDoubt, traceOutage } from "../../rules/evidence/outage.js";
+import { isInConflict } from "../../rules/evidence/status.js";
+import { filedRoomText, fixtureSummary, subjectText } from "../../rules/evidence/statusText.js";
+import { breakerName, circuitTitle } from "../../rules/panel/circuitText.js";
+import { dayText } from "../../rules/text/dates.js";
+import { countOf, dotted, listOf } from "../../rules/text/text.js";
 import { PlanningBanner } from "./PlanningBanner.js";
 
 const NOTHING_RECORDED = "Nothing recorded for this circuit";
@@ -104,7 +105,7 @@ function scopeText(house, selected, { subPanels }) {
 export function OutageScreen({ route }) {
   const house = useHouse();
   const selected = route.params.circuitIds.flatMap((id) => house.circuitById.get(id) ?? []);
-  if (selected.length === 0) return <Gone />;
+  if (selected.length === 0) return <DeletedRecord />;
 
   const trace = traceOutage(house, selected);
   return (
@@ -116,7 +117,7 @@ export function OutageScreen({ route }) {
       list={sectionList(sectionsOf(trace))}
       footer={<PlanningBanner>Things that are not listed may lose power too.</PlanningBanner>}
     >
-      <Aside>{scopeText(house, selected, trace)}</Aside>
+      <QuietText>{scopeText(house, selected, trace)}</QuietText>
       {trace.isEmpty && (
         <Notice
           tone="warn"

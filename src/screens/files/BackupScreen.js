@@ -1,5 +1,5 @@
 import { Notice } from "../../components/Common/Surfaces.js";
-import { Words } from "../../components/Common/Words.js";
+import { BodyText } from "../../components/Common/Texts.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { loadCipher } from "../../device/cipher";
 import { backupFile, SHORTEST_PASSWORD } from "../../services/backups.js";
@@ -29,9 +29,9 @@ export function BackupScreen() {
         />
       }
     >
-      <Words>
+      <BodyText>
         One file holds every property, with its notes and history. Keep a copy off this device.
-      </Words>
+      </BodyText>
       <PasswordField
         form={task.form}
         name="password"

@@ -5,13 +5,13 @@ import { Button } from "../../components/Common/Buttons.js";
 import { ListRow } from "../../components/Common/Rows.js";
 import { sectionList } from "../../components/Common/sectionList.js";
 import { Card } from "../../components/Common/Surfaces.js";
-import { Aside, Words } from "../../components/Common/Words.js";
+import { BodyText, QuietText } from "../../components/Common/Texts.js";
 import { ChoiceField, TextField } from "../../components/Forms/Fields.js";
 import { useDatabase, useRecords } from "../../context/DatabaseContext.js";
 import { inQuotes } from "../../formats/worksheetCells.js";
 import { planImport } from "../../formats/worksheetPlan.js";
-import { describeHouse } from "../../rules/house.js";
-import { listOf } from "../../rules/text.js";
+import { describeHouse } from "../../rules/records/house.js";
+import { listOf } from "../../rules/text/text.js";
 import { importWorksheet } from "../../services/worksheets.js";
 import { addedText, leftOutText, reportSections } from "./importReport.js";
 import { NewPanelCard } from "./NewPanelCard.js";
@@ -71,9 +71,9 @@ export function ImportPreview({ task, worksheet, onChooseAnother, onImported }) 
         onPress={onChooseAnother}
       />
       <Card title={added ? "Will be added" : "Nothing new to add"}>
-        {added ? <Words kind="strong">{added}</Words> : null}
-        <Words tone={plan.skipped.length > 0 ? "warn" : "ink"}>{leftOutText(plan)}</Words>
-        <Aside>{ignored && `Columns that are not read: ${ignored}.`}</Aside>
+        {added ? <BodyText kind="strong">{added}</BodyText> : null}
+        <BodyText tone={plan.skipped.length > 0 ? "warn" : "ink"}>{leftOutText(plan)}</BodyText>
+        <QuietText>{ignored && `Columns that are not read: ${ignored}.`}</QuietText>
       </Card>
       {records.properties.size > 0 && (
         <ChoiceField

@@ -5,12 +5,12 @@ import { Page } from "../../components/Common/Page.js";
 import { sectionList } from "../../components/Common/sectionList.js";
 import { Card } from "../../components/Common/Surfaces.js";
 import { TapShield } from "../../components/Common/TapShield.js";
-import { Aside, Words } from "../../components/Common/Words.js";
+import { BodyText, QuietText } from "../../components/Common/Texts.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { WORKSHEET_COLUMNS } from "../../formats/worksheetHeader.js";
 import { readWorksheet, WORKSHEET_FILE } from "../../formats/worksheetReader.js";
-import { LIMITS } from "../../rules/limits.js";
-import { cleanLine, findByName } from "../../rules/text.js";
+import { LIMITS } from "../../rules/records/limits.js";
+import { cleanLine, findByName } from "../../rules/text/text.js";
 import { ExampleButton } from "./ExampleButton.js";
 import { ImportPreview } from "./ImportPreview.js";
 import { addedText, leftOutText, reportSections } from "./importReport.js";
@@ -35,12 +35,12 @@ function ImportReport({ navigation, propertyId, plan }) {
         footer={<Button label="Open property" kind="main" onPress={openProperty} />}
       >
         <Card title="Added">
-          <Words kind="strong">{addedText(plan)}</Words>
-          <Words>{leftOutText(plan)}</Words>
-          <Aside>
+          <BodyText kind="strong">{addedText(plan)}</BodyText>
+          <BodyText>{leftOutText(plan)}</BodyText>
+          <QuietText>
             {plan.skipped.length > 0 &&
               "Correct the skipped rows and import the file into this property again. Nothing is added twice."}
-          </Aside>
+          </QuietText>
         </Card>
       </Page>
       <TapShield />
@@ -81,11 +81,13 @@ export function ImportScreen({ navigation, route }) {
       footer={<Button label="Choose a file" kind="main" onPress={choose} />}
     >
       <Card title="What a worksheet is">
-        <Words>A spreadsheet saved as CSV, with a row for each fixture and these columns:</Words>
-        <Words kind="strong">{WORKSHEET_COLUMNS.join(", ")}</Words>
-        <Words>
+        <BodyText>
+          A spreadsheet saved as CSV, with a row for each fixture and these columns:
+        </BodyText>
+        <BodyText kind="strong">{WORKSHEET_COLUMNS.join(", ")}</BodyText>
+        <BodyText>
           Only panel, slot and amps are needed. You see a preview first, and import only ever adds.
-        </Words>
+        </BodyText>
         <ExampleButton task={task} />
       </Card>
     </TaskPage>

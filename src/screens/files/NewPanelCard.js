@@ -1,8 +1,8 @@
 import { Button } from "../../components/Common/Buttons.js";
 import { Card, Notice } from "../../components/Common/Surfaces.js";
 import { ChoiceBox } from "../../components/Forms/ChoiceBox.js";
-import { LIMITS } from "../../rules/limits.js";
-import { SERVICE_OPTIONS } from "../../rules/voltage.js";
+import { SERVICE_OPTIONS } from "../../rules/panel/voltage.js";
+import { LIMITS } from "../../rules/records/limits.js";
 
 const SLOT_OPTIONS = Array.from({ length: LIMITS.slots / 2 }, (_, row) => ({
   value: 2 * (row + 1),

@@ -4,15 +4,16 @@ import { Button } from "../../components/Common/Buttons.js";
 import { ListRow } from "../../components/Common/Rows.js";
 import { Card, EmptyState, Notice } from "../../components/Common/Surfaces.js";
 import { TapShield } from "../../components/Common/TapShield.js";
+import { BodyText, QuietText } from "../../components/Common/Texts.js";
 import { useDialogs } from "../../components/Common/useDialogs.js";
-import { Aside, Words } from "../../components/Common/Words.js";
 import { useDatabase, useRecords } from "../../context/DatabaseContext.js";
 import { loadCipher } from "../../device/cipher";
 import { BACKUP_FILE, readEnvelope } from "../../formats/backupEnvelope.js";
 import { sumOf } from "../../rules/collections.js";
-import { lossText, momentText } from "../../rules/evidenceWords.js";
-import { describeHouse } from "../../rules/house.js";
-import { countOf, listOf } from "../../rules/text.js";
+import { lossText } from "../../rules/evidence/statusText.js";
+import { describeHouse } from "../../rules/records/house.js";
+import { momentText } from "../../rules/text/dates.js";
+import { countOf, listOf } from "../../rules/text/text.js";
 import { openBackup, restoreBackup } from "../../services/backups.js";
 import { PasswordField } from "./PasswordField.js";
 import { TaskPage } from "./TaskPage.js";
@@ -35,8 +36,8 @@ function HoldingsCard({ title, records, children }) {
   ];
   return (
     <Card title={title}>
-      <Words kind="strong">{listOf(names, NAMES_SHOWN) || "No properties"}</Words>
-      {houses.length > 0 && <Words>{counts.join(", ")}</Words>}
+      <BodyText kind="strong">{listOf(names, NAMES_SHOWN) || "No properties"}</BodyText>
+      {houses.length > 0 && <BodyText>{counts.join(", ")}</BodyText>}
       {children}
     </Card>
   );
@@ -68,7 +69,7 @@ function Confirmation({ task, backup, navigation }) {
       }
     >
       <HoldingsCard title="The backup holds" records={backup.records}>
-        <Aside>{`Saved ${momentText(backup.savedAt)}`}</Aside>
+        <QuietText>{`Saved ${momentText(backup.savedAt)}`}</QuietText>
       </HoldingsCard>
       <HoldingsCard title="It will replace" records={records} />
       {records.properties.size > 0 && (

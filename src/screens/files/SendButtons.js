@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
-import { Button, IconButton } from "../../components/Common/Buttons.js";
+import { Button, SquareButton } from "../../components/Common/Buttons.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
-import { useLook } from "../../context/LookContext.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { saveFile, shareFile } from "../../device/files";
 import { saveSetting } from "../../services/settings.js";
 
@@ -13,7 +13,7 @@ import { saveSetting } from "../../services/settings.js";
  * These are not in a dialog, since iOS cannot show a picker while one is closing.
  */
 export function SendButtons({ task, what, make, stamp, disabled, ...button }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const db = useDatabase();
 
   const through = (send) => () =>
@@ -30,7 +30,7 @@ export function SendButtons({ task, what, make, stamp, disabled, ...button }) {
         <Button {...button} disabled={disabled} onPress={through(saveFile)} />
       </View>
       {shareFile && (
-        <IconButton
+        <SquareButton
           label={`Share the ${what}`}
           icon="share-2"
           disabled={disabled}

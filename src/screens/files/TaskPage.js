@@ -2,10 +2,10 @@ import { ActivityIndicator } from "react-native";
 
 import { Page } from "../../components/Common/Page.js";
 import { ErrorNotice, Notice } from "../../components/Common/Surfaces.js";
-import { useLook } from "../../context/LookContext.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
 
 function TaskNotice({ task: { progress, outcome, form } }) {
-  const { palette } = useLook();
+  const { palette } = useAppearance();
   if (progress) {
     const spinner = <ActivityIndicator aria-label={progress} color={palette.brand} />;
     return (

@@ -1,6 +1,6 @@
 import { Notice } from "../../components/Common/Surfaces.js";
 import { reportLine } from "../../formats/worksheetPlan.js";
-import { countOf, listOf } from "../../rules/text.js";
+import { countOf, listOf } from "../../rules/text/text.js";
 
 const ADDED = { panels: "panel", circuits: "circuit", rooms: "room", fixtures: "fixture" };
 

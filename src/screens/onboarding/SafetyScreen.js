@@ -1,10 +1,10 @@
 import { Button } from "../../components/Common/Buttons.js";
 import { Page } from "../../components/Common/Page.js";
 import { Banner, Card } from "../../components/Common/Surfaces.js";
+import { BodyText } from "../../components/Common/Texts.js";
 import { useDialogs } from "../../components/Common/useDialogs.js";
-import { Words } from "../../components/Common/Words.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
-import { SAFETY_SCOPE } from "../../rules/safety.js";
+import { SAFETY_SCOPE } from "../../rules/text/safety.js";
 import { saveSetting } from "../../services/settings.js";
 
 export function SafetyScreen({ navigation, route }) {
@@ -26,7 +26,7 @@ export function SafetyScreen({ navigation, route }) {
       <Banner title="A record, not a safety test" />
       {SAFETY_SCOPE.map(({ title, text }) => (
         <Card key={title} title={title}>
-          <Words>{text}</Words>
+          <BodyText>{text}</BodyText>
         </Card>
       ))}
     </Page>

@@ -2,8 +2,8 @@ import { Button } from "../../components/Common/Buttons.js";
 import { Icon } from "../../components/Common/Icon.js";
 import { Page } from "../../components/Common/Page.js";
 import { Banner, Card } from "../../components/Common/Surfaces.js";
+import { BodyText } from "../../components/Common/Texts.js";
 import { useDialogs } from "../../components/Common/useDialogs.js";
-import { Words } from "../../components/Common/Words.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { saveSetting } from "../../services/settings.js";
 
@@ -39,7 +39,7 @@ export function SetupScreen() {
       <Banner title="Three steps to begin" />
       {CARDS.map(({ icon, title, text }) => (
         <Card key={title} title={title} corner={<Icon name={icon} size={26} />}>
-          <Words>{text}</Words>
+          <BodyText>{text}</BodyText>
         </Card>
       ))}
     </Page>

@@ -7,47 +7,51 @@ import { LookRow } from "../../components/Cards/LookRow.js";
 import { ObservationRow } from "../../components/Cards/ObservationRow.js";
 import { WalkdownSummaryCard } from "../../components/Cards/WalkdownSummaryCard.js";
 import { Button, ButtonRow } from "../../components/Common/Buttons.js";
-import { Gone } from "../../components/Common/Gone.js";
+import { DeletedRecord } from "../../components/Common/DeletedRecord.js";
 import { Page } from "../../components/Common/Page.js";
 import { StatusPill } from "../../components/Common/Pills.js";
 import { sectionList } from "../../components/Common/sectionList.js";
 import { Card, Notice } from "../../components/Common/Surfaces.js";
-import { Aside, Words } from "../../components/Common/Words.js";
+import { BodyText, QuietText } from "../../components/Common/Texts.js";
 import { LabelOffer } from "../../components/Walkdown/LabelOffer.js";
 import { useOffReminder } from "../../components/Walkdown/useOffReminder.js";
 import { useStartWalkdown } from "../../components/Walkdown/useStartWalkdown.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { useLook } from "../../context/LookContext.js";
-import { legsText, ratingText } from "../../rules/circuitWords.js";
-import { isInConflict } from "../../rules/evidence.js";
-import { fixtureEvidenceText, pathReasonText, STATUS_NAMES } from "../../rules/evidenceWords.js";
-import { countOf, dotted } from "../../rules/text.js";
+import { isInConflict } from "../../rules/evidence/status.js";
+import {
+  fixtureEvidenceText,
+  pathReasonText,
+  STATUS_NAMES,
+} from "../../rules/evidence/statusText.js";
+import { legsText, ratingText } from "../../rules/panel/circuitText.js";
+import { countOf, dotted } from "../../rules/text/text.js";
 import { useDeleteCircuit } from "./useDeleteCircuit.js";
 
 function StatusCard({ circuit }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const { paths, status, fixtures, testedFixtures } = circuit;
   return (
     <Card testID="circuit-status" title="Status" corner={<StatusPill status={status} />}>
       {paths.map((path) => (
         <View key={path.key} accessible style={sheet.tightStack}>
-          <Words>{`${path.name}: ${STATUS_NAMES[path.status].toLowerCase()}${path.reason ? ` (${pathReasonText(path)})` : ""}`}</Words>
+          <BodyText>{`${path.name}: ${STATUS_NAMES[path.status].toLowerCase()}${path.reason ? ` (${pathReasonText(path)})` : ""}`}</BodyText>
         </View>
       ))}
-      <Aside>
+      <QuietText>
         {paths.length === 0 && "Nothing recorded yet. A walkdown shows what this breaker controls."}
-      </Aside>
-      <Aside>
+      </QuietText>
+      <QuietText>
         {fixtures.length > 0 &&
           `${testedFixtures} of ${countOf(fixtures.length, "fixture")} tested`}
-      </Aside>
+      </QuietText>
     </Card>
   );
 }
 
 function Overview({ circuit, walk }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const openDetail = useOpenDetail();
   return (
     <View style={sheet.stack}>
@@ -71,7 +75,7 @@ function Overview({ circuit, walk }) {
       <CircuitLoadCard circuit={circuit} />
       {circuit.notes ? (
         <Card title="Notes">
-          <Words selectable>{circuit.notes}</Words>
+          <BodyText selectable>{circuit.notes}</BodyText>
         </Card>
       ) : null}
     </View>
@@ -85,7 +89,7 @@ export function CircuitDetailScreen({ route }) {
   const startWalkdown = useStartWalkdown();
   const offReminder = useOffReminder();
   const deleteCircuit = useDeleteCircuit();
-  if (!circuit) return <Gone />;
+  if (!circuit) return <DeletedRecord />;
 
   const { panel } = circuit;
   const list = sectionList([

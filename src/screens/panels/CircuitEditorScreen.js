@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 
 import { Button, ButtonRow } from "../../components/Common/Buttons.js";
-import { Gone } from "../../components/Common/Gone.js";
+import { DeletedRecord } from "../../components/Common/DeletedRecord.js";
 import { Notice } from "../../components/Common/Surfaces.js";
 import { asTyped, TextField } from "../../components/Forms/Fields.js";
 import { FormPage } from "../../components/Forms/FormPage.js";
@@ -10,12 +10,12 @@ import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { hapticTick } from "../../device/haptics";
 import { announce } from "../../device/screenReader";
-import { ratingText, UNLABELLED } from "../../rules/circuitWords.js";
-import { CIRCUIT_LABELS } from "../../rules/homeNames.js";
-import { describeHouse } from "../../rules/house.js";
-import { nextFreePosition, positionAfter } from "../../rules/slots.js";
-import { dotted } from "../../rules/text.js";
-import { COMMON_AMPS, defaultVoltage } from "../../rules/voltage.js";
+import { ratingText, UNLABELLED } from "../../rules/panel/circuitText.js";
+import { nextFreePosition, positionAfter } from "../../rules/panel/slots.js";
+import { COMMON_AMPS, defaultVoltage } from "../../rules/panel/voltage.js";
+import { describeHouse } from "../../rules/records/house.js";
+import { CIRCUIT_LABELS } from "../../rules/rooms/homeNames.js";
+import { dotted } from "../../rules/text/text.js";
 import { saveCircuit } from "../../services/circuits.js";
 import { CircuitPlaceFields } from "./CircuitPlaceFields.js";
 import { CircuitRatingFields, CUSTOM_AMPS } from "./CircuitRatingFields.js";
@@ -136,5 +136,5 @@ export function CircuitEditorScreen({ navigation, route }) {
   const { panelId, circuitId, position } = route.params;
   const circuit = house.circuitById.get(circuitId);
   const panel = circuit?.panel ?? house.panelById.get(panelId);
-  return panel ? <CircuitForm {...{ navigation, panel, circuit, position }} /> : <Gone />;
+  return panel ? <CircuitForm {...{ navigation, panel, circuit, position }} /> : <DeletedRecord />;
 }

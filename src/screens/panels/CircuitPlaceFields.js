@@ -2,13 +2,13 @@ import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 
 import { Button } from "../../components/Common/Buttons.js";
-import { Aside } from "../../components/Common/Words.js";
+import { QuietText } from "../../components/Common/Texts.js";
 import { ChoiceField, TextField } from "../../components/Forms/Fields.js";
 import { SlotPreview } from "../../components/Schedule/SlotPreview.js";
-import { useLook } from "../../context/LookContext.js";
-import { typedNumber } from "../../rules/fields.js";
-import { editorProblem, namedSlots, panelFullProblem, problemText } from "../../rules/fit.js";
-import { circuitsInTheWay, nextFreePosition, planSwap } from "../../rules/slots.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
+import { editorProblem, namedSlots, panelFullProblem, problemText } from "../../rules/panel/fit.js";
+import { circuitsInTheWay, nextFreePosition, planSwap } from "../../rules/panel/slots.js";
+import { typedNumber } from "../../rules/records/fields.js";
 
 const HALF_OPTIONS = [
   { value: "", label: "Whole slot" },
@@ -18,7 +18,7 @@ const HALF_OPTIONS = [
 
 /** The start slot and half, with what they will take or what is in the way, as the user chooses. */
 export function CircuitPlaceFields({ form, panel, circuitId, onEdit, onSwap }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const [typedSlot, half, poles, voltage] = useWatch({
     control: form.control,
     name: ["startSlot", "startHalf", "poles", "voltage"],
@@ -66,11 +66,11 @@ export function CircuitPlaceFields({ form, panel, circuitId, onEdit, onSwap }) {
         />
       )}
       {hasSlot && <SlotPreview panel={panel} circuit={circuit} />}
-      <Aside>
+      <QuietText>
         {circuitId
           ? "To swap two breakers, enter the other one’s slot."
           : poles < 3 && "Two thin handles in one slot are its halves, A and B."}
-      </Aside>
+      </QuietText>
     </View>
   );
 }

@@ -3,15 +3,15 @@ import { View } from "react-native";
 
 import { Notice } from "../../components/Common/Surfaces.js";
 import { ChoiceField, TextField, TickField } from "../../components/Forms/Fields.js";
-import { useLook } from "../../context/LookContext.js";
-import { countOf } from "../../rules/text.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
 import {
   COMMON_AMPS,
   defaultVoltage,
   polesFor,
   voltageNotes,
   voltagesFor,
-} from "../../rules/voltage.js";
+} from "../../rules/panel/voltage.js";
+import { countOf } from "../../rules/text/text.js";
 
 export const CUSTOM_AMPS = "custom";
 
@@ -22,7 +22,7 @@ const AMPS_OPTIONS = [
 
 /** Poles, amps and voltage, offering only what the panel allows. */
 export function CircuitRatingFields({ form, panel, onPolesEdit }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const [poles, voltage, ampsChoice] = useWatch({
     control: form.control,
     name: ["poles", "voltage", "ampsChoice"],

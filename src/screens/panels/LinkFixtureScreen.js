@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { Button, ButtonRow } from "../../components/Common/Buttons.js";
-import { Gone } from "../../components/Common/Gone.js";
+import { DeletedRecord } from "../../components/Common/DeletedRecord.js";
 import { Page } from "../../components/Common/Page.js";
 import { TickRow } from "../../components/Common/Rows.js";
 import { EmptyState } from "../../components/Common/Surfaces.js";
@@ -9,11 +9,11 @@ import { useDialogs } from "../../components/Common/useDialogs.js";
 import { SearchBox } from "../../components/Forms/Inputs.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { circuitTitle } from "../../rules/circuitWords.js";
 import { sortBy, toggled } from "../../rules/collections.js";
-import { fixtureSummary } from "../../rules/evidenceWords.js";
-import { mentions } from "../../rules/suggestions.js";
-import { fixtureAndRoom } from "../../rules/walkdownWords.js";
+import { fixtureSummary } from "../../rules/evidence/statusText.js";
+import { circuitTitle } from "../../rules/panel/circuitText.js";
+import { fixtureAndRoom } from "../../rules/rooms/fixtures.js";
+import { mentions } from "../../rules/rooms/suggestions.js";
 import { linkFixtures } from "../../services/fixtures.js";
 
 export function LinkFixtureScreen({ navigation, route }) {
@@ -24,7 +24,7 @@ export function LinkFixtureScreen({ navigation, route }) {
   const [tickedIds, setTickedIds] = useState([]);
   const { circuitId } = route.params;
   const circuit = house.circuitById.get(circuitId);
-  if (!circuit) return <Gone />;
+  if (!circuit) return <DeletedRecord />;
 
   const candidates = house.fixtures.filter(
     (fixture) => fixture.circuit !== circuit && mentions(fixtureAndRoom(fixture), query.trim()),

@@ -1,21 +1,21 @@
 import { useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
-import { Button, IconButton } from "../../components/Common/Buttons.js";
-import { Gone } from "../../components/Common/Gone.js";
+import { Button, SquareButton } from "../../components/Common/Buttons.js";
+import { DeletedRecord } from "../../components/Common/DeletedRecord.js";
 import { Page } from "../../components/Common/Page.js";
 import { EmptyState } from "../../components/Common/Surfaces.js";
 import { Tappable } from "../../components/Common/Tappable.js";
-import { Words } from "../../components/Common/Words.js";
+import { BodyText } from "../../components/Common/Texts.js";
 import { MapCanvas } from "../../components/Map/MapCanvas.js";
 import { MapCaption } from "../../components/Map/MapCaption.js";
 import { MapKey } from "../../components/Map/MapKey.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { useLook } from "../../context/LookContext.js";
 import { useIsCramped } from "../../context/PaneContext.js";
 import { useTextScale } from "../../device/textSize";
-import { circuitPathsText, placePathsText } from "../../rules/mapPaths.js";
+import { circuitPathsText, placePathsText } from "../../rules/map/paths.js";
 import { LARGE_TEXT } from "../../styles/views.js";
 
 const ZOOM_STEP = 1.5;
@@ -30,7 +30,7 @@ function choiceText(panel, choice) {
 }
 
 function DrawnMap({ panel, onLeave }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const windowHeight = useWindowDimensions().height;
   const still = !useIsCramped();
   const canvas = useRef(null);
@@ -56,17 +56,21 @@ function DrawnMap({ panel, onLeave }) {
           <View style={sheet.grow}>
             <Button label="Text view" onPress={onLeave} />
           </View>
-          <IconButton
+          <SquareButton
             label="Zoom out"
             icon="zoom-out"
             onPress={() => canvas.current?.zoomBy(1 / ZOOM_STEP)}
           />
-          <IconButton
+          <SquareButton
             label="Zoom in"
             icon="zoom-in"
             onPress={() => canvas.current?.zoomBy(ZOOM_STEP)}
           />
-          <IconButton label="Fit to screen" icon="maximize" onPress={() => canvas.current?.fit()} />
+          <SquareButton
+            label="Fit to screen"
+            icon="maximize"
+            onPress={() => canvas.current?.fit()}
+          />
         </View>
       }
     >
@@ -83,14 +87,14 @@ function DrawnMap({ panel, onLeave }) {
 }
 
 function WrittenMap({ panel, onLeave }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const openDetail = useOpenDetail();
   const renderItem = ({ item }) => (
     <Tappable
       style={sheet.listRow}
       onPress={() => openDetail("CircuitDetail", { circuitId: item.id })}
     >
-      <Words>{circuitPathsText(item)}</Words>
+      <BodyText>{circuitPathsText(item)}</BodyText>
     </Tappable>
   );
   const nothing = (
@@ -109,7 +113,7 @@ export function MapScreen({ route }) {
   const panel = useHouse().panelById.get(route.params.panelId);
   // The drawing's text grows only by zooming, so whoever needs large text starts on the Text view.
   const [asText, setAsText] = useState(useTextScale() >= LARGE_TEXT);
-  if (!panel) return <Gone />;
+  if (!panel) return <DeletedRecord />;
 
   const Shown = asText ? WrittenMap : DrawnMap;
   return <Shown panel={panel} onLeave={() => setAsText(!asText)} />;

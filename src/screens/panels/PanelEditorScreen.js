@@ -1,14 +1,14 @@
 import { Button } from "../../components/Common/Buttons.js";
-import { Gone } from "../../components/Common/Gone.js";
+import { DeletedRecord } from "../../components/Common/DeletedRecord.js";
 import { asTyped, ChoiceField, TextField } from "../../components/Forms/Fields.js";
 import { FormPage } from "../../components/Forms/FormPage.js";
 import { useRecordForm } from "../../components/Forms/useRecordForm.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { circuitTitle } from "../../rules/circuitWords.js";
-import { withCircuitsBelow } from "../../rules/feeders.js";
-import { LIMITS } from "../../rules/limits.js";
-import { SERVICE_OPTIONS } from "../../rules/voltage.js";
+import { circuitTitle } from "../../rules/panel/circuitText.js";
+import { withCircuitsBelow } from "../../rules/panel/feeders.js";
+import { SERVICE_OPTIONS } from "../../rules/panel/voltage.js";
+import { LIMITS } from "../../rules/records/limits.js";
 import { savePanel } from "../../services/panels.js";
 import { useDeletePanel } from "./useDeletePanel.js";
 
@@ -104,7 +104,7 @@ export function PanelEditorScreen({ navigation, route }) {
   const { panelId } = route.params;
   const panel = house.panelById.get(panelId);
   return panelId && !panel ? (
-    <Gone />
+    <DeletedRecord />
   ) : (
     <PanelForm navigation={navigation} house={house} panel={panel} />
   );

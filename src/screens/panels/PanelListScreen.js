@@ -6,7 +6,7 @@ import { useOffReminder } from "../../components/Walkdown/useOffReminder.js";
 import { useStartWalkdown } from "../../components/Walkdown/useStartWalkdown.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { countOf, dotted } from "../../rules/text.js";
+import { countOf, dotted } from "../../rules/text/text.js";
 
 export function PanelListScreen() {
   const { panels, tally, looks } = useHouse();

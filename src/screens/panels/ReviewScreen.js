@@ -9,7 +9,7 @@ import {
   CONFLICT_NAMES,
   conflictPlaces,
   conflictText,
-} from "../../rules/evidenceWords.js";
+} from "../../rules/evidence/statusText.js";
 
 function conflictSection(house, reason) {
   return {

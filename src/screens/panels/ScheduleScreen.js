@@ -1,6 +1,6 @@
 import { PanelLoadCard } from "../../components/Cards/LoadCards.js";
 import { Button, ButtonRow } from "../../components/Common/Buttons.js";
-import { Gone } from "../../components/Common/Gone.js";
+import { DeletedRecord } from "../../components/Common/DeletedRecord.js";
 import { Page } from "../../components/Common/Page.js";
 import { Notice } from "../../components/Common/Surfaces.js";
 import { BreakerTile } from "../../components/Schedule/BreakerTile.js";
@@ -11,10 +11,9 @@ import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { usePaneWidth } from "../../context/PaneContext.js";
 import { useTextScale } from "../../device/textSize";
-import { circuitTitle, legsText, panelText } from "../../rules/circuitWords.js";
-import { panelBands } from "../../rules/panelGrid.js";
-import { inSlotOrder } from "../../rules/slots.js";
-
+import { circuitTitle, legsText, panelText } from "../../rules/panel/circuitText.js";
+import { panelBands } from "../../rules/panel/grid.js";
+import { inSlotOrder } from "../../rules/panel/slots.js";
 import { useDeletePanel } from "./useDeletePanel.js";
 
 // Narrower than this, counted in normal-sized text, two columns would break words apart.
@@ -54,7 +53,7 @@ export function ScheduleScreen({ route }) {
   const offReminder = useOffReminder();
   const deletePanel = useDeletePanel();
   const layOut = usePaneWidth() / useTextScale() < TWO_COLUMN_WIDTH ? asOneColumn : asPanel;
-  if (!panel) return <Gone />;
+  if (!panel) return <DeletedRecord />;
 
   const openCircuit = ({ id }) => openDetail("CircuitDetail", { circuitId: id });
   const openTile = (tile) =>

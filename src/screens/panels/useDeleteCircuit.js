@@ -1,6 +1,6 @@
 import { useDialogs } from "../../components/Common/useDialogs.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
-import { lossText } from "../../rules/evidenceWords.js";
+import { lossText } from "../../rules/evidence/statusText.js";
 import { deleteCircuit } from "../../services/circuits.js";
 
 export function useDeleteCircuit() {

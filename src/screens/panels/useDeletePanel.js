@@ -1,7 +1,7 @@
 import { useDialogs } from "../../components/Common/useDialogs.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
-import { lossText } from "../../rules/evidenceWords.js";
-import { countOf } from "../../rules/text.js";
+import { lossText } from "../../rules/evidence/statusText.js";
+import { countOf } from "../../rules/text/text.js";
 import { deletePanel } from "../../services/panels.js";
 
 export function useDeletePanel() {

@@ -2,9 +2,9 @@ import { PropertyCard } from "../../components/Cards/PropertyCard.js";
 import { Button } from "../../components/Common/Buttons.js";
 import { Page } from "../../components/Common/Page.js";
 import { Banner, EmptyState } from "../../components/Common/Surfaces.js";
-import { SectionTitle } from "../../components/Common/Words.js";
+import { SectionHeading } from "../../components/Common/Texts.js";
 import { useRecords } from "../../context/DatabaseContext.js";
-import { describeHouse } from "../../rules/house.js";
+import { describeHouse } from "../../rules/records/house.js";
 import { ResumeReminder } from "./ResumeReminder.js";
 import { usePropertyActions } from "./usePropertyActions.js";
 
@@ -69,7 +69,7 @@ export function PropertiesScreen({ navigation }) {
         text="Switch one off, tick what went dark, print the legend."
       />
       <ResumeReminder properties={records.properties} onResume={(id) => open(id, "Walkdown")} />
-      <SectionTitle>Properties</SectionTitle>
+      <SectionHeading>Properties</SectionHeading>
     </Page>
   );
 }

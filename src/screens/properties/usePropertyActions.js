@@ -1,9 +1,9 @@
 import { useDialogs } from "../../components/Common/useDialogs.js";
 import { useAskName } from "../../components/Forms/useAskName.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
-import { lossText } from "../../rules/evidenceWords.js";
-import { InputError } from "../../rules/inputError.js";
-import { cleanLine, countOf, searchKey } from "../../rules/text.js";
+import { lossText } from "../../rules/evidence/statusText.js";
+import { InputError } from "../../rules/records/inputError.js";
+import { cleanLine, countOf, searchKey } from "../../rules/text/text.js";
 import { deleteProperty, saveProperty } from "../../services/properties.js";
 
 export function usePropertyActions() {

@@ -5,7 +5,7 @@ import { CircuitRow } from "../../components/Cards/CircuitRow.js";
 import { LookRow } from "../../components/Cards/LookRow.js";
 import { ObservationRow } from "../../components/Cards/ObservationRow.js";
 import { Button } from "../../components/Common/Buttons.js";
-import { Gone } from "../../components/Common/Gone.js";
+import { DeletedRecord } from "../../components/Common/DeletedRecord.js";
 import { sectionList } from "../../components/Common/sectionList.js";
 import { useDialogs } from "../../components/Common/useDialogs.js";
 import { optionsFrom } from "../../components/Forms/ChoiceBox.js";
@@ -14,11 +14,11 @@ import { FormPage } from "../../components/Forms/FormPage.js";
 import { useRecordForm } from "../../components/Forms/useRecordForm.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { circuitTitle } from "../../rules/circuitWords.js";
-import { newestFirst } from "../../rules/evidence.js";
-import { fixtureSummary } from "../../rules/evidenceWords.js";
-import { FIXTURE_KINDS } from "../../rules/limits.js";
-import { deviceDefaults, deviceNames } from "../../rules/suggestions.js";
+import { newestFirst } from "../../rules/evidence/status.js";
+import { fixtureSummary } from "../../rules/evidence/statusText.js";
+import { circuitTitle } from "../../rules/panel/circuitText.js";
+import { FIXTURE_KINDS } from "../../rules/rooms/fixtures.js";
+import { deviceDefaults, deviceNames } from "../../rules/rooms/suggestions.js";
 import { deleteFixture, saveFixture } from "../../services/fixtures.js";
 import { useAskRoomName } from "./useAskRoomName.js";
 
@@ -151,7 +151,7 @@ export function FixtureEditorScreen({ navigation, route }) {
   const { fixtureId, ...preset } = route.params;
   const fixture = house.fixtureById.get(fixtureId);
   return fixtureId && !fixture ? (
-    <Gone />
+    <DeletedRecord />
   ) : (
     <FixtureForm {...{ navigation, house, fixture, preset }} />
   );

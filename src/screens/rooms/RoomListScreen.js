@@ -1,25 +1,25 @@
 import { View } from "react-native";
 
 import { FixtureRow } from "../../components/Cards/FixtureRow.js";
-import { Button, ButtonRow, IconButton } from "../../components/Common/Buttons.js";
+import { Button, ButtonRow, SquareButton } from "../../components/Common/Buttons.js";
 import { EmptyState, Notice } from "../../components/Common/Surfaces.js";
 import { TabPage } from "../../components/Common/TabPage.js";
+import { Heading, QuietText } from "../../components/Common/Texts.js";
 import { useDialogs } from "../../components/Common/useDialogs.js";
-import { Aside, Heading } from "../../components/Common/Words.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { useLook } from "../../context/LookContext.js";
-import { breakerName } from "../../rules/circuitWords.js";
 import { groupBy } from "../../rules/collections.js";
-import { fixtureSummary, pathReasonText } from "../../rules/evidenceWords.js";
-import { fixturesIn } from "../../rules/suggestions.js";
-import { countOf, dotted } from "../../rules/text.js";
+import { fixtureSummary, pathReasonText } from "../../rules/evidence/statusText.js";
+import { breakerName } from "../../rules/panel/circuitText.js";
+import { fixturesIn } from "../../rules/rooms/fixtures.js";
+import { countOf, dotted } from "../../rules/text/text.js";
 import { deleteRoom } from "../../services/rooms.js";
 import { useAskRoomName } from "./useAskRoomName.js";
 
 function RoomHeading({ room, conflicts }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const db = useDatabase();
   const house = useHouse();
   const openDetail = useOpenDetail();
@@ -42,14 +42,14 @@ function RoomHeading({ room, conflicts }) {
   ];
 
   return (
-    <View style={[sheet.stack, sheet.sectionTitle]}>
+    <View style={[sheet.stack, sheet.sectionStart]}>
       <View style={sheet.inline}>
         <View style={sheet.grow}>
           <Heading>{room.name}</Heading>
-          <Aside>{countOf(room.fixtures.length, "fixture")}</Aside>
+          <QuietText>{countOf(room.fixtures.length, "fixture")}</QuietText>
         </View>
         {room.id && (
-          <IconButton
+          <SquareButton
             label={`Options for ${room.name}`}
             icon="more-horizontal"
             onPress={() => chooseFrom(room.name, options)}

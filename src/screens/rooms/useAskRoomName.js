@@ -1,7 +1,7 @@
 import { useAskName } from "../../components/Forms/useAskName.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { roomNames } from "../../rules/suggestions.js";
+import { roomNames } from "../../rules/rooms/suggestions.js";
 import { saveRoom } from "../../services/rooms.js";
 
 /** `ask()` adds a room and `ask(room)` renames one. Resolves to its id unless cancelled. */

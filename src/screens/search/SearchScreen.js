@@ -7,21 +7,21 @@ import { FixtureRow } from "../../components/Cards/FixtureRow.js";
 import { sectionList } from "../../components/Common/sectionList.js";
 import { EmptyState } from "../../components/Common/Surfaces.js";
 import { TabPage } from "../../components/Common/TabPage.js";
-import { Words } from "../../components/Common/Words.js";
+import { BodyText } from "../../components/Common/Texts.js";
 import { SearchBox } from "../../components/Forms/Inputs.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { useLook } from "../../context/LookContext.js";
 import { sumOf } from "../../rules/collections.js";
-import { fixtureSummary } from "../../rules/evidenceWords.js";
-import { matchLines, searchProperty } from "../../rules/propertySearch.js";
-import { countOf, dotted } from "../../rules/text.js";
+import { fixtureSummary } from "../../rules/evidence/statusText.js";
+import { matchLines, searchProperty } from "../../rules/search/propertySearch.js";
+import { countOf, dotted } from "../../rules/text/text.js";
 import { searchTyped, selectSearchText } from "../../store/listsSlice.js";
 
 // Most keystrokes leave most rows as they were.
 const Hit = memo(function Hit({ circuit, matched }) {
   return (
     <CircuitRow circuit={circuit}>
-      <Words kind="detail">{matched}</Words>
+      <BodyText kind="detail">{matched}</BodyText>
     </CircuitRow>
   );
 });
@@ -29,7 +29,7 @@ const Hit = memo(function Hit({ circuit, matched }) {
 const renderHit = (hit) => <Hit circuit={hit.circuit} matched={matchLines(hit).join("\n")} />;
 
 export function SearchScreen() {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const house = useHouse();
   const dispatch = useDispatch();
   const text = useSelector((state) => selectSearchText(state, house.id));

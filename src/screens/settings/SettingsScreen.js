@@ -3,12 +3,12 @@ import { View } from "react-native";
 import { Button, Chip } from "../../components/Common/Buttons.js";
 import { Page } from "../../components/Common/Page.js";
 import { Card } from "../../components/Common/Surfaces.js";
+import { BodyText } from "../../components/Common/Texts.js";
 import { useDialogs } from "../../components/Common/useDialogs.js";
-import { Words } from "../../components/Common/Words.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { useDatabase, useSetting } from "../../context/DatabaseContext.js";
-import { useLook } from "../../context/LookContext.js";
-import { POWER_UNITS } from "../../rules/loadWords.js";
-import { SAFETY_LINE } from "../../rules/safety.js";
+import { POWER_UNITS } from "../../rules/load/loadText.js";
+import { SAFETY_LINE } from "../../rules/text/safety.js";
 import { saveSetting } from "../../services/settings.js";
 import { BackupCard } from "../files/BackupCard.js";
 
@@ -16,7 +16,7 @@ const APPEARANCES = { system: "Match device", light: "Light", dark: "Dark" };
 
 /** The first of `labels` is the default. */
 function SettingCard({ title, setting, labels }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const db = useDatabase();
   const { attempt } = useDialogs();
   const current = useSetting(setting) ?? Object.keys(labels)[0];
@@ -45,7 +45,7 @@ export function SettingsScreen({ navigation }) {
         <Button label="Open Files" onPress={() => navigation.navigate("Files")} />
       </BackupCard>
       <Card title="Safety">
-        <Words>{SAFETY_LINE}</Words>
+        <BodyText>{SAFETY_LINE}</BodyText>
         <Button label="Read the safety text" onPress={() => navigation.navigate("Safety")} />
       </Card>
     </Page>

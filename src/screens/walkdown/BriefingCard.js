@@ -3,21 +3,22 @@ import { View } from "react-native";
 import { Button, Chip } from "../../components/Common/Buttons.js";
 import { Icon } from "../../components/Common/Icon.js";
 import { Card, Notice } from "../../components/Common/Surfaces.js";
+import { BodyText, Heading, QuietText } from "../../components/Common/Texts.js";
 import { useDialogs } from "../../components/Common/useDialogs.js";
-import { Aside, Heading, Words } from "../../components/Common/Words.js";
 import { useAskName } from "../../components/Forms/useAskName.js";
 import { StepPage } from "../../components/Walkdown/StepPage.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { useLook } from "../../context/LookContext.js";
-import { MUST_NOT_LOSE_POWER } from "../../rules/homeNames.js";
-import { findByName, listOf } from "../../rules/text.js";
-import { BEFORE_YOU_START, tellApart, WHEN_TO_STOP } from "../../rules/walkdownWords.js";
+import { tellApart } from "../../rules/rooms/fixtures.js";
+import { MUST_NOT_LOSE_POWER } from "../../rules/rooms/homeNames.js";
+import { findByName, listOf } from "../../rules/text/text.js";
+import { BEFORE_YOU_START, WHEN_TO_STOP } from "../../rules/walkdown/walkdownText.js";
 import { markImportant } from "../../services/fixtures.js";
 import { briefedSetting, saveSetting } from "../../services/settings.js";
 
 export function BriefingCard({ onRead }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const db = useDatabase();
   const house = useHouse();
   const askName = useAskName();
@@ -34,14 +35,14 @@ export function BriefingCard({ onRead }) {
         {BEFORE_YOU_START.map((line) => (
           <View key={line} style={sheet.inline}>
             <Icon name="check" size={18} />
-            <Words>{line}</Words>
+            <BodyText>{line}</BodyText>
           </View>
         ))}
         <Notice tone="bad" title="Stop and call an electrician">
           {WHEN_TO_STOP}
         </Notice>
         <Heading kind="strong">Is there anything that must not lose power?</Heading>
-        <Aside>Add it, and you will be warned before a breaker may cut it.</Aside>
+        <QuietText>Add it, and you will be warned before a breaker may cut it.</QuietText>
         <View style={sheet.wrap}>
           {MUST_NOT_LOSE_POWER.filter((name) => !findByName(important, name)).map((name) => (
             <Chip key={name} label={name} adds onPress={() => attempt(() => add(name))} />

@@ -10,10 +10,10 @@ import { SearchBox } from "../../components/Forms/Inputs.js";
 import { StepPage } from "../../components/Walkdown/StepPage.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { filterCircuits } from "../../rules/circuitSearch.js";
-import { isTested } from "../../rules/evidence.js";
-import { breakerOf } from "../../rules/walkdownDraft.js";
-import { nextToTest, withoutPower } from "../../rules/walkdownPlan.js";
+import { isTested } from "../../rules/evidence/status.js";
+import { filterCircuits } from "../../rules/search/circuitSearch.js";
+import { breakerOf } from "../../rules/walkdown/draft.js";
+import { nextToTest, withoutPower } from "../../rules/walkdown/plan.js";
 import { walkdown } from "../../store/walkdownSlice.js";
 
 export function CircuitStep({ draft, menu }) {

@@ -2,7 +2,7 @@ import { useDispatch } from "react-redux";
 
 import { Button, ButtonRow } from "../../components/Common/Buttons.js";
 import { TickRow } from "../../components/Common/Rows.js";
-import { Heading } from "../../components/Common/Words.js";
+import { Heading } from "../../components/Common/Texts.js";
 import { AddSubjectChips } from "../../components/Walkdown/AddSubjectChips.js";
 import { RoomChips } from "../../components/Walkdown/RoomChips.js";
 import { SaveNotice } from "../../components/Walkdown/SaveNotice.js";
@@ -11,8 +11,8 @@ import { SubjectRow } from "../../components/Walkdown/SubjectRow.js";
 import { UnknownImportantLine } from "../../components/Walkdown/UnknownImportantLine.js";
 import { ALREADY_OFF, useFollowingBreaker } from "../../components/Walkdown/useFollowingBreaker.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { subjectKey } from "../../rules/evidence.js";
-import { fixturesIn } from "../../rules/suggestions.js";
+import { subjectKey } from "../../rules/evidence/status.js";
+import { fixturesIn } from "../../rules/rooms/fixtures.js";
 import { walkdown } from "../../store/walkdownSlice.js";
 
 // Rows of the list that are not fixtures.

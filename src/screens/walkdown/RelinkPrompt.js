@@ -2,14 +2,14 @@ import { useDispatch } from "react-redux";
 
 import { Button, ButtonRow } from "../../components/Common/Buttons.js";
 import { Card } from "../../components/Common/Surfaces.js";
+import { BodyText } from "../../components/Common/Texts.js";
 import { useDialogs } from "../../components/Common/useDialogs.js";
-import { Words } from "../../components/Common/Words.js";
 import { SaveNotice } from "../../components/Walkdown/SaveNotice.js";
 import { StepPage } from "../../components/Walkdown/StepPage.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { breakerName } from "../../rules/circuitWords.js";
-import { fixtureAndRoom } from "../../rules/walkdownWords.js";
+import { breakerName } from "../../rules/panel/circuitText.js";
+import { fixtureAndRoom } from "../../rules/rooms/fixtures.js";
 import { linkFixtures } from "../../services/fixtures.js";
 import { walkdown } from "../../store/walkdownSlice.js";
 
@@ -38,8 +38,8 @@ export function RelinkPrompt({ draft: { receipt } }) {
     >
       <SaveNotice />
       <Card title={fixtureAndRoom(house.fixtureById.get(id))}>
-        <Words>{`It lost power with ${breakerName(house, here)} off, but it is linked to ${breakerName(house, there)}.`}</Words>
-        <Words tone="quiet">Your observation stays on record either way.</Words>
+        <BodyText>{`It lost power with ${breakerName(house, here)} off, but it is linked to ${breakerName(house, there)}.`}</BodyText>
+        <BodyText tone="quiet">Your observation stays on record either way.</BodyText>
       </Card>
     </StepPage>
   );

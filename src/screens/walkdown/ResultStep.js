@@ -8,26 +8,26 @@ import { Icon } from "../../components/Common/Icon.js";
 import { TickRow } from "../../components/Common/Rows.js";
 import { ErrorNotice } from "../../components/Common/Surfaces.js";
 import { Tappable } from "../../components/Common/Tappable.js";
-import { Words } from "../../components/Common/Words.js";
+import { BodyText } from "../../components/Common/Texts.js";
 import { TextBox } from "../../components/Forms/Inputs.js";
 import { announceSave } from "../../components/Walkdown/SaveNotice.js";
 import { StepPage } from "../../components/Walkdown/StepPage.js";
 import { UnknownImportantLine } from "../../components/Walkdown/UnknownImportantLine.js";
 import { useFollowingBreaker } from "../../components/Walkdown/useFollowingBreaker.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { useLook } from "../../context/LookContext.js";
 import { hapticTick } from "../../device/haptics";
-import { RESULTS } from "../../rules/evidence.js";
-import { RESULT_NAMES } from "../../rules/evidenceWords.js";
-import { listOf } from "../../rules/text.js";
-import { fixturesAmong, linkable, subjectNames } from "../../rules/walkdownResult.js";
-import { tellApart } from "../../rules/walkdownWords.js";
+import { RESULTS } from "../../rules/evidence/status.js";
+import { RESULT_NAMES } from "../../rules/evidence/statusText.js";
+import { tellApart } from "../../rules/rooms/fixtures.js";
+import { listOf } from "../../rules/text/text.js";
+import { fixturesAmong, linkable, subjectNames } from "../../rules/walkdown/result.js";
 import { walkdown } from "../../store/walkdownSlice.js";
 import { saveResult } from "../../store/walkdownThunks.js";
 import { RESULT_ICONS } from "../../styles/palettes.js";
 
 function ResultChoice({ result, chosen, onPress }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   return (
     <Tappable
       role="radio"
@@ -36,16 +36,16 @@ function ResultChoice({ result, chosen, onPress }) {
       onPress={onPress}
     >
       <Icon name={RESULT_ICONS[result]} size={26} />
-      <Words kind="heading" style={sheet.grow}>
+      <BodyText kind="heading" style={sheet.grow}>
         {RESULT_NAMES[result]}
-      </Words>
+      </BodyText>
       {chosen && <Icon name="check" size={26} />}
     </Tappable>
   );
 }
 
 export function ResultStep({ draft, circuit, menu }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const house = useHouse();
   const dispatch = useDispatch();
   const following = useFollowingBreaker(circuit);

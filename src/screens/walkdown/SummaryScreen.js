@@ -6,14 +6,14 @@ import { Button } from "../../components/Common/Buttons.js";
 import { Page } from "../../components/Common/Page.js";
 import { sectionList } from "../../components/Common/sectionList.js";
 import { LabelOffer } from "../../components/Walkdown/LabelOffer.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { useLook } from "../../context/LookContext.js";
-import { leftToDo } from "../../rules/evidence.js";
-import { unresolvedText } from "../../rules/evidenceWords.js";
-import { circuitsWalked, learnedText } from "../../rules/walkdownSummary.js";
+import { leftToDo } from "../../rules/evidence/status.js";
+import { unresolvedText } from "../../rules/evidence/statusText.js";
+import { circuitsWalked, learnedText } from "../../rules/walkdown/summary.js";
 
 export function SummaryScreen({ navigation, route }) {
-  const { sheet } = useLook();
+  const { sheet } = useAppearance();
   const house = useHouse();
   const { walk } = route.params;
   return (

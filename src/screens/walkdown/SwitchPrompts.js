@@ -4,17 +4,17 @@ import { useDispatch } from "react-redux";
 import { Button, ButtonRow } from "../../components/Common/Buttons.js";
 import { ListRow } from "../../components/Common/Rows.js";
 import { Banner, Notice } from "../../components/Common/Surfaces.js";
-import { Aside } from "../../components/Common/Words.js";
+import { QuietText } from "../../components/Common/Texts.js";
 import { SaveNotice } from "../../components/Walkdown/SaveNotice.js";
 import { StepPage, whereText } from "../../components/Walkdown/StepPage.js";
 import { UnknownImportantLine } from "../../components/Walkdown/UnknownImportantLine.js";
 import { ALREADY_OFF, useFollowingBreaker } from "../../components/Walkdown/useFollowingBreaker.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { countOf, dotted } from "../../rules/text.js";
-import { NO_ROOM } from "../../rules/walkdownDraft.js";
-import { startingRoom } from "../../rules/walkdownPlan.js";
-import { fixturesAmong } from "../../rules/walkdownResult.js";
-import { panelAndProperty, switchText, unsureText } from "../../rules/walkdownWords.js";
+import { countOf, dotted } from "../../rules/text/text.js";
+import { NO_ROOM } from "../../rules/walkdown/draft.js";
+import { startingRoom } from "../../rules/walkdown/plan.js";
+import { fixturesAmong } from "../../rules/walkdown/result.js";
+import { panelAndProperty, switchText, unsureText } from "../../rules/walkdown/walkdownText.js";
 import { walkdown } from "../../store/walkdownSlice.js";
 
 function BreakerRow({ breaker, icon, instruction }) {
@@ -79,7 +79,7 @@ export function SwitchOffPrompt({ draft, circuit }) {
     >
       <Instruction off={draft.off} next={draft.next.breaker} />
       <UnknownImportantLine />
-      <Aside>{`If ${circuit.slotName} is already off, tripped or tagged, someone may have had a reason. Leave it as it is.`}</Aside>
+      <QuietText>{`If ${circuit.slotName} is already off, tripped or tagged, someone may have had a reason. Leave it as it is.`}</QuietText>
     </StepPage>
   );
 }

@@ -2,20 +2,21 @@ import { useDispatch } from "react-redux";
 
 import { Button } from "../../components/Common/Buttons.js";
 import { Card, Notice } from "../../components/Common/Surfaces.js";
-import { Aside, Words } from "../../components/Common/Words.js";
+import { BodyText, QuietText } from "../../components/Common/Texts.js";
 import { SaveNotice } from "../../components/Walkdown/SaveNotice.js";
 import { StepPage } from "../../components/Walkdown/StepPage.js";
 import { useFollowingBreaker } from "../../components/Walkdown/useFollowingBreaker.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { circuitTitle } from "../../rules/circuitWords.js";
-import { warningsFor } from "../../rules/walkdownPlan.js";
-import { fixtureAndRoom, maybeOffText } from "../../rules/walkdownWords.js";
+import { circuitTitle } from "../../rules/panel/circuitText.js";
+import { fixtureAndRoom } from "../../rules/rooms/fixtures.js";
+import { warningsFor } from "../../rules/walkdown/plan.js";
+import { maybeOffText } from "../../rules/walkdown/walkdownText.js";
 import { walkdown } from "../../store/walkdownSlice.js";
 
 function Names({ lead, fixtures }) {
   return fixtures.length > 0 ? (
     <>
-      <Words>{lead}</Words>
+      <BodyText>{lead}</BodyText>
       {fixtures.map((fixture) => (
         <Notice key={fixture.id} tone="bad" icon="heart" title={fixtureAndRoom(fixture)} />
       ))}
@@ -47,12 +48,12 @@ export function WarningPrompt({ draft, circuit }) {
       }
     >
       <Card title={`Breaker ${circuit.slotName} may cut something important`}>
-        <Aside>{circuitTitle(circuit)}</Aside>
+        <QuietText>{circuitTitle(circuit)}</QuietText>
         <Names lead="Recorded on this breaker, or on a panel that it feeds:" fixtures={atRisk} />
         <Names lead="Breaker not known yet, so it could be this one:" fixtures={unknown} />
-        <Words>
+        <BodyText>
           Go ahead only if losing power for a while is all right, and anyone affected knows.
-        </Words>
+        </BodyText>
       </Card>
       {draft.off.length > 0 && <Notice tone="warn" icon="power" title={maybeOffText(draft.off)} />}
       <SaveNotice />

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 
-import { LIMITS } from "../../../src/rules/limits.js";
+import { LIMITS } from "../../../src/rules/records/limits.js";
 import { BACKUP_V1 } from "../../support/files.js";
 import { startProperty } from "../../support/records.js";
 import { pickWith, typePassword } from "./files.js";

@@ -3,7 +3,7 @@ import { createDecipheriv, pbkdf2Sync } from "node:crypto";
 import { readFileSync } from "node:fs";
 
 import { readEnvelope, sealBackup } from "../../../src/formats/backupEnvelope.js";
-import { describeHouse } from "../../../src/rules/house.js";
+import { describeHouse } from "../../../src/rules/records/house.js";
 import { backupFile } from "../../../src/services/backups.js";
 import { DRAFT_SETTING, readSetting, saveSetting } from "../../../src/services/settings.js";
 import { BACKUP_V1, backupOf, restoreFrom, seedConflictHouse } from "../../support/files.js";

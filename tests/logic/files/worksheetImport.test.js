@@ -4,7 +4,7 @@ import { spawnSync } from "node:child_process";
 import { exportFile } from "../../../src/formats/worksheetExport.js";
 import { planImport } from "../../../src/formats/worksheetPlan.js";
 import { readWorksheet } from "../../../src/formats/worksheetReader.js";
-import { cleanLine } from "../../../src/rules/text.js";
+import { cleanLine } from "../../../src/rules/text/text.js";
 import {
   cellsOf,
   HEADER,

@@ -4,7 +4,7 @@ import { readFileSync } from "node:fs";
 import { exampleFile } from "../../../src/formats/worksheetExport.js";
 import { planImport } from "../../../src/formats/worksheetPlan.js";
 import { readWorksheet } from "../../../src/formats/worksheetReader.js";
-import { InputError } from "../../../src/rules/inputError.js";
+import { InputError } from "../../../src/rules/records/inputError.js";
 import { HEADER, importFile, tenColumns, worksheetOf } from "../../support/files.js";
 
 const fixture = (name) => readFileSync(`tests/fixtures/worksheets/${name}`);

@@ -1,4 +1,4 @@
-import { InputError } from "../../../src/rules/inputError.js";
+import { InputError } from "../../../src/rules/records/inputError.js";
 
 export const LOST = "lost_power";
 export const STILL = "still_on";

@@ -1,7 +1,7 @@
-import { describeHouse } from "../../../src/rules/house.js";
-import { breakerOf, breakersMaybeOff, stageOf } from "../../../src/rules/walkdownDraft.js";
-import { nextToTest, warningsFor } from "../../../src/rules/walkdownPlan.js";
-import { maybeOffText, switchText } from "../../../src/rules/walkdownWords.js";
+import { describeHouse } from "../../../src/rules/records/house.js";
+import { breakerOf, breakersMaybeOff, stageOf } from "../../../src/rules/walkdown/draft.js";
+import { nextToTest, warningsFor } from "../../../src/rules/walkdown/plan.js";
+import { maybeOffText, switchText } from "../../../src/rules/walkdown/walkdownText.js";
 import { linkFixtures } from "../../../src/services/fixtures.js";
 import { createAppStore } from "../../../src/store/appStore.js";
 import { selectDraft, walkdown } from "../../../src/store/walkdownSlice.js";

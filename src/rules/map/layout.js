@@ -1,0 +1,133 @@
+import { panelBands } from "../panel/grid.js";
+import { isLeft, legOf, legsIn, seatName, seatsOf } from "../panel/slots.js";
+import { branch } from "./branches.js";
+import { shortened, textWidth, wrapText } from "./lettering.js";
+import { BUS_TOP, GAP, MAP_TEXT, ROW, STUB_END } from "./sizes.js";
+
+// The panel stands in the middle as it does on the wall, and each column's rooms are on its own
+// side, so no line crosses the busbars.
+
+const MARGIN = 6;
+const BUS_OFFSET = 9;
+const LABELLED_WIDTH = 90;
+const WIDTH_RANGE = [380, 900];
+const READABLE_ZOOM = 0.8;
+
+/** Fills the viewport at the zoom that shows the whole height, where that can still be read. */
+function widthFor(view, height) {
+  const zoom = view.height / height;
+  const width = zoom >= READABLE_ZOOM && zoom < 1 ? view.width / zoom : view.width;
+  return Math.min(Math.max(width, WIDTH_RANGE[0]), WIDTH_RANGE[1]);
+}
+
+/** Distances from the centre line. A wider map spends its room on the breakers' labels first. */
+function columnsFor(half) {
+  const spare = half - WIDTH_RANGE[0] / 2;
+  const breakerWidth = 44 + spare * 0.5;
+  const placeWidth = 76 + spare * 0.1;
+  return { breakerWidth, placeWidth, placeStart: half - MARGIN - placeWidth };
+}
+
+/** The y of each track's top edge. A row with a tandem is twice as tall. */
+function trackTops(panel) {
+  const rowOf = ({ slot }) => Math.ceil(slot / 2) - 1;
+  const seats = panel.circuits.flatMap(seatsOf);
+  const halved = new Set(seats.filter(({ half }) => half).map(rowOf));
+  const tops = [BUS_TOP];
+  for (let track = 0; track < panel.slotCount; track += 1) {
+    tops.push(tops.at(-1) + (halved.has(Math.floor(track / 2)) ? ROW : ROW / 2));
+  }
+  return tops;
+}
+
+/** The heavy lines of a breaker's face, then its quiet ones. */
+function faceOf({ circuit, seat, continued }, { width, height }) {
+  if (!circuit) return { heavy: [], quiet: [seatName(seat)] };
+  const { size, leading, inset } = MAP_TEXT;
+  const room = width - 2 * inset;
+  const amps = `${circuit.amps} A`;
+  if (width >= LABELLED_WIDTH) {
+    const spareLines = Math.floor((height - GAP) / leading) - 1;
+    const label = wrapText(circuit.label, size, room);
+    const last = label.splice(spareLines - 1).join(" ");
+    return {
+      heavy: [shortened(`${circuit.slotName} · ${amps}`, size, width)],
+      quiet: [...label, shortened(last, size, room)].filter(Boolean),
+    };
+  }
+  const seats = seatsOf(circuit).map(seatName);
+  const fitsOneLine = textWidth(circuit.slotName, size) <= width - GAP;
+  const stacked = height > ROW ? seats : [seats[Number(continued)]];
+  return { heavy: fitsOneLine ? [circuit.slotName] : stacked, quiet: [amps] };
+}
+
+/**
+ * A described panel laid out for a viewport of size `view`: `busbars`, `stubs`, `lines`, and the
+ * boxes of its `breakers` (empty slots among them) and `places`.
+ */
+export function layOutMap(panel, view) {
+  const tops = trackTops(panel);
+  const bottom = tops.at(-1);
+  const width = widthFor(view, bottom + MARGIN);
+  const centre = width / 2;
+  const columns = columnsFor(centre);
+  const tiles = panelBands(panel).flatMap((band) => band.tiles);
+
+  // A 120 V panel has both of its bars on the one leg.
+  const legs = [legsIn(panel)[0], legsIn(panel).at(-1)];
+  const busbars = legs.map((leg, index) => ({
+    leg,
+    x: centre + (index === 0 ? -BUS_OFFSET : BUS_OFFSET),
+    top: BUS_TOP - GAP,
+    bottom,
+  }));
+
+  const sides = [true, false].map((left) => {
+    const at = (distance) => centre + (left ? -distance : distance);
+    const boxAt = (distance, size) => ({ x: at(distance + (left ? size : 0)), width: size });
+    const breakers = tiles
+      .filter((tile) => tile.left === left)
+      .map((tile) => {
+        const box = {
+          ...boxAt(STUB_END, columns.breakerWidth),
+          y: tops[tile.top],
+          height: tops[tile.top + tile.span] - tops[tile.top] - GAP,
+        };
+        return { ...tile, ...box, circuitId: tile.circuit?.id, face: faceOf(tile, box) };
+      });
+    const bars = left ? busbars : [...busbars].reverse();
+    const stubs = panel.circuits
+      .filter(({ startSlot }) => isLeft(startSlot) === left)
+      .flatMap(seatsOf)
+      .map(({ slot, half }) => {
+        const track = (Math.ceil(slot / 2) - 1) * 2 + Number(half === "B");
+        const middle = (tops[track] + tops[track + (half ? 1 : 2)] - GAP) / 2;
+        const bar = bars.find(({ leg }) => leg === legOf(panel, slot));
+        return { y: middle, busX: bar.x, breakerX: at(STUB_END) };
+      });
+    return { breakers, stubs, ...branch(breakers, { left, at, boxAt, columns, bottom }) };
+  });
+
+  const all = (part) => sides.flatMap((side) => side[part]);
+  const places = all("places");
+  return {
+    width,
+    height: Math.max(bottom, ...places.map(({ y, height }) => y + height)) + MARGIN,
+    busbars,
+    stubs: all("stubs"),
+    breakers: all("breakers"),
+    places,
+    lines: all("lines"),
+  };
+}
+
+/** The breaker or place under a finger, as `{ circuitId }` or `{ placeKey }`; null between them. */
+export function choiceAt({ breakers, places }, point) {
+  const isUnder = ({ x, y, width, height }) =>
+    Math.abs(point.x - x - width / 2) <= width / 2 + 2 * GAP &&
+    Math.abs(point.y - y - height / 2) <= (height + GAP) / 2;
+  const circuitId = breakers.find(isUnder)?.circuitId;
+  const placeKey = places.find(isUnder)?.placeKey;
+  if (circuitId) return { circuitId };
+  return placeKey ? { placeKey } : null;
+}

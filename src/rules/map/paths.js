@@ -1,0 +1,39 @@
+import { groupBy } from "../collections.js";
+import { worstStatus } from "../evidence/status.js";
+import { STATUS_NAMES } from "../evidence/statusText.js";
+import { listOf } from "../text/text.js";
+
+const NO_ROOM = "no room recorded";
+
+/**
+ * The lines that leave a circuit on the map, for the drawing and the Text view alike. A circuit
+ * without paths gets one line, with a null `key`, that ends nowhere.
+ */
+export const linesOf = ({ paths, status }) =>
+  paths.length > 0 ? paths : [{ key: null, name: NO_ROOM, status }];
+
+const statusWord = ({ status }) => STATUS_NAMES[status].toLowerCase();
+
+/** "Slot 7, Kitchen counters, 20 A → Kitchen: observed; Dining: conflict" */
+export function circuitPathsText(circuit) {
+  const ends = linesOf(circuit).map((line) => `${line.name}: ${statusWord(line)}`);
+  return `Slot ${circuit.slotName}, ${circuit.label}, ${circuit.amps} A → ${ends.join("; ")}`;
+}
+
+/**
+ * "Kitchen ← conflict: slot 9; observed: slots 7 and 11", worst first.
+ * Null when no circuit of the panel leads there.
+ */
+export function placePathsText(panel, placeKey) {
+  const arriving = panel.circuits.flatMap((circuit) =>
+    circuit.paths.filter(({ key }) => key === placeKey).map((path) => ({ circuit, path })),
+  );
+  if (arriving.length === 0) return null;
+  const byStatus = groupBy(arriving, ({ path }) => path.status);
+  const worstFirst = [...byStatus.keys()].sort((a, b) => (worstStatus([a, b]) === a ? -1 : 1));
+  const starts = worstFirst.map((status) => {
+    const slots = byStatus.get(status).map(({ circuit }) => circuit.slotName);
+    return `${statusWord({ status })}: ${slots.length > 1 ? "slots" : "slot"} ${listOf(slots)}`;
+  });
+  return `${arriving[0].path.name} ← ${starts.join("; ")}`;
+}

@@ -1,0 +1,21 @@
+const formats = new Map();
+
+// Making a DateTimeFormat is slow, above all on Android, so each is made once and on first use.
+function dateText(time, withTime) {
+  const withYear = new Date(time).getFullYear() !== new Date().getFullYear();
+  const key = `${withYear}:${withTime}`;
+  if (!formats.has(key)) {
+    const options = {
+      month: "short",
+      day: "numeric",
+      ...(withYear && { year: "numeric" }),
+      ...(withTime && { hour: "numeric", minute: "2-digit" }),
+    };
+    formats.set(key, new Intl.DateTimeFormat(undefined, options));
+  }
+  return formats.get(key).format(time);
+}
+
+export const dayText = (time) => dateText(time, false);
+
+export const momentText = (time) => dateText(time, true);

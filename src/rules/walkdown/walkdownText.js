@@ -1,0 +1,54 @@
+import { unique } from "../collections.js";
+import { RESULT_NAMES } from "../evidence/statusText.js";
+import { listOf } from "../text/text.js";
+
+/** A breaker from another property's walkdown carries that property's name. */
+export const panelAndProperty = ({ panelName, propertyName }) =>
+  propertyName ? `${panelName} at ${propertyName}` : panelName;
+
+const fullName = ({ panelName, slotName, propertyName }) =>
+  `${panelName} ${slotName}${propertyName ? ` at ${propertyName}` : ""}`;
+
+/** Slot names, in full unless the breakers in `among` are all on one panel here. */
+function numbers(breakers, among) {
+  const isPlain = among.every(
+    ({ panelName, propertyName }) => !propertyName && panelName === among[0].panelName,
+  );
+  return listOf(breakers.map((breaker) => (isPlain ? breaker.slotName : fullName(breaker))));
+}
+
+/** "Switch 9 back on, then 11 off". A breaker that may never have been switched is left to unsureText. */
+export function switchText(off, next) {
+  const sure = off.filter(({ unsure }) => !unsure);
+  const among = next ? [...off, next] : off;
+  if (sure.length === 0)
+    return next ? `Switch ${numbers([next], among)} off` : `Check ${numbers(off, among)}`;
+  const backOn = `Switch ${numbers(sure, among)} back on`;
+  return next ? `${backOn}, then ${numbers([next], among)} off` : backOn;
+}
+
+export function unsureText(off) {
+  const unsure = off.filter((breaker) => breaker.unsure);
+  if (unsure.length === 0) return null;
+  const names = listOf(unsure.map(fullName));
+  return `If you switched ${names} off yourself, switch it back on.`;
+}
+
+export const maybeOffText = (breakers) =>
+  `${breakers.length > 1 ? "Breakers" : "Breaker"} ${numbers(breakers, breakers)} may still be off.`;
+
+export const panelsText = (breakers) => `Panel: ${listOf(unique(breakers.map(panelAndProperty)))}.`;
+
+export const savedText = ({ result, names }) =>
+  `Saved. ${RESULT_NAMES[result]}: ${listOf(names, 3)}.`;
+
+export const BEFORE_YOU_START = [
+  "Take a flashlight.",
+  "Turn the lights on, so you can see which go out.",
+  "Save your work on computers.",
+  "Try both halves of each outlet.",
+  "Touch only the breaker handles.",
+];
+
+export const WHEN_TO_STOP =
+  "if you find water, heat, a burning smell, buzzing, exposed parts or a breaker that won’t stay on.";
