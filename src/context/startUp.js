@@ -11,8 +11,7 @@ import { FONTS } from "../styles/typography.js";
 
 const DATABASE_NAME = "breaker-mapper.db";
 
-/** Resolves to `{ db, store }`, or to `{ error }` when the data cannot be opened. */
-export async function startUp() {
+async function openEverything() {
   drawListsPromptly();
   // Without the fonts the system's own are used, which is no reason to keep the user out.
   const fonts = loadAsync({
@@ -29,3 +28,10 @@ export async function startUp() {
     await fonts;
   }
 }
+
+/**
+ * Resolves to `{ db, store }`, or to `{ error }` when the data cannot be opened. Android remounts
+ * the app on a change of font size or language, and a second open could close the first connection.
+ * The global makes it once per runtime, also where Fast Refresh runs this module again.
+ */
+export const startUp = () => (globalThis.breakerMapperStart ??= openEverything());

@@ -1,8 +1,9 @@
 import { nanoid } from "nanoid/non-secure";
 
-import { atomically, migrate } from "./migrations.js";
+import { migrate } from "./migrations.js";
 import { isDamaged, readChangedTables, readTables, WATCH_CHANGES } from "./mirror.js";
 import { statementsOn } from "./statements.js";
+import { atomically } from "./transaction.js";
 
 class DamagedDatabaseError extends Error {
   name = "DamagedDatabaseError";
@@ -12,10 +13,10 @@ async function readStored(connection) {
   try {
     // With up to 32 MB of cache, a large import or restore writes each page once.
     await connection.execAsync(
-      "PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -32768;",
+      "PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -32768;",
     );
     await migrate(connection);
-    await connection.execAsync(WATCH_CHANGES);
+    await connection.execAsync(`PRAGMA foreign_keys = ON; ${WATCH_CHANGES}`);
     return await readTables(connection);
   } catch (error) {
     if (await isDamaged(connection))

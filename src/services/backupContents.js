@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-import { SCHEMA_VERSION } from "../database/migrations.js";
+import { SCHEMA_VERSION, upgradeBackupTables } from "../database/migrations.js";
 import { RECORD_TABLES } from "../database/tables.js";
 import { newerBackupError } from "../formats/backupEnvelope.js";
 import { fileError } from "../formats/fileError.js";
@@ -26,6 +26,12 @@ const whole = v.pipe(v.number(), v.safeInteger());
 const time = v.pipe(whole, v.minValue(0), v.maxValue(8.64e15));
 
 const table = (columns) => v.array(v.looseObject({ id: text, ...columns }));
+
+// What every format has, and so all that an upgrade can rely on.
+const outline = v.looseObject({
+  schemaVersion: v.pipe(whole, v.minValue(1)),
+  tables: v.record(v.string(), v.array(v.looseObject({}))),
+});
 
 // Only the columns that the user never types are declared here. The rest follow FIELDS.
 const contentsShape = v.object({
@@ -63,6 +69,15 @@ const FIELDS = {
 
 function check(holds, cause) {
   if (!holds) throw new InputError({ root: cause });
+}
+
+function shaped(shape, contents) {
+  const { output, issues } = v.safeParse(shape, contents, { abortEarly: true });
+  check(
+    !issues,
+    `${(issues && v.getDotPath(issues[0])) ?? "Its content"} is missing or of the wrong type.`,
+  );
+  return output;
 }
 
 function checkUnique(rows, keyOf, what) {
@@ -104,10 +119,9 @@ function checkPanels(records) {
 }
 
 function checkedContents(contents) {
-  check(contents?.schemaVersion === SCHEMA_VERSION, "It does not name its format.");
-  const { output, issues } = v.safeParse(contentsShape, contents, { abortEarly: true });
-  check(!issues, `${issues && v.getDotPath(issues[0])} is missing or of the wrong type.`);
-  const { tables, savedAt } = output;
+  const { schemaVersion, ...older } = shaped(outline, contents);
+  const upgraded = { ...older, tables: upgradeBackupTables(older.tables, schemaVersion) };
+  const { tables, savedAt } = shaped(contentsShape, upgraded);
 
   const records = {};
   for (const name of Object.keys(RECORD_TABLES)) {

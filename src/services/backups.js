@@ -6,7 +6,7 @@ import { sealBackup, unsealBackup } from "../formats/backupEnvelope.js";
 import { fileName } from "../formats/fileNames.js";
 import { readFields } from "../rules/records/fields.js";
 import { readContents } from "./backupContents.js";
-import { DRAFT_SETTING } from "./settings.js";
+import { UNFINISHED_WORK } from "./settings.js";
 
 export const SHORTEST_PASSWORD = 8;
 
@@ -30,16 +30,16 @@ const newPasswordFields = v.pipe(
 );
 
 // A breaker may still be off, and this device's user has already been through the first run.
-const KEPT_ON_RESTORE = [DRAFT_SETTING, "safetyAcknowledgedAt", "setupSeenAt"];
+const KEPT_ON_RESTORE = [...UNFINISHED_WORK, "safetyAcknowledgedAt", "setupSeenAt"];
 
 const rowsOf = (table) => [...table.values()];
 
-/** Everything but the walkdown draft, encrypted, as `{ name, type, bytes }`. */
+/** Everything but unfinished work, encrypted, as `{ name, type, bytes }`. */
 export async function backupFile(db, cipher, passwords, savedAt) {
   const { password: chosen } = readFields(newPasswordFields, passwords);
   const tables = {
     ...Object.fromEntries(Object.entries(db.records).map(([name, rows]) => [name, rowsOf(rows)])),
-    settings: rowsOf(db.settings).filter(({ key }) => key !== DRAFT_SETTING),
+    settings: rowsOf(db.settings).filter(({ key }) => !UNFINISHED_WORK.includes(key)),
   };
   return {
     name: fileName("Breaker Mapper", "backup", "json", savedAt),
@@ -56,7 +56,7 @@ export const openBackup = async (cipher, typedPassword, envelope) =>
 export const restoreBackup = (db, { savedAt, records, settings }) =>
   db.write(async (tx) => {
     const restored = new Map(settings.map((row) => [row.key, row]));
-    restored.delete(DRAFT_SETTING);
+    for (const key of UNFINISHED_WORK) restored.delete(key);
     restored.set("lastBackupAt", { key: "lastBackupAt", value: String(savedAt) });
     for (const key of KEPT_ON_RESTORE) {
       if (tx.settings.has(key)) restored.set(key, tx.settings.get(key));

@@ -1,7 +1,12 @@
 // Keys: safetyAcknowledgedAt, setupSeenAt, appearance, units, lastExportAt, lastBackupAt,
-// walkdownDraft, and walkdownBriefedAt:<property id>.
+// walkdownDraft, breakersOff, and walkdownBriefedAt:<property id>.
 
 export const DRAFT_SETTING = "walkdownDraft";
+
+export const BREAKERS_OFF_SETTING = "breakersOff";
+
+/** These describe this device's user and this moment, so no backup holds or replaces them. */
+export const UNFINISHED_WORK = [DRAFT_SETTING, BREAKERS_OFF_SETTING];
 
 export const briefedSetting = (propertyId) => `walkdownBriefedAt:${propertyId}`;
 

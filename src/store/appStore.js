@@ -1,32 +1,26 @@
 import { configureStore } from "@reduxjs/toolkit";
 
-import { DRAFT_SETTING, readSetting, saveSetting } from "../services/settings.js";
+import { readBreakersOff } from "../rules/walkdown/breakersOff.js";
+import { readDraft } from "../rules/walkdown/draft.js";
+import { BREAKERS_OFF_SETTING, DRAFT_SETTING, readSetting } from "../services/settings.js";
+import { breakersOffSlice } from "./breakersOffSlice.js";
+import { keepStored } from "./keepStored.js";
 import { listsSlice } from "./listsSlice.js";
-import { selectDraft, walkdown, walkdownSlice } from "./walkdownSlice.js";
-
-/** Writes each change of the walkdown draft to the settings table. */
-const keepDraft = (db) => (store) => (next) => (action) => {
-  const before = selectDraft(store.getState());
-  const outcome = next(action);
-  const draft = selectDraft(store.getState());
-  const text = draft && JSON.stringify(draft);
-  // A save has stored its own draft already.
-  const isStored = walkdown.saved.match(action) && text === readSetting(db, DRAFT_SETTING);
-  if (draft !== before && !isStored) {
-    const report = (failed) => () => store.dispatch(walkdown.keepTried({ failed }));
-    saveSetting(db, DRAFT_SETTING, text).then(report(false), report(true));
-  }
-  return outcome;
-};
+import { walkdownSlice } from "./walkdownSlice.js";
 
 export const createAppStore = (db) =>
   configureStore({
-    reducer: { walkdown: walkdownSlice.reducer, lists: listsSlice.reducer },
+    reducer: {
+      walkdown: walkdownSlice.reducer,
+      breakersOff: breakersOffSlice.reducer,
+      lists: listsSlice.reducer,
+    },
     preloadedState: {
       walkdown: {
         ...walkdownSlice.getInitialState(),
-        draft: JSON.parse(readSetting(db, DRAFT_SETTING) ?? "null"),
+        draft: readDraft(readSetting(db, DRAFT_SETTING)),
       },
+      breakersOff: readBreakersOff(readSetting(db, BREAKERS_OFF_SETTING)),
     },
-    middleware: (defaults) => defaults({ thunk: { extraArgument: { db } } }).concat(keepDraft(db)),
+    middleware: (defaults) => defaults({ thunk: { extraArgument: { db } } }).concat(keepStored(db)),
   });

@@ -1,13 +1,7 @@
 import { createSlice } from "@reduxjs/toolkit";
 
 import { subjectKey } from "../rules/evidence/status.js";
-import {
-  breakersMaybeOff,
-  isSameBreaker,
-  NOTHING_ENTERED,
-  promptFor,
-  stillOff,
-} from "../rules/walkdown/draft.js";
+import { NOTHING_ENTERED, promptFor } from "../rules/walkdown/draft.js";
 
 const isTicked = (draft, subject) =>
   draft.ticks.some((tick) => subjectKey(tick) === subjectKey(subject));
@@ -25,19 +19,13 @@ function putCircuitAway(draft) {
   Object.assign(draft, NOTHING_ENTERED, { step: 1, circuitId: null, receipt: null, addedIds: [] });
 }
 
-const dropPrompt = (draft) => Object.assign(draft, { off: stillOff(draft), next: null });
-
-// Backing out says nothing about the breaker that was asked for, so it gets a reminder too.
-const abandonPrompt = (draft) => Object.assign(draft, { off: breakersMaybeOff(draft), next: null });
-
-function forgetFoundOff(draft, { circuitId }) {
-  draft.foundOff = draft.foundOff.filter((id) => id !== circuitId);
+function forgetFoundOff(draft, circuitIds) {
+  draft.foundOff = draft.foundOff.filter((id) => !circuitIds.includes(id));
 }
 
 /** Asks for `breaker` next, or with none left heads for the summary. */
 function headFor(draft, breaker) {
-  dropPrompt(draft);
-  if (breaker) Object.assign(draft, promptFor(breaker, draft.off));
+  draft.next = breaker && promptFor(breaker);
   draft.exit = breaker ? null : "summary";
 }
 
@@ -46,10 +34,23 @@ function moveOn(draft, breaker) {
   headFor(draft, breaker);
 }
 
-// Each changes the draft that rules/walkdownDraft.js describes.
+export function draftAfterSave(draft, { receipt, then, following }) {
+  const { ticks, note, link } = draft;
+  const saved = {
+    ...draft,
+    ...NOTHING_ENTERED,
+    step: 2,
+    passed: [...draft.passed],
+    receipt: { ...receipt, entered: { ticks, note, link } },
+  };
+  if (then === "done") saved.exit = "detail";
+  if (then === "nextBreaker") moveOn(saved, following);
+  return saved;
+}
+
+// Each changes the draft that rules/walkdown/draft.js describes.
 const draftChanges = {
   breakerChosen(draft, breaker) {
-    forgetFoundOff(draft, breaker);
     draft.droppedSomething = false;
     headFor(draft, breaker);
   },
@@ -61,39 +62,31 @@ const draftChanges = {
   switchedOff(draft, roomId) {
     const { breaker, ticks } = draft.next;
     putCircuitAway(draft);
-    forgetFoundOff(draft, breaker);
     const { circuitId } = breaker;
     Object.assign(draft, {
       step: 2,
       circuitId,
       roomId,
       ticks,
-      off: [breaker],
       next: null,
       droppedSomething: false,
     });
   },
   movedOn: moveOn,
-  foundAlreadyOff(draft, following) {
-    // In steps 2 and 3, the breaker under test comes first.
-    const found = draft.next?.breaker ?? draft.off[0];
-    forgetFoundOff(draft, found);
-    draft.foundOff.push(found.circuitId);
-    dropPrompt(draft);
-    draft.off = draft.off.filter((breaker) => !isSameBreaker(breaker, found));
-    if (draft.circuitId === found.circuitId) putCircuitAway(draft);
+  foundAlreadyOff(draft, { circuitIds, following }) {
+    forgetFoundOff(draft, circuitIds);
+    draft.foundOff.push(...circuitIds);
+    if (circuitIds.includes(draft.circuitId)) putCircuitAway(draft);
     headFor(draft, following);
   },
+  foundPowered: forgetFoundOff,
   promptCancelled(draft) {
-    const reminder = breakersMaybeOff(draft).length > 0 ? "list" : null;
     // A walkdown opened on one circuit goes back to where it was opened.
-    const exit = draft.next?.requested ? "summary" : reminder;
-    abandonPrompt(draft);
-    draft.exit = draft.circuitId ? null : exit;
+    draft.exit = draft.next?.requested ? "summary" : null;
+    draft.next = null;
   },
   leaving: (draft, exit) => void (draft.exit = exit),
   switchedBackOn(draft) {
-    draft.off = [];
     if (draft.exit !== "list") return;
     putCircuitAway(draft);
     draft.exit = null;
@@ -108,15 +101,8 @@ const draftChanges = {
   unticked: untick,
   entered: (draft, fields) => void Object.assign(draft, fields),
 
-  saved(draft, { receipt, then, following }) {
-    const { ticks, note, link } = draft;
-    Object.assign(draft, NOTHING_ENTERED, {
-      step: 2,
-      receipt: { ...receipt, entered: { ticks, note, link } },
-    });
-    if (then === "done") draft.exit = "detail";
-    if (then === "nextBreaker") moveOn(draft, following);
-  },
+  noteTyped: (draft, note) => void (draft.note = note),
+
   relinkAnswered({ receipt }, { id, moved }) {
     if (moved) receipt.relinked.push(...receipt.linkedElsewhere.filter((asked) => asked.id === id));
     receipt.linkedElsewhere = receipt.linkedElsewhere.filter((asked) => asked.id !== id);
@@ -127,7 +113,6 @@ const draftChanges = {
   undone(draft) {
     const { ticks, note, link } = draft.receipt.entered;
     tick(draft, ticks);
-    abandonPrompt(draft);
     draft.passed = draft.passed.filter((id) => id !== draft.circuitId);
     Object.assign(draft, {
       note,
@@ -135,6 +120,7 @@ const draftChanges = {
       result: null,
       step: 3,
       receipt: null,
+      next: null,
       exit: null,
     });
   },
@@ -142,16 +128,18 @@ const draftChanges = {
 
 export const walkdownSlice = createSlice({
   name: "walkdown",
-  initialState: { draft: null, keepFailed: false },
+  initialState: { draft: null, saving: false, keepFailed: false },
   reducers: {
     ...Object.fromEntries(
       Object.entries(draftChanges).map(([name, change]) => [
         name,
-        (state, { payload }) => void (state.draft && change(state.draft, payload)),
+        (state, { payload }) => void (state.draft && !state.saving && change(state.draft, payload)),
       ]),
     ),
     opened: (state, { payload }) => void (state.draft = payload),
     closed: (state) => void (state.draft = null),
+    saveStarted: (state) => void (state.saving = true),
+    saveEnded: (state, { payload: draft }) => ({ ...state, draft, saving: false }),
     keepTried: (state, { payload }) => void (state.keepFailed = payload.failed),
   },
 });

@@ -1,75 +1,137 @@
 import { describeHouse } from "../rules/records/house.js";
-import {
-  breakerOf,
-  breakersMaybeOff,
-  newDraft,
-  NOTHING_ENTERED,
-  promptFor,
-  reconcile,
-} from "../rules/walkdown/draft.js";
+import { breakerOf } from "../rules/walkdown/breakersOff.js";
+import { newDraft, NO_ROOM } from "../rules/walkdown/draft.js";
+import { breakerAfter, startingRoom, warningsFor } from "../rules/walkdown/plan.js";
+import { fixturesAmong } from "../rules/walkdown/result.js";
+import { aimedAt, resumed } from "../rules/walkdown/resume.js";
+import { foundOffAbove, walkOf } from "../rules/walkdown/stage.js";
+import { linkFixtures } from "../services/fixtures.js";
 import { recordObservations, undoObservations } from "../services/observations.js";
-import { selectDraft, walkdown, walkdownSlice } from "./walkdownSlice.js";
+import { breakersOff, selectBreakersOff } from "./breakersOffSlice.js";
+import { draftAfterSave, selectDraft, walkdown } from "./walkdownSlice.js";
 
-/** The property's unfinished draft, or a new one that inherits another property's reminders. */
-function draftFor(house, earlier, { properties }) {
-  if (earlier?.propertyId === house.id) return reconcile(earlier, house);
-  const propertyName = properties.get(earlier?.propertyId)?.name ?? "another property";
-  const off = (earlier ? breakersMaybeOff(earlier) : []).map((breaker) => ({
-    propertyName,
-    ...breaker,
-  }));
-  return { ...newDraft(house.id, Date.now()), off, exit: off.length > 0 ? "list" : null };
+export function selectWalk(state, db) {
+  const draft = selectDraft(state);
+  return (
+    draft && walkOf(describeHouse(db.records, draft.propertyId), draft, selectBreakersOff(state))
+  );
 }
 
-function aimAt(draft, circuit, ticks) {
-  const off = breakersMaybeOff(draft);
-  const isUnderWay = draft.circuitId === circuit.id && !draft.next && off.length > 0;
-  const retest = ticks.length > 0 && { ...NOTHING_ENTERED, ticks, step: 2 };
-  if (isUnderWay) return { ...draft, exit: null, ...retest };
-  return {
-    ...draft,
-    ...promptFor(breakerOf(circuit), off, { ticks, requested: true }),
-    step: 1,
-    circuitId: null,
-    exit: null,
-    receipt: null,
-    ticks: [],
-  };
-}
+/** Makes a thunk's creator out of `act({ ...walk, dispatch, db }, argument)`. */
+const onWalk =
+  (act) =>
+  (argument) =>
+  (dispatch, getState, { db }) =>
+    act({ ...selectWalk(getState(), db), dispatch, getState, db }, argument);
 
-/** Starts or resumes a property's walkdown; with `circuitId`, on that circuit with `ticks` ticked. */
-export const openWalkdown =
+/** The draft that opening a walkdown on `{ propertyId, panelId, circuitId, ticks }` would give. */
+export const draftOnOpening =
   ({ propertyId, panelId, circuitId, ticks = [] }) =>
-  (dispatch, getState, { db }) => {
+  (_, getState, { db }) => {
     const house = describeHouse(db.records, propertyId);
-    const draft = {
-      ...draftFor(house, selectDraft(getState()), db.records),
+    const earlier = selectDraft(getState());
+    const draft =
+      earlier?.propertyId === propertyId
+        ? resumed(earlier, house, selectWalk(getState(), db).off)
+        : newDraft(propertyId, Date.now());
+    const circuit = house.circuitById.get(circuitId);
+    return {
+      ...(circuit ? aimedAt(draft, house, circuit, ticks) : draft),
       ...(panelId && { panelId }),
     };
-    const circuit = house.circuitById.get(circuitId);
-    dispatch(walkdown.opened(circuit ? aimAt(draft, circuit, ticks) : draft));
   };
 
-/** `then` is "more", "done" or "nextBreaker", which goes on to `following`. */
-export const saveResult =
-  (then, following) =>
-  async (dispatch, getState, { db }) => {
-    const before = getState().walkdown;
-    const { circuitId, ticks: subjects, result, note, link } = before.draft;
-    const saved = (receipt) => walkdown.saved({ receipt, then, following });
-    const receipt = await recordObservations(
-      db,
-      { circuitId, subjects, result, note, link },
-      (made) => walkdownSlice.reducer(before, saved(made)).draft,
-    );
-    dispatch(saved(receipt));
+export const openWalkdown = (target) => (dispatch) =>
+  dispatch(walkdown.opened(dispatch(draftOnOpening(target))));
+
+export const chooseBreaker = onWalk(({ house, dispatch }, circuitId) =>
+  dispatch(walkdown.breakerChosen(breakerOf(house, house.circuitById.get(circuitId)))),
+);
+
+export const goAhead = onWalk(({ house, draft, circuit, dispatch }) =>
+  dispatch(walkdown.warned(warningsFor(house, draft, circuit).fixtures.map(({ id }) => id))),
+);
+
+/** From here on the breaker may be off, whether or not the user comes back to say so. */
+export const showInstruction = onWalk(({ house, circuit, dispatch }) => {
+  dispatch(walkdown.toldToSwitch());
+  dispatch(breakersOff.noted({ ...breakerOf(house, circuit), state: "asked" }));
+});
+
+/** The user has done what the prompt asked: the others are back on, and this one is off. */
+export const confirmOff = onWalk(({ house, draft, circuit, off, dispatch }) => {
+  const [ticked] = fixturesAmong(house, draft.next.ticks);
+  const roomId = ticked ? (ticked.roomId ?? NO_ROOM) : (startingRoom(house, circuit)?.id ?? null);
+  dispatch(breakersOff.backOn(off));
+  dispatch(breakersOff.noted({ ...breakerOf(house, circuit), state: "off" }));
+  dispatch(walkdown.switchedOff(roomId));
+});
+
+export const denyOff = onWalk(({ draft, dispatch }) =>
+  dispatch(breakersOff.backOn([draft.next.breaker])),
+);
+
+export const confirmBackOn = onWalk(({ off, dispatch }) => {
+  dispatch(walkdown.switchedBackOn());
+  dispatch(breakersOff.backOn(off));
+});
+
+/** Skipping says nothing about a handle that was asked for, so its reminder stays. */
+export const moveOn = onWalk(({ house, draft, circuit, dispatch }) =>
+  dispatch(walkdown.movedOn(breakerAfter(house, draft, circuit))),
+);
+
+function passOver({ house, draft, circuit, dispatch }, found) {
+  const circuitIds = found.map(({ circuitId }) => circuitId);
+  const following = breakerAfter(
+    house,
+    { ...draft, foundOff: [...draft.foundOff, ...circuitIds] },
+    circuit,
+  );
+  dispatch(walkdown.foundAlreadyOff({ circuitIds, following }));
+}
+
+export const findAlreadyOff = onWalk((walk) => {
+  const breaker = { ...breakerOf(walk.house, walk.circuit), state: "found" };
+  passOver(walk, [breaker]);
+  walk.dispatch(breakersOff.noted(breaker));
+});
+
+export const leaveUnpowered = onWalk((walk) => passOver(walk, foundOffAbove(walk)));
+
+export const confirmPowered = onWalk((walk) => {
+  const found = foundOffAbove(walk);
+  walk.dispatch(walkdown.foundPowered(found.map(({ circuitId }) => circuitId)));
+  walk.dispatch(breakersOff.backOn(found));
+});
+
+/** `then` is "more", "done" or "nextBreaker". Resolves to the save's receipt. */
+export const saveResult = onWalk(async ({ house, draft, circuit, dispatch, db }, then) => {
+  const { circuitId, ticks: subjects, result, note, link } = draft;
+  const following = breakerAfter(house, draft, circuit);
+  const draftAfter = (receipt) => draftAfterSave(draft, { receipt, then, following });
+  let receipt;
+  dispatch(walkdown.saveStarted());
+  try {
+    receipt = await recordObservations(db, { circuitId, subjects, result, note, link }, draftAfter);
     return receipt;
-  };
+  } finally {
+    dispatch(walkdown.saveEnded(receipt ? draftAfter(receipt) : draft));
+  }
+});
 
-export const undoSave =
-  () =>
-  async (dispatch, getState, { db }) => {
-    const { receipt } = selectDraft(getState());
-    await undoObservations(db, receipt);
-    if (selectDraft(getState())?.receipt === receipt) dispatch(walkdown.undone());
-  };
+export const undoSave = onWalk(async ({ draft: { receipt }, dispatch, getState, db }) => {
+  await undoObservations(db, receipt);
+  if (selectDraft(getState())?.receipt === receipt) dispatch(walkdown.undone());
+});
+
+export const answerRelink = onWalk(async ({ draft: { receipt }, dispatch, db }, moved) => {
+  const [{ id }] = receipt.linkedElsewhere;
+  if (moved) await linkFixtures(db, [id], receipt.circuitId);
+  dispatch(walkdown.relinkAnswered({ id, moved }));
+});
+
+/** Leaves the draft ready to go on where it was. */
+export const pause = onWalk(({ draft, dispatch }) => {
+  dispatch(draft.circuitId ? walkdown.promptCancelled() : walkdown.leaving(null));
+});

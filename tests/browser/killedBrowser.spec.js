@@ -1,14 +1,15 @@
-import { test as base, expect } from "@playwright/test";
+import { expect, test as base } from "@playwright/test";
 import { readFileSync } from "node:fs";
 
 import { openMemoryConnection } from "../../scripts/support/memoryConnection.js";
 import { openDatabase } from "../../src/database/database.js";
 import { backupFile } from "../../src/services/backups.js";
+import { FORMAT_1 } from "../support/files.js";
 import { openTestDatabase, startProperty } from "../support/records.js";
 import { seedSampleHouse } from "../support/sampleHouse.js";
 import { pickWith, typePassword } from "./support/files.js";
 import { startKillableBrowser } from "./support/killableBrowser.js";
-import { readStoredBytes } from "./support/storedDatabase.js";
+import { readStoredBytes, writeStoredBytes } from "./support/storedDatabase.js";
 
 const DATABASE = "breaker-mapper.db";
 
@@ -160,4 +161,23 @@ for (const [what, { prepare, start, confirmation, ownFixtures }] of Object.entri
       expect(await recordsAfterRestart(startBrowser)).toEqual(before);
     });
   }
+}
+
+// The upgrade commits twice: once to clear out deleted text, and once for the new format.
+for (const [when, moment] of Object.entries({
+  ...MOMENTS,
+  "in its second commit": { fileName: DATABASE, nth: 33 },
+})) {
+  test(`killed in the upgrade from format 1 ${when}, the app loses nothing`, async ({
+    startBrowser,
+  }) => {
+    const frozen = readFileSync(FORMAT_1.database);
+    const { app, killOnLaunch } = await startBrowser();
+    await app.launch();
+    await app.button("I understand").waitFor();
+    await writeStoredBytes(app.page, frozen);
+    await killOnLaunch(moment);
+    const upgraded = await openDatabase(await openMemoryConnection(frozen));
+    expect(await recordsAfterRestart(startBrowser)).toEqual(upgraded.records);
+  });
 }

@@ -1,4 +1,5 @@
 import { briefedSetting, saveSetting } from "../../src/services/settings.js";
+import { startProperty } from "../support/records.js";
 import { smallHome } from "../support/smallHome.js";
 import { expect, test } from "./support/test.js";
 import { report, startWalkdown, switchNineOff } from "./support/walkdown.js";
@@ -119,7 +120,7 @@ test.describe(() => {
       await app.tap(/^Breaker 9 may still be off/);
     };
     await resume();
-    await app.tap("I switched 9 off");
+    await app.tap("Yes, 9 is off");
     await app.tick(/^Lamp/);
 
     await resume();
@@ -135,6 +136,9 @@ test.describe(() => {
 
     await restart(app);
     await app.tap(/^Breakers 9 and 11 may still be off/);
+    await expect(app.named("heading", "Did you switch 11 off?")).toBeVisible();
+    await expect(app.text("Leave it as it is")).toHaveCount(0);
+    await app.tap("No, or it is back on");
     await expect(instruction(app)).toHaveText("Switch 9 back on, then 11 off");
   });
 
@@ -165,4 +169,32 @@ test.describe(() => {
     await app.tapInDialog("It is back on");
     await expect(app.text("may still be off")).toHaveCount(0);
   });
+});
+
+test("a walkdown in another property leaves the first one’s reminder in place", async ({ app }) => {
+  await app.launchWith(
+    smallHome(async ({ db }) => {
+      const cabin = await startProperty(db, "Cabin");
+      await cabin.circuit(await cabin.panel(), 1);
+    }),
+  );
+  await switchNineOff(app);
+  await restart(app);
+  await app.openProperty("Cabin");
+  await app.tap("Start walkdown");
+  await app.tap("I’m ready");
+  await expect(app.text("Breaker 9 may still be off. Panel: Main at Maple Street.")).toBeVisible();
+  await app.tap("Start with 1");
+  await app.tap("I switched 1 off");
+  await restart(app);
+  await expect(app.button(/may still be off/)).toHaveText([
+    /Breaker 9.*Maple Street/,
+    /Breaker 1.*Cabin/,
+  ]);
+
+  await app.openProperty();
+  await app.tap(/^Breaker 9 may still be off/);
+  await app.tapInDialog("It is back on");
+  await app.tap("Back");
+  await expect(app.button(/may still be off/)).toHaveText([/Breaker 1.*Cabin/]);
 });

@@ -1,10 +1,13 @@
 import * as fc from "fast-check";
 
+import { NO_ROOM } from "../../src/rules/walkdown/draft.js";
+import { toSwitchOn } from "../../src/rules/walkdown/stage.js";
 import { deleteCircuit } from "../../src/services/circuits.js";
 import { deleteFixture } from "../../src/services/fixtures.js";
 import { deleteObservation } from "../../src/services/observations.js";
 import { deleteRoom } from "../../src/services/rooms.js";
 import { walkdown } from "../../src/store/walkdownSlice.js";
+import { STAGES } from "../../src/store/walkdownStages.js";
 import { startProperty } from "../support/records.js";
 import { editCircuit, editFixture } from "./support/edits.js";
 import { isAccepted, LOST, pick, STILL, UNSURE } from "./support/helpers.js";
@@ -14,6 +17,8 @@ import { openKitchenWalk } from "./support/kitchenWalk.js";
 // Each stage's buttons. Those that lead on come more than once, so that walks get far.
 const BUTTONS = {
   circuit: ["choose", "choose", "choose", "back"],
+  didYouSwitch: ["switchedOff", "notSwitched", "back"],
+  foundOff: ["leaveUnpowered", "powered", "back"],
   warning: ["goAhead", "goAhead", "goAhead", "skip", "back"],
   switchOff: ["switchedOff", "switchedOff", "switchedOff", "skip", "alreadyOff", "back"],
   fixture: ["tick", "tick", "tick", "openRoom", "skip", "done", "alreadyOff", "back"],
@@ -52,7 +57,13 @@ async function startWalk() {
   const cabin = await startProperty(home.db, "Cabin");
   await cabin.circuit(await cabin.panel(), 1);
   // What the user has done and been told, kept apart from the app's own draft.
-  const user = { off: new Set(), foundOff: new Set(), warnedHere: [], warnedEver: [] };
+  const user = {
+    off: new Map(),
+    asked: new Map(),
+    foundOff: new Set(),
+    warnedHere: [],
+    warnedEver: [],
+  };
   return { home, cabin, user, walker: home.walker };
 }
 
@@ -65,7 +76,7 @@ async function leaveAndReturn({ home, cabin, walker, user }, rolls) {
 
   const circuitId = pick(home.house().circuits, rolls[3])?.id;
   const target = pick([{}, {}, { circuitId }, { circuitId }, {}], rolls[2]);
-  if (target.circuitId) user.warnedHere = [];
+  Object.assign(user, { warnedHere: [], warnedEver: [] });
   await walker.open(rolls[1] % 12 === 0 ? { propertyId: cabin.propertyId } : target);
 }
 
@@ -76,21 +87,23 @@ async function pressButton({ walker, user }, rolls) {
     user.warnedEver = [];
     return walker.open();
   }
-  const { circuits, fixtures, rooms } = walker.house();
+  const { id: propertyId, circuits, fixtures, rooms } = walker.house();
   const circuit = walker.circuit();
-  const warned = stage === "warning" ? walker.warnings().fixtures.map(({ id }) => id) : [];
-  user.warnedEver.push(...warned);
-  user.warnedHere = button === "goAhead" ? warned : [];
+  user.warnedHere = button === "goAhead" ? walker.warnings().fixtures.map(({ id }) => id) : [];
+  user.warnedEver.push(...user.warnedHere);
 
+  const forget = (isMeant) => {
+    for (const handles of [user.off, user.asked]) {
+      for (const entry of handles) if (isMeant(entry)) handles.delete(entry[0]);
+    }
+  };
+  if (["switchedOff", "backOn"].includes(button)) forget(([, where]) => where === propertyId);
+  if (["alreadyOff", "notSwitched"].includes(button)) forget(([name]) => name === nameOf(circuit));
+  if (button === "alreadyOff") user.foundOff.add(nameOf(circuit));
   if (button === "switchedOff") {
-    user.off = new Set([nameOf(circuit)]);
+    user.off.set(nameOf(circuit), propertyId);
     user.foundOff.delete(nameOf(circuit));
   }
-  if (button === "alreadyOff") {
-    user.off.delete(nameOf(circuit));
-    user.foundOff.add(nameOf(circuit));
-  }
-  if (button === "backOn") user.off.clear();
 
   const subjects = [...fixtures.map(({ id }) => ({ fixtureId: id })), { areaText: "Porch" }];
   const withChoices = {
@@ -108,9 +121,15 @@ async function pressButton({ walker, user }, rolls) {
 }
 
 function expectReminders({ walker, user }) {
-  const toSwitchOn = walker.reminded().filter(({ unsure }) => !unsure);
-  expect(toSwitchOn.map(nameOf)).toEqual([...user.off]);
-  expect(toSwitchOn.map(nameOf).filter((name) => user.foundOff.has(name))).toEqual([]);
+  if (walker.stage() === "switchOff") user.asked.set(nameOf(walker.circuit()), walker.house().id);
+  const inState = (wanted) =>
+    walker
+      .reminded()
+      .filter(({ state }) => state === wanted)
+      .map(nameOf);
+  expect(inState("off")).toEqual([...user.off.keys()]);
+  expect(inState("asked").sort()).toEqual([...user.asked.keys()].sort());
+  expect(inState("off").filter((name) => user.foundOff.has(name))).toEqual([]);
   const names = walker.reminded().map(nameOf);
   expect(names).toEqual([...new Set(names)]);
 }
@@ -130,19 +149,19 @@ function expectWarnedFirst({ walker, user }) {
 
 function expectRecordsPresent({ walker, user }) {
   const { circuitById, fixtureById, roomById } = walker.house();
-  const { ticks, next, receipt, roomId, off } = walker.draft();
+  const { ticks, next, receipt, roomId } = walker.draft();
   const stage = walker.stage();
   const ticked = [...ticks, ...(next?.ticks ?? [])].filter(({ fixtureId }) => fixtureId);
   expect(ticked.filter(({ fixtureId }) => !fixtureById.has(fixtureId))).toEqual([]);
 
-  if (stage === "circuit") expect(walker.reminded()).toEqual([]);
+  if (stage === "circuit") expect(walker.walk().off).toEqual([]);
   if (stage === "warning" || stage === "switchOff") {
     expect(nameOf(next.breaker)).toBe(nameOf(walker.circuit()));
-    expect(off.map(nameOf)).not.toContain(nameOf(next.breaker));
+    expect(toSwitchOn(walker.walk()).map(nameOf)).not.toContain(nameOf(next.breaker));
   }
   if (stage === "fixture" || stage === "result") {
-    expect([nameOf(walker.circuit())]).toEqual([...user.off]);
-    expect(!roomId || roomById.has(roomId)).toBe(true);
+    expect(user.off.has(nameOf(walker.circuit()))).toBe(true);
+    expect(!roomId || roomId === NO_ROOM || roomById.has(roomId)).toBe(true);
   }
   if (stage === "result") expect(ticks.length).toBeGreaterThan(0);
   if (stage === "relink") {
@@ -170,5 +189,5 @@ test("whatever is pressed, reminders hold, warnings come first and no record is 
     }
   });
   await fc.assert(property, { seed: 5, numRuns: 25, endOnFailure: true });
-  expect(stagesMet).toEqual(new Set(Object.keys(BUTTONS)));
+  expect(stagesMet).toEqual(new Set([...Object.keys(STAGES), "closed"]));
 });

@@ -64,7 +64,8 @@ test.each([
   await resumeAfter(change);
   expect([walker.stage(), walker.instruction()]).toEqual(["switchBack", "Switch 7 back on"]);
   await walker.backOn();
-  expect(walker.draft()).toMatchObject({ step: 1, ticks: [], off: [] });
+  expect(walker.draft()).toMatchObject({ step: 1, ticks: [] });
+  expect(walker.reminded()).toEqual([]);
 });
 
 test("nobody is told to switch off a slot that now holds another circuit", async () => {
@@ -75,13 +76,44 @@ test("nobody is told to switch off a slot that now holds another circuit", async
   expect(walker.reminder()).toBe("Breakers 7 and 9 may still be off.");
 });
 
-test("the reminder outlives its property, and comes first in another’s walkdown", async () => {
-  const { propertyId } = await startProperty(db, "Cabin");
-  await resumeAfter(() => deleteProperty(db, home.propertyId), { propertyId });
-  expect([walker.stage(), walker.instruction()]).toEqual([
-    "switchBack",
-    "Switch Main 7 at another property back on",
+test("reminders are kept for several properties, and outlive theirs", async () => {
+  const cabin = await startProperty(db, "Cabin");
+  const circuitId = await cabin.circuit(await cabin.panel(), 1);
+  await walker.open({ propertyId: cabin.propertyId, circuitId });
+  await walker.switchedOff();
+  await deleteProperty(db, home.propertyId);
+  await walker.restart();
+  expect(walker.reminded()).toMatchObject([
+    { propertyName: "Maple Street", slotName: "7" },
+    { propertyName: "Cabin", slotName: "1" },
   ]);
+  await walker.done();
+  await walker.backOn();
+  expect(walker.reminder()).toBe("Breaker 7 may still be off.");
+});
+
+test.each([
+  ["switchedOff", "fixture", ["9 off"]],
+  ["notSwitched", "switchOff", ["7 off", "9 asked"]],
+  ["back", "fixture", ["7 off", "9 asked"]],
+])("resumed at an instruction, it asks first, and %s leads to %s", async (answer, stage, off) => {
+  await walker.save(LOST, "nextBreaker");
+  await resumeAfter(() => {});
+  expect(walker.stage()).toBe("didYouSwitch");
+  await walker[answer]();
+  expect(walker.stage()).toBe(stage);
+  expect(walker.reminded().map(({ slotName, state }) => `${slotName} ${state}`)).toEqual(off);
+});
+
+test("a typed note is stored once, and a save does not wait behind it", async () => {
+  await walker.restart();
+  let commits = 0;
+  db.subscribe(() => (commits += 1));
+  for (const note of ["F", "Fl", "Fli", "Flickered"]) await walker.press(walkdown.noteTyped(note));
+  await db.write(() => {});
+  expect(commits).toBe(1);
+  await new Promise(db.subscribe);
+  expect([commits, JSON.parse(readSetting(db, DRAFT_SETTING)).note]).toEqual([2, "Flickered"]);
 });
 
 test("a save whose observation was deleted is no longer reported as saved", async () => {

@@ -86,6 +86,8 @@ describe("the next breaker", () => {
     await walker.skip();
     expect(walker.instruction()).toBe("Switch 7 off");
     await walker.skip();
+    expect(walker.instruction()).toBe("Check 9 and 7");
+    await walker.backOn();
     expect(walker.stage()).toBe("closed");
   });
 
@@ -102,6 +104,34 @@ describe("the next breaker", () => {
     await walker.alreadyOff();
     await walker.skip();
     expect(walker.instruction()).toBe("Switch 7 off");
+  });
+});
+
+describe("a feeder that was found off", () => {
+  let below;
+  beforeEach(async () => {
+    const garage = await addSubPanel(home);
+    ({ below } = garage);
+    await walker.choose(garage.feeder);
+    await walker.alreadyOff();
+    await walker.back();
+    await walker.backOn();
+    await walker.back();
+    await walker.restart();
+  });
+
+  test("is asked about before a breaker below it, also in a later walkdown", async () => {
+    expect(walker.stage()).toBe("closed");
+    await walker.open({ circuitId: below });
+    expect(walker.stage()).toBe("foundOff");
+    await walker.leaveUnpowered();
+    expect(walker.instruction()).toBe("Switch 7 off");
+  });
+
+  test("is forgotten once it has power", async () => {
+    await walker.open({ circuitId: below });
+    await walker.powered();
+    expect([walker.stage(), walker.walk().foundOff]).toEqual(["switchOff", []]);
   });
 });
 
@@ -128,6 +158,7 @@ describe("reminders", () => {
     await walker.choose(seven);
     await walker.alreadyOff();
     await walker.open({ circuitId: seven });
+    await walker.powered();
     await walker.switchedOff();
     expect(summaryLines(home.house(), walker.draft()).join()).not.toContain("already off");
   });

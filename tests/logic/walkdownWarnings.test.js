@@ -89,6 +89,7 @@ test("a fixture that became important meanwhile is warned of on resuming", async
   await walker.restart();
   await editFixture(home.db, home.lamp, { important: true, circuitId: seven });
   await walker.open();
-  expect(warnedOf()).toEqual(["Lamp"]);
   expect(walker.reminder()).toBe("Breaker 7 may still be off.");
+  await walker.notSwitched();
+  expect(warnedOf()).toEqual(["Lamp"]);
 });

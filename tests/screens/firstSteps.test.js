@@ -1,12 +1,16 @@
 import { screen } from "@testing-library/react-native";
+import { readFileSync } from "node:fs";
 
+import { FORMAT_1 } from "../support/files.js";
 import {
   choose,
   find,
   findText,
   launchFresh,
+  launchOn,
   launchWith,
   relaunch,
+  remount,
   tap,
   type,
 } from "./support/phone.js";
@@ -39,4 +43,21 @@ test("data from a newer version is refused and left alone", async () => {
   await relaunch();
   expect(await findText(/The data has format 99/)).toBeOnTheScreen();
   expect(screen.queryByText("I understand")).toBeNull();
+});
+
+test("saving still works after Android has remounted the app", async () => {
+  await launchWith(() => {});
+  await remount();
+  await tap("Add property");
+  await type("Property name", "Cabin");
+  await tap("Save");
+  await find("button", "Add panel");
+  await relaunch();
+  expect(await find("button", /^Cabin/)).toBeOnTheScreen();
+});
+
+test("the first release's database opens, and its walkdown resumes", async () => {
+  await launchOn(readFileSync(FORMAT_1.database));
+  await tap(/Breakers 11 and 13 may still be off/);
+  expect(await screen.findByLabelText("Note (optional)")).toHaveDisplayValue("Went out at once");
 });

@@ -13,6 +13,13 @@ export const HEADER = "panel,slot,poles,amps,voltage,label,room,fixture,watts,im
 
 export const BACKUP_V1 = "tests/fixtures/backup-v1.json";
 
+/** Written by release 1.0.0, and never to be changed. The drafts belong to that database. */
+export const FORMAT_1 = {
+  database: "tests/fixtures/format-1/database.sqlite",
+  backup: "tests/fixtures/format-1/backup.json",
+  drafts: "tests/fixtures/format-1/drafts.json",
+};
+
 export const worksheetOf = (...rows) => [HEADER, ...rows].join("\n");
 
 /** Imports text or bytes, into a new property of a new database unless told otherwise. */

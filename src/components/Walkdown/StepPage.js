@@ -74,7 +74,9 @@ export function StepPage({ step, children, ...page }) {
         }
       />
       {droppedSomething && (
-        <Notice>Something in this walkdown has since been deleted, so it was left out.</Notice>
+        <Notice>
+          Something in this walkdown has since been deleted or moved, so it was left out.
+        </Notice>
       )}
       {children}
     </Page>

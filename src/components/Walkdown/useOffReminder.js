@@ -1,14 +1,12 @@
 import { useHouse } from "../../context/HouseContext.js";
+import { OffReminders, useBreakersToRemindOf } from "./OffReminders.js";
 import { useStartWalkdown } from "./useStartWalkdown.js";
-import { useUnfinishedWalkdown, WalkdownReminder } from "./WalkdownReminder.js";
 
-/** A notice while the open property's walkdown has left a breaker off, or else null. */
+/** A notice while a breaker of the open property may be off, or else null. */
 export function useOffReminder() {
-  const { propertyId, offText } = useUnfinishedWalkdown();
+  const { id } = useHouse();
   const startWalkdown = useStartWalkdown();
-  return propertyId === useHouse().id && offText ? (
-    <WalkdownReminder offText={offText} onPress={startWalkdown}>
-      Resume the walkdown.
-    </WalkdownReminder>
-  ) : null;
+  const showsIn = (propertyId) => propertyId === id;
+  const isNeeded = useBreakersToRemindOf(showsIn).length > 0;
+  return isNeeded ? <OffReminders showsIn={showsIn} onResume={() => startWalkdown()} /> : null;
 }

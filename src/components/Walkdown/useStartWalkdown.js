@@ -3,8 +3,8 @@ import { useStore } from "react-redux";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { countOf } from "../../rules/text/text.js";
-import { selectDraft } from "../../store/walkdownSlice.js";
-import { openWalkdown } from "../../store/walkdownThunks.js";
+import { selectDraft, walkdown } from "../../store/walkdownSlice.js";
+import { draftOnOpening } from "../../store/walkdownThunks.js";
 import { useDialogs } from "../Common/useDialogs.js";
 
 const discardQuestion = ({ ticks }) => ({
@@ -22,13 +22,15 @@ export function useStartWalkdown() {
   const { ask } = useDialogs();
 
   return async (target) => {
-    const draft = selectDraft(store.getState());
-    const elsewhere =
-      draft?.propertyId !== propertyId ||
-      (target?.circuitId && target.circuitId !== draft.circuitId);
-    const replacesTicks = draft?.ticks.length > 0 && (elsewhere || target?.ticks?.length > 0);
-    if (replacesTicks && !(await ask(discardQuestion(draft)))) return;
-    store.dispatch(openWalkdown({ propertyId, ...target }));
+    const earlier = selectDraft(store.getState());
+    const draft = store.dispatch(draftOnOpening({ propertyId, ...target }));
+    // A resumed draft says by itself what it had to drop.
+    const replacesTicks =
+      earlier?.ticks.length > 0 &&
+      !draft.droppedSomething &&
+      !earlier.ticks.every((tick) => draft.ticks.includes(tick));
+    if (replacesTicks && !(await ask(discardQuestion(earlier)))) return;
+    store.dispatch(walkdown.opened(draft));
     openDetail("Walkdown");
   };
 }

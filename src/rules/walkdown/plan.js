@@ -6,6 +6,7 @@ import { placeNameIn } from "../records/house.js";
 import { LIMITS } from "../records/limits.js";
 import { devicesFor, labelNames, roomNames } from "../rooms/suggestions.js";
 import { listOf, nameKey } from "../text/text.js";
+import { breakerOf } from "./breakersOff.js";
 
 /** The circuits found already off, with all that they feed: testing those would prove nothing. */
 export const withoutPower = (house, { foundOff }) =>
@@ -21,6 +22,12 @@ export function nextToTest(house, draft, current) {
   return [...house.circuits.slice(start), ...house.circuits.slice(0, start)].find(
     (circuit) => circuit !== current && !isTested(circuit) && !passed.has(circuit.id),
   );
+}
+
+/** The breaker to ask for after `current`, or null when none is left. */
+export function breakerAfter(house, draft, current) {
+  const next = nextToTest(house, draft, current);
+  return next ? breakerOf(house, next) : null;
 }
 
 /** Important fixtures linked to, or seen losing power on, this circuit or one below it. */

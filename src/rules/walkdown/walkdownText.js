@@ -1,25 +1,20 @@
 import { unique } from "../collections.js";
 import { RESULT_NAMES } from "../evidence/statusText.js";
 import { listOf } from "../text/text.js";
+import { isUnsure } from "./breakersOff.js";
+import { nextToTest } from "./plan.js";
 
-/** A breaker from another property's walkdown carries that property's name. */
-export const panelAndProperty = ({ panelName, propertyName }) =>
-  propertyName ? `${panelName} at ${propertyName}` : panelName;
+const fullName = ({ panelName, slotName }) => `${panelName} ${slotName}`;
 
-const fullName = ({ panelName, slotName, propertyName }) =>
-  `${panelName} ${slotName}${propertyName ? ` at ${propertyName}` : ""}`;
-
-/** Slot names, in full unless the breakers in `among` are all on one panel here. */
+/** Slot names, in full unless the breakers in `among` are all on one panel. */
 function numbers(breakers, among) {
-  const isPlain = among.every(
-    ({ panelName, propertyName }) => !propertyName && panelName === among[0].panelName,
-  );
+  const isPlain = among.every(({ panelName }) => panelName === among[0].panelName);
   return listOf(breakers.map((breaker) => (isPlain ? breaker.slotName : fullName(breaker))));
 }
 
 /** "Switch 9 back on, then 11 off". A breaker that may never have been switched is left to unsureText. */
 export function switchText(off, next) {
-  const sure = off.filter(({ unsure }) => !unsure);
+  const sure = off.filter((breaker) => !isUnsure(breaker));
   const among = next ? [...off, next] : off;
   if (sure.length === 0)
     return next ? `Switch ${numbers([next], among)} off` : `Check ${numbers(off, among)}`;
@@ -27,8 +22,12 @@ export function switchText(off, next) {
   return next ? `${backOn}, then ${numbers([next], among)} off` : backOn;
 }
 
+/** "9 is back on" */
+export const backOnText = (off, next) =>
+  `${numbers(off, [...off, next])} ${off.length > 1 ? "are" : "is"} back on`;
+
 export function unsureText(off) {
-  const unsure = off.filter((breaker) => breaker.unsure);
+  const unsure = off.filter(isUnsure);
   if (unsure.length === 0) return null;
   const names = listOf(unsure.map(fullName));
   return `If you switched ${names} off yourself, switch it back on.`;
@@ -37,7 +36,16 @@ export function unsureText(off) {
 export const maybeOffText = (breakers) =>
   `${breakers.length > 1 ? "Breakers" : "Breaker"} ${numbers(breakers, breakers)} may still be off.`;
 
-export const panelsText = (breakers) => `Panel: ${listOf(unique(breakers.map(panelAndProperty)))}.`;
+export const panelsText = (breakers) =>
+  `Panel: ${listOf(unique(breakers.map(({ panelName }) => panelName)))}`;
+
+export function nextBreakerText({ house, draft, circuit }) {
+  const next = nextToTest(house, draft, circuit);
+  if (!next) return "Finish";
+  return `Next breaker: ${next.panel === circuit.panel ? "" : `${next.panel.name} `}${next.slotName}`;
+}
+
+export const ALREADY_OFF = "Already off: leave it and skip";
 
 export const savedText = ({ result, names }) =>
   `Saved. ${RESULT_NAMES[result]}: ${listOf(names, 3)}.`;

@@ -7,20 +7,18 @@ import { Pill } from "../../components/Common/Pills.js";
 import { EmptyState } from "../../components/Common/Surfaces.js";
 import { useDialogs } from "../../components/Common/useDialogs.js";
 import { SearchBox } from "../../components/Forms/Inputs.js";
+import { OffReminders } from "../../components/Walkdown/OffReminders.js";
 import { StepPage } from "../../components/Walkdown/StepPage.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
-import { useHouse } from "../../context/HouseContext.js";
 import { isTested } from "../../rules/evidence/status.js";
 import { filterCircuits } from "../../rules/search/circuitSearch.js";
-import { breakerOf } from "../../rules/walkdown/draft.js";
 import { nextToTest, withoutPower } from "../../rules/walkdown/plan.js";
-import { walkdown } from "../../store/walkdownSlice.js";
+import { chooseBreaker } from "../../store/walkdownThunks.js";
 
-export function CircuitStep({ draft, menu }) {
-  const house = useHouse();
+export function CircuitStep({ walk: { house, draft }, menu }) {
   const dispatch = useDispatch();
   const openDetail = useOpenDetail();
-  const { ask, chooseFrom } = useDialogs();
+  const { chooseFrom } = useDialogs();
   const [query, setQuery] = useState("");
 
   const next = nextToTest(house, draft);
@@ -29,18 +27,7 @@ export function CircuitStep({ draft, menu }) {
     ? [next, ...house.circuits.filter((circuit) => circuit !== next)]
     : house.circuits;
 
-  async function choose(circuit) {
-    const question = {
-      title: `Breaker ${circuit.slotName} had no power to test`,
-      message:
-        "You found it, or its feeder, already off. Someone may have had a reason, so leave it as it is.",
-      confirm: "It has power now",
-      cancel: "Leave it",
-      kind: "plain",
-    };
-    if (!unpowered.has(circuit) || (await ask(question)))
-      dispatch(walkdown.breakerChosen(breakerOf(circuit)));
-  }
+  const choose = ({ id }) => dispatch(chooseBreaker(id));
 
   function addBreaker() {
     const panels = house.panels.map(({ id, name }) => ({
@@ -93,6 +80,7 @@ export function CircuitStep({ draft, menu }) {
         </ButtonRow>
       }
     >
+      <OffReminders showsIn={(propertyId) => propertyId !== house.id} />
       <SearchBox label="Search breakers" value={query} onChangeText={setQuery} />
     </StepPage>
   );

@@ -9,11 +9,11 @@ import { SaveNotice } from "../../components/Walkdown/SaveNotice.js";
 import { StepPage } from "../../components/Walkdown/StepPage.js";
 import { SubjectRow } from "../../components/Walkdown/SubjectRow.js";
 import { UnknownImportantLine } from "../../components/Walkdown/UnknownImportantLine.js";
-import { ALREADY_OFF, useFollowingBreaker } from "../../components/Walkdown/useFollowingBreaker.js";
-import { useHouse } from "../../context/HouseContext.js";
 import { subjectKey } from "../../rules/evidence/status.js";
 import { fixturesIn } from "../../rules/rooms/fixtures.js";
+import { ALREADY_OFF, nextBreakerText } from "../../rules/walkdown/walkdownText.js";
 import { walkdown } from "../../store/walkdownSlice.js";
+import { findAlreadyOff, moveOn } from "../../store/walkdownThunks.js";
 
 // Rows of the list that are not fixtures.
 const SUGGESTIONS = { key: "suggestions" };
@@ -32,10 +32,9 @@ function rowsFor(fixtures, circuit, addedIds) {
   ];
 }
 
-export function FixtureStep({ draft, circuit, menu }) {
-  const house = useHouse();
+export function FixtureStep({ walk, menu }) {
+  const { house, draft, circuit } = walk;
   const dispatch = useDispatch();
-  const following = useFollowingBreaker(circuit);
   const { ticks, roomId } = draft;
 
   const linked = circuit.fixtures.map(({ id }) => ({ fixtureId: id }));
@@ -48,7 +47,7 @@ export function FixtureStep({ draft, circuit, menu }) {
     return <SubjectRow fixture={item} circuit={circuit} draft={draft} />;
   }
 
-  const leaveOff = () => dispatch(walkdown.foundAlreadyOff(following.ifFoundOff()));
+  const leaveOff = () => dispatch(findAlreadyOff());
   return (
     <StepPage
       step={2}
@@ -68,10 +67,7 @@ export function FixtureStep({ draft, circuit, menu }) {
         ) : (
           <ButtonRow>
             <Button label="Done" onPress={() => dispatch(walkdown.leaving("detail"))} />
-            <Button
-              label={following.label}
-              onPress={() => dispatch(walkdown.movedOn(following.breaker))}
-            />
+            <Button label={nextBreakerText(walk)} onPress={() => dispatch(moveOn())} />
           </ButtonRow>
         )
       }

@@ -13,15 +13,14 @@ import { TextBox } from "../../components/Forms/Inputs.js";
 import { announceSave } from "../../components/Walkdown/SaveNotice.js";
 import { StepPage } from "../../components/Walkdown/StepPage.js";
 import { UnknownImportantLine } from "../../components/Walkdown/UnknownImportantLine.js";
-import { useFollowingBreaker } from "../../components/Walkdown/useFollowingBreaker.js";
 import { useAppearance } from "../../context/AppearanceContext.js";
-import { useHouse } from "../../context/HouseContext.js";
 import { hapticTick } from "../../device/haptics";
 import { RESULTS } from "../../rules/evidence/status.js";
 import { RESULT_NAMES } from "../../rules/evidence/statusText.js";
 import { tellApart } from "../../rules/rooms/fixtures.js";
 import { listOf } from "../../rules/text/text.js";
 import { fixturesAmong, linkable, subjectNames } from "../../rules/walkdown/result.js";
+import { nextBreakerText } from "../../rules/walkdown/walkdownText.js";
 import { walkdown } from "../../store/walkdownSlice.js";
 import { saveResult } from "../../store/walkdownThunks.js";
 import { RESULT_ICONS } from "../../styles/palettes.js";
@@ -44,11 +43,10 @@ function ResultChoice({ result, chosen, onPress }) {
   );
 }
 
-export function ResultStep({ draft, circuit, menu }) {
+export function ResultStep({ walk, menu }) {
+  const { house, draft, circuit } = walk;
   const { sheet } = useAppearance();
-  const house = useHouse();
   const dispatch = useDispatch();
-  const following = useFollowingBreaker(circuit);
   const [failure, setFailure] = useState(null);
   const saving = useRef(false);
 
@@ -65,7 +63,7 @@ export function ResultStep({ draft, circuit, menu }) {
     if (saving.current) return;
     saving.current = true;
     try {
-      announceSave(await dispatch(saveResult(then, following.breaker)));
+      announceSave(await dispatch(saveResult(then)));
       hapticTick();
     } catch (error) {
       saving.current = false;
@@ -85,7 +83,7 @@ export function ResultStep({ draft, circuit, menu }) {
           <Button label="Save and next" kind="main" onPress={() => save("more")} />
           <ButtonRow>
             <Button label="Done" onPress={() => save("done")} />
-            <Button label={following.label} onPress={() => save("nextBreaker")} />
+            <Button label={nextBreakerText(walk)} onPress={() => save("nextBreaker")} />
           </ButtonRow>
         </>
       }
@@ -111,7 +109,7 @@ export function ResultStep({ draft, circuit, menu }) {
         label="Note (optional)"
         value={draft.note}
         error={failure?.fields?.note}
-        onChangeText={(note) => enter({ note })}
+        onChangeText={(note) => dispatch(walkdown.noteTyped(note))}
       />
       <UnknownImportantLine />
     </StepPage>

@@ -1,92 +1,163 @@
-import { useEffect } from "react";
 import { useDispatch } from "react-redux";
 
 import { Button, ButtonRow } from "../../components/Common/Buttons.js";
 import { ListRow } from "../../components/Common/Rows.js";
-import { Banner, Notice } from "../../components/Common/Surfaces.js";
-import { QuietText } from "../../components/Common/Texts.js";
+import { Banner, Card, Notice } from "../../components/Common/Surfaces.js";
+import { BodyText, QuietText } from "../../components/Common/Texts.js";
 import { SaveNotice } from "../../components/Walkdown/SaveNotice.js";
 import { StepPage, whereText } from "../../components/Walkdown/StepPage.js";
 import { UnknownImportantLine } from "../../components/Walkdown/UnknownImportantLine.js";
-import { ALREADY_OFF, useFollowingBreaker } from "../../components/Walkdown/useFollowingBreaker.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { countOf, dotted } from "../../rules/text/text.js";
-import { NO_ROOM } from "../../rules/walkdown/draft.js";
-import { startingRoom } from "../../rules/walkdown/plan.js";
-import { fixturesAmong } from "../../rules/walkdown/result.js";
-import { panelAndProperty, switchText, unsureText } from "../../rules/walkdown/walkdownText.js";
-import { walkdown } from "../../store/walkdownSlice.js";
+import { breakerName } from "../../rules/panel/circuitText.js";
+import { capitalise, countOf, dotted, listOf } from "../../rules/text/text.js";
+import { circuitAt, isUnsure } from "../../rules/walkdown/breakersOff.js";
+import { foundOffAbove, toSwitchOn } from "../../rules/walkdown/stage.js";
+import {
+  ALREADY_OFF,
+  backOnText,
+  switchText,
+  unsureText,
+} from "../../rules/walkdown/walkdownText.js";
+import {
+  confirmBackOn,
+  confirmOff,
+  confirmPowered,
+  denyOff,
+  findAlreadyOff,
+  leaveUnpowered,
+  moveOn,
+} from "../../store/walkdownThunks.js";
 
 function BreakerRow({ breaker, icon, instruction }) {
-  const circuit = useHouse().circuitById.get(breaker.circuitId);
+  const circuit = circuitAt(useHouse(), breaker);
   return (
     <ListRow
       icon={icon}
       title={dotted(`${instruction}: ${breaker.slotName}`, circuit?.label)}
-      detail={circuit ? whereText(circuit) : panelAndProperty(breaker)}
+      detail={circuit ? whereText(circuit) : breaker.panelName}
     />
   );
 }
 
-function Instruction({ off, next }) {
-  const sure = off.filter(({ unsure }) => !unsure);
+function Handles({ off, next }) {
   return (
     <>
-      <Banner title={switchText(off, next)} text={unsureText(off)} />
-      <SaveNotice />
-      {sure.map((breaker) => (
-        <BreakerRow
-          key={breaker.circuitId}
-          breaker={breaker}
-          icon="toggle-right"
-          instruction="Back on"
-        />
-      ))}
+      {off
+        .filter((breaker) => !isUnsure(breaker))
+        .map((breaker) => (
+          <BreakerRow
+            key={`${breaker.circuitId}:${breaker.slotName}`}
+            breaker={breaker}
+            icon="toggle-right"
+            instruction="Back on"
+          />
+        ))}
       {next && <BreakerRow breaker={next} icon="toggle-left" instruction="Off" />}
     </>
   );
 }
 
-export function SwitchOffPrompt({ draft, circuit }) {
-  const house = useHouse();
+function Instruction({ off, next }) {
+  return (
+    <>
+      <Banner title={switchText(off, next)} text={unsureText(off)} />
+      <SaveNotice />
+      <Handles off={off} next={next} />
+    </>
+  );
+}
+
+export function SwitchOffPrompt({ walk }) {
   const dispatch = useDispatch();
-  const following = useFollowingBreaker(circuit);
-
-  // From here on the breaker may be off, whether or not the user comes back to say so.
-  useEffect(() => void dispatch(walkdown.toldToSwitch()), [dispatch]);
-
-  function confirm() {
-    const [ticked] = fixturesAmong(house, draft.next.ticks);
-    const roomId = ticked ? (ticked.roomId ?? NO_ROOM) : (startingRoom(house, circuit)?.id ?? null);
-    dispatch(walkdown.switchedOff(roomId));
-  }
-
+  const { slotName } = walk.circuit;
   return (
     <StepPage
       title="At the panel"
       footer={
         <>
-          <Button
-            label={ALREADY_OFF}
-            onPress={() => dispatch(walkdown.foundAlreadyOff(following.ifFoundOff()))}
-          />
+          <Button label={ALREADY_OFF} onPress={() => dispatch(findAlreadyOff())} />
           <ButtonRow>
-            <Button label="Skip" onPress={() => dispatch(walkdown.movedOn(following.breaker))} />
-            <Button label={`I switched ${circuit.slotName} off`} kind="main" onPress={confirm} />
+            <Button label="Skip" onPress={() => dispatch(moveOn())} />
+            <Button
+              label={`I switched ${slotName} off`}
+              kind="main"
+              onPress={() => dispatch(confirmOff())}
+            />
           </ButtonRow>
         </>
       }
     >
-      <Instruction off={draft.off} next={draft.next.breaker} />
+      <Instruction off={toSwitchOn(walk)} next={walk.draft.next.breaker} />
       <UnknownImportantLine />
-      <QuietText>{`If ${circuit.slotName} is already off, tripped or tagged, someone may have had a reason. Leave it as it is.`}</QuietText>
+      <QuietText>{`If ${slotName} is already off, tripped or tagged, someone may have had a reason. Leave it as it is.`}</QuietText>
     </StepPage>
   );
 }
 
-export function SwitchBackPrompt({ draft, onPause }) {
+/** For a breaker that the user was asked to switch off earlier, and so may have left that way. */
+export function DidYouSwitchPrompt({ walk }) {
   const dispatch = useDispatch();
-  const onlyToCheck = draft.off.every(({ unsure }) => unsure);
+  const { breaker } = walk.draft.next;
+  const others = toSwitchOn(walk);
+  return (
+    <StepPage
+      title="At the panel"
+      footer={
+        <>
+          <Button label="No, or it is back on" onPress={() => dispatch(denyOff())} />
+          <Button
+            label={`Yes, ${breaker.slotName} is off`}
+            kind="main"
+            onPress={() => dispatch(confirmOff())}
+          />
+        </>
+      }
+    >
+      <Banner
+        title={`Did you switch ${breaker.slotName} off?`}
+        text={
+          others.length > 0
+            ? `If you did, first make sure that ${backOnText(others, breaker)}.`
+            : "You were asked to earlier."
+        }
+      />
+      <Handles off={others} next={breaker} />
+    </StepPage>
+  );
+}
+
+export function FoundOffPrompt({ walk }) {
+  const dispatch = useDispatch();
+  const { house, circuit } = walk;
+  const found = foundOffAbove(walk).map((breaker) => circuitAt(house, breaker));
+  const names = found.map((one) =>
+    one === circuit ? "it" : `its feeder, ${breakerName(house, one)},`,
+  );
+  return (
+    <StepPage
+      title="Check first"
+      footer={
+        <>
+          <Button label="It has power now" onPress={() => dispatch(confirmPowered())} />
+          <Button
+            label="Leave it and skip"
+            kind="main"
+            onPress={() => dispatch(leaveUnpowered())}
+          />
+        </>
+      }
+    >
+      <Card title={`${capitalise(breakerName(house, circuit))} may have no power to test`}>
+        <BodyText>{`You found ${listOf(names)} already off. Someone may have had a reason, so leave it as it is.`}</BodyText>
+      </Card>
+      <SaveNotice />
+    </StepPage>
+  );
+}
+
+export function SwitchBackPrompt({ walk: { draft, off }, onPause }) {
+  const dispatch = useDispatch();
+  const onlyToCheck = off.every(isUnsure);
   return (
     <StepPage
       title="Before you go"
@@ -99,12 +170,12 @@ export function SwitchBackPrompt({ draft, onPause }) {
           <Button
             label={onlyToCheck ? "I have checked" : "It is back on"}
             kind="main"
-            onPress={() => dispatch(walkdown.switchedBackOn())}
+            onPress={() => dispatch(confirmBackOn())}
           />
         </>
       }
     >
-      <Instruction off={draft.off} />
+      <Instruction off={off} />
       {draft.ticks.length > 0 && (
         <Notice tone="warn" title={`${countOf(draft.ticks.length, "tick")} without a result.`}>
           Go back to save one first.

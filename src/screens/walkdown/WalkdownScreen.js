@@ -6,27 +6,36 @@ import { TapShield } from "../../components/Common/TapShield.js";
 import { useSetting } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { keepScreenAwake } from "../../device/keepAwake";
-import { stageOf } from "../../rules/walkdown/draft.js";
+import { stageOf, walkOf } from "../../rules/walkdown/stage.js";
 import { circuitsWalked } from "../../rules/walkdown/summary.js";
 import { briefedSetting } from "../../services/settings.js";
+import { selectBreakersOff } from "../../store/breakersOffSlice.js";
 import { selectDraft, walkdown } from "../../store/walkdownSlice.js";
+import { goBack, STAGES } from "../../store/walkdownStages.js";
+import { pause } from "../../store/walkdownThunks.js";
 import { BriefingCard } from "./BriefingCard.js";
 import { CircuitStep } from "./CircuitStep.js";
 import { FixtureStep } from "./FixtureStep.js";
 import { RelinkPrompt } from "./RelinkPrompt.js";
 import { ResultStep } from "./ResultStep.js";
-import { SwitchBackPrompt, SwitchOffPrompt } from "./SwitchPrompts.js";
+import {
+  DidYouSwitchPrompt,
+  FoundOffPrompt,
+  SwitchBackPrompt,
+  SwitchOffPrompt,
+} from "./SwitchPrompts.js";
 import { WarningPrompt } from "./WarningPrompt.js";
 
-// `back` is what the header's button, the hardware button and the swipe all do on that stage.
-const STAGES = {
-  circuit: { Stage: CircuitStep, back: walkdown.leaving("summary") },
-  fixture: { Stage: FixtureStep, back: walkdown.leaving("list") },
-  result: { Stage: ResultStep, back: walkdown.entered({ step: 2 }) },
-  relink: { Stage: RelinkPrompt, back: walkdown.relinkDismissed(), isPrompt: true },
-  warning: { Stage: WarningPrompt, back: walkdown.promptCancelled(), isPrompt: true },
-  switchOff: { Stage: SwitchOffPrompt, back: walkdown.promptCancelled(), isPrompt: true },
-  switchBack: { Stage: SwitchBackPrompt, back: walkdown.promptCancelled(), isPrompt: true },
+const PAGES = {
+  circuit: CircuitStep,
+  fixture: FixtureStep,
+  result: ResultStep,
+  relink: RelinkPrompt,
+  didYouSwitch: DidYouSwitchPrompt,
+  foundOff: FoundOffPrompt,
+  warning: WarningPrompt,
+  switchOff: SwitchOffPrompt,
+  switchBack: SwitchBackPrompt,
 };
 
 function leaveFinished(navigation, house, { exit, circuitId, startedAt, foundOff }) {
@@ -41,17 +50,23 @@ function leaveFinished(navigation, house, { exit, circuitId, startedAt, foundOff
 export function WalkdownScreen({ navigation }) {
   const house = useHouse();
   const draft = useSelector(selectDraft);
+  const breakers = useSelector(selectBreakersOff);
   const dispatch = useDispatch();
   const briefed = useSetting(briefedSetting(house.id));
   const [rereading, setRereading] = useState(false);
   const mayLeave = useRef(false);
 
-  const stage = draft ? stageOf(house, draft) : "closed";
-  const { Stage, back, isPrompt } = STAGES[stage] ?? {};
+  const walk = draft && walkOf(house, draft, breakers);
+  const stage = walk ? stageOf(walk) : "closed";
+  const Stage = PAGES[stage];
   // A reminder to switch a breaker back on comes even before the briefing.
   const briefing = Stage && stage !== "switchBack" && (!briefed || rereading);
+  const page = `${stage}:${walk?.circuit?.id}:${draft?.receipt?.linkedElsewhere[0]?.id}`;
 
   useFocusEffect(useCallback(() => keepScreenAwake("walkdown"), []));
+
+  const onShow = !briefing && STAGES[stage]?.onShow;
+  useEffect(() => void (onShow && dispatch(onShow)), [onShow, page, dispatch]);
 
   useEffect(() => {
     if (stage !== "finished") return;
@@ -60,37 +75,27 @@ export function WalkdownScreen({ navigation }) {
     dispatch(walkdown.closed());
   }, [stage, navigation, house, draft, dispatch]);
 
-  /** Leaves with the draft, and so its reminder, still in place. */
-  function pause() {
+  usePreventRemove(true, ({ data }) => {
+    if (rereading) setRereading(false);
+    else if (mayLeave.current || !Stage || dispatch(goBack())) navigation.dispatch(data.action);
+  });
+
+  /** The draft, and the reminder, stay in place. */
+  function leaveForNow() {
     mayLeave.current = true;
-    if (draft.circuitId) dispatch(walkdown.promptCancelled());
+    dispatch(pause());
     navigation.goBack();
   }
-
-  usePreventRemove(true, ({ data }) => {
-    if (mayLeave.current || !Stage) navigation.dispatch(data.action);
-    else if (rereading) setRereading(false);
-    else if (stage === "switchBack" && !draft.circuitId) pause();
-    else dispatch(back);
-  });
 
   if (!Stage) return null;
   if (briefing) return <BriefingCard onRead={() => setRereading(false)} />;
 
   const menu = [{ label: "Before you start", icon: "info", onPress: () => setRereading(true) }];
-  const circuit = house.circuitById.get(draft.next?.breaker.circuitId ?? draft.circuitId);
-  const page = `${stage}:${circuit?.id}:${draft.receipt?.linkedElsewhere.length}`;
-  const followsSave = stage === "fixture" && draft.receipt;
+  const isStep = ["circuit", "fixture", "result"].includes(stage);
   return (
     <>
-      <Stage
-        key={isPrompt ? page : stage}
-        draft={draft}
-        circuit={circuit}
-        menu={menu}
-        onPause={pause}
-      />
-      {(isPrompt || followsSave) && <TapShield key={`shield:${page}`} />}
+      <Stage key={page} walk={walk} menu={menu} onPause={leaveForNow} />
+      {(!isStep || (stage === "fixture" && draft.receipt)) && <TapShield key={`shield:${page}`} />}
     </>
   );
 }

@@ -5,13 +5,11 @@ import { Card, Notice } from "../../components/Common/Surfaces.js";
 import { BodyText, QuietText } from "../../components/Common/Texts.js";
 import { SaveNotice } from "../../components/Walkdown/SaveNotice.js";
 import { StepPage } from "../../components/Walkdown/StepPage.js";
-import { useFollowingBreaker } from "../../components/Walkdown/useFollowingBreaker.js";
-import { useHouse } from "../../context/HouseContext.js";
 import { circuitTitle } from "../../rules/panel/circuitText.js";
 import { fixtureAndRoom } from "../../rules/rooms/fixtures.js";
 import { warningsFor } from "../../rules/walkdown/plan.js";
 import { maybeOffText } from "../../rules/walkdown/walkdownText.js";
-import { walkdown } from "../../store/walkdownSlice.js";
+import { goAhead, moveOn } from "../../store/walkdownThunks.js";
 
 function Names({ lead, fixtures }) {
   return fixtures.length > 0 ? (
@@ -24,26 +22,16 @@ function Names({ lead, fixtures }) {
   ) : null;
 }
 
-export function WarningPrompt({ draft, circuit }) {
+export function WarningPrompt({ walk: { house, draft, circuit, off } }) {
   const dispatch = useDispatch();
-  const following = useFollowingBreaker(circuit);
-  const { atRisk, unknown, fixtures } = warningsFor(useHouse(), draft, circuit);
-
-  function answer(action) {
-    dispatch(walkdown.warned(fixtures.map(({ id }) => id)));
-    dispatch(action);
-  }
-
+  const { atRisk, unknown } = warningsFor(house, draft, circuit);
   return (
     <StepPage
       title="Check first"
       footer={
         <>
-          <Button
-            label="Skip this breaker"
-            onPress={() => answer(walkdown.movedOn(following.breaker))}
-          />
-          <Button label="Go ahead" kind="main" onPress={() => answer(walkdown.toldToSwitch())} />
+          <Button label="Skip this breaker" onPress={() => dispatch(moveOn())} />
+          <Button label="Go ahead" kind="main" onPress={() => dispatch(goAhead())} />
         </>
       }
     >
@@ -55,7 +43,7 @@ export function WarningPrompt({ draft, circuit }) {
           Go ahead only if losing power for a while is all right, and anyone affected knows.
         </BodyText>
       </Card>
-      {draft.off.length > 0 && <Notice tone="warn" icon="power" title={maybeOffText(draft.off)} />}
+      {off.length > 0 && <Notice tone="warn" icon="power" title={maybeOffText(off)} />}
       <SaveNotice />
     </StepPage>
   );

@@ -43,19 +43,33 @@ export async function startKillableBrowser(folder) {
     await closed;
   }
 
+  async function killOnceFrozen(act) {
+    const frozen = page.waitForEvent("console", {
+      predicate: (message) => message.text() === FROZEN,
+      timeout: 60_000,
+    });
+    await Promise.all([frozen, act()]);
+    await kill();
+  }
+
+  const app = appOn(page, process.env.APP_ADDRESS);
   return {
-    app: appOn(page, process.env.APP_ADDRESS),
+    app,
     kill,
     close: () => context.close(),
     /** Kills the browser when what `act` starts is about to make its `nth` write to a file. */
-    async killDuring(act, { fileName, nth }) {
-      await page.workers()[0].evaluate(freezeWorker, { fileName, nth, signal: FROZEN });
-      const frozen = page.waitForEvent("console", {
-        predicate: (message) => message.text() === FROZEN,
-        timeout: 60_000,
+    async killDuring(act, moment) {
+      await page.workers()[0].evaluate(freezeWorker, { ...moment, signal: FROZEN });
+      await killOnceFrozen(act);
+    },
+    /** The same for the writes of a launch, which begin as soon as the worker has loaded. */
+    async killOnLaunch(moment) {
+      const trap = `(${freezeWorker})(${JSON.stringify({ ...moment, signal: FROZEN })});`;
+      await context.route("**/worker-*.js", async (route) => {
+        const response = await route.fetch();
+        await route.fulfill({ response, body: trap + (await response.text()) });
       });
-      await Promise.all([frozen, act()]);
-      await kill();
+      await killOnceFrozen(app.launch);
     },
   };
 }

@@ -5,7 +5,7 @@ import { readFileSync } from "node:fs";
 import { readEnvelope, sealBackup } from "../../../src/formats/backupEnvelope.js";
 import { describeHouse } from "../../../src/rules/records/house.js";
 import { backupFile } from "../../../src/services/backups.js";
-import { DRAFT_SETTING, readSetting, saveSetting } from "../../../src/services/settings.js";
+import { readSetting, saveSetting, UNFINISHED_WORK } from "../../../src/services/settings.js";
 import { BACKUP_V1, backupOf, restoreFrom, seedConflictHouse } from "../../support/files.js";
 import { openTestDatabase, startProperty } from "../../support/records.js";
 
@@ -32,7 +32,7 @@ function decrypt(bytes, password) {
 
 test("a backup follows the documented format, with a fresh salt and IV each time", async () => {
   const db = await filledDatabase();
-  await saveSetting(db, DRAFT_SETTING, "{}");
+  for (const key of UNFINISHED_WORK) await saveSetting(db, key, "{}");
   await saveSetting(db, "units", "watts");
   const files = [await backupOf(db), await backupOf(db)];
   const [first, second] = files.map((bytes) => JSON.parse(Buffer.from(bytes)));
@@ -42,7 +42,7 @@ test("a backup follows the documented format, with a fresh salt and IV each time
   expect(second.salt).not.toBe(first.salt);
   expect(second.iv).not.toBe(first.iv);
   expect(decrypt(files[0], "test1234")).toMatchObject({
-    schemaVersion: 1,
+    schemaVersion: 2,
     tables: { properties: [{ name: "Maple Street" }], settings: [{ key: "units" }] },
   });
 });
@@ -71,7 +71,12 @@ test("a restore keeps the device's walkdown draft and first run, and dates the l
   await saveSetting(source, "appearance", "dark");
   const bytes = await backupOf(source);
   const { db } = await openTestDatabase();
-  const kept = { [DRAFT_SETTING]: '{"off":[9]}', safetyAcknowledgedAt: "1", setupSeenAt: "2" };
+  const kept = {
+    walkdownDraft: "{}",
+    breakersOff: "[9]",
+    safetyAcknowledgedAt: "1",
+    setupSeenAt: "2",
+  };
   for (const [key, value] of Object.entries({ ...kept, lastExportAt: "3" })) {
     await saveSetting(db, key, value);
   }

@@ -1,78 +1,78 @@
-import { describeHouse } from "../../../src/rules/records/house.js";
-import { breakerOf, breakersMaybeOff, stageOf } from "../../../src/rules/walkdown/draft.js";
-import { nextToTest, warningsFor } from "../../../src/rules/walkdown/plan.js";
+import { isReminder } from "../../../src/rules/walkdown/breakersOff.js";
+import { warningsFor } from "../../../src/rules/walkdown/plan.js";
+import { stageOf, toSwitchOn } from "../../../src/rules/walkdown/stage.js";
 import { maybeOffText, switchText } from "../../../src/rules/walkdown/walkdownText.js";
-import { linkFixtures } from "../../../src/services/fixtures.js";
 import { createAppStore } from "../../../src/store/appStore.js";
+import { selectBreakersOff } from "../../../src/store/breakersOffSlice.js";
 import { selectDraft, walkdown } from "../../../src/store/walkdownSlice.js";
-import { openWalkdown, saveResult, undoSave } from "../../../src/store/walkdownThunks.js";
+import { goBack, STAGES } from "../../../src/store/walkdownStages.js";
+import {
+  answerRelink,
+  chooseBreaker,
+  confirmBackOn,
+  confirmOff,
+  confirmPowered,
+  denyOff,
+  findAlreadyOff,
+  goAhead,
+  leaveUnpowered,
+  moveOn,
+  openWalkdown,
+  pause,
+  saveResult,
+  selectWalk,
+  undoSave,
+} from "../../../src/store/walkdownThunks.js";
 
-const BACK = {
-  circuit: walkdown.leaving("summary"),
-  fixture: walkdown.leaving("list"),
-  result: walkdown.entered({ step: 2 }),
-  relink: walkdown.relinkDismissed(),
-};
-
-/** Drives the store as the walkdown's screens do: one method for each button. */
+/** Presses the walkdown's buttons, through the same actions and table of stages as its screens. */
 export function createWalker({ db, propertyId }) {
   let store = createAppStore(db);
 
   const draft = () => selectDraft(store.getState());
-  const house = () => describeHouse(db.records, draft().propertyId);
-  const stage = () => (draft() ? stageOf(house(), draft()) : "closed");
-  const circuit = () =>
-    house().circuitById.get(draft().next?.breaker.circuitId ?? draft().circuitId);
-  const warnings = () => warningsFor(house(), draft(), circuit());
-  const warned = () => walkdown.warned(warnings().fixtures.map(({ id }) => id));
-  function following(foundOff = []) {
-    const state = { ...draft(), foundOff: [...draft().foundOff, ...foundOff] };
-    const next = nextToTest(house(), state, circuit());
-    return next ? breakerOf(next) : null;
-  }
+  const walk = () => selectWalk(store.getState(), db);
+  const stage = () => (draft() ? stageOf(walk()) : "closed");
+  const reminded = () => selectBreakersOff(store.getState()).filter(isReminder);
 
   async function press(...actions) {
     for (const action of actions) await store.dispatch(action);
-    // What the screens' effects do once the new stage shows.
-    if (stage() === "switchOff") store.dispatch(walkdown.toldToSwitch());
+    const { onShow } = STAGES[stage()] ?? {};
+    if (onShow) store.dispatch(onShow);
     if (stage() === "finished") store.dispatch(walkdown.closed());
   }
 
   return {
     draft,
-    house,
+    walk,
     stage,
-    circuit,
-    warnings,
     press,
-    instruction: () => switchText(draft().off, draft().next?.breaker),
-    reminded: () => (draft() ? breakersMaybeOff(draft()) : []),
-    reminder: () => maybeOffText(breakersMaybeOff(draft())),
+    reminded,
+    house: () => walk().house,
+    circuit: () => walk().circuit,
+    warnings: () => warningsFor(walk().house, draft(), walk().circuit),
+    instruction: () => switchText(toSwitchOn(walk()), draft().next?.breaker),
+    reminder: () => maybeOffText(reminded()),
 
     open: (target) => press(openWalkdown({ propertyId, ...target })),
-    choose: (id) => press(walkdown.breakerChosen(breakerOf(house().circuitById.get(id)))),
-    goAhead: () => press(warned(), walkdown.toldToSwitch()),
-    skip: () => press(...(stage() === "warning" ? [warned()] : []), walkdown.movedOn(following())),
-    switchedOff: () => press(walkdown.switchedOff(null)),
-    alreadyOff: () => press(walkdown.foundAlreadyOff(following([circuit().id]))),
+    choose: (id) => press(chooseBreaker(id)),
+    goAhead: () => press(goAhead()),
+    skip: () => press(moveOn()),
+    switchedOff: () => press(confirmOff()),
+    notSwitched: () => press(denyOff()),
+    alreadyOff: () => press(findAlreadyOff()),
+    leaveUnpowered: () => press(leaveUnpowered()),
+    powered: () => press(confirmPowered()),
     tick: (...subjects) => press(walkdown.ticked(subjects), walkdown.entered({ step: 3 })),
-    save: (result, then = "more") =>
-      press(walkdown.entered({ result }), saveResult(then, following())),
+    save: (result, then = "more") => press(walkdown.entered({ result }), saveResult(then)),
     undo: () => press(undoSave()),
-    async relink(moved) {
-      const { circuitId, linkedElsewhere } = draft().receipt;
-      const [{ id }] = linkedElsewhere;
-      if (moved) await linkFixtures(db, [id], circuitId);
-      await press(walkdown.relinkAnswered({ id, moved }));
-    },
+    relink: (answer) => press(answerRelink(answer)),
     done: () => press(walkdown.leaving("detail")),
-    back: () => press(BACK[stage()] ?? walkdown.promptCancelled()),
-    backOn: () => press(walkdown.switchedBackOn()),
-    leaveOff: () => press(...(draft().circuitId ? [walkdown.promptCancelled()] : [])),
+    back: () => press(goBack()),
+    backOn: () => press(confirmBackOn()),
+    leaveOff: () => press(pause()),
 
-    /** Closes the app once its queued writes are done, and starts from what was stored. */
+    /** Closes the app once its writes are done, and starts from what was stored. */
     async restart() {
-      await db.write(() => {});
+      for (let settings; settings !== db.settings; await db.write(() => {})) ({ settings } = db);
       store = createAppStore(db);
     },
   };

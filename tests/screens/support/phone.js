@@ -5,7 +5,7 @@ import App from "../../../App.js";
 import { openMemoryConnection } from "../../../scripts/support/memoryConnection.js";
 import { saveSetting } from "../../../src/services/settings.js";
 import { openTestDatabase } from "../../support/records.js";
-import { disk } from "./sqliteModule.js";
+import { collectGarbage, disk, endProcess } from "./sqliteModule.js";
 
 const PATIENCE = { timeout: 30_000 };
 
@@ -49,9 +49,11 @@ export function layOutLists() {
   }
 }
 
-async function launchOn(bytes, { width = 390, fontScale = 1 } = {}) {
+export async function launchOn(bytes, { width = 390, fontScale = 1 } = {}) {
   const size = { width, height: 844, scale: 2, fontScale };
   Dimensions.set({ window: size, screen: size });
+  endProcess();
+  delete globalThis.breakerMapperStart;
   disk.sqlite = (await openMemoryConnection(bytes)).sqlite;
   render(<App />);
   await settle();
@@ -73,4 +75,12 @@ export async function launchWith(fill, device) {
 export async function relaunch() {
   screen.unmount();
   await launchOn(disk.sqlite.export());
+}
+
+/** What Android does on a change of font size or language: a new tree in the same runtime. */
+export async function remount() {
+  screen.unmount();
+  render(<App />);
+  await settle();
+  collectGarbage();
 }

@@ -20,10 +20,20 @@ class NativeStatement {
 /** Tests set `disk.sqlite` to the sql.js database that the app will find. */
 export const disk = { sqlite: null };
 
+let opened = null;
+
+// As on Android: opening a file again gives the same native object, which the collection of any
+// earlier wrapper then closes.
 class NativeDatabase {
-  async initAsync() {
-    this.sqlite = disk.sqlite;
+  constructor() {
+    if (opened) opened.hasStaleWrapper = true;
+    return (opened ??= this);
   }
+  get sqlite() {
+    if (this.isClosed) throw new Error("Access to closed resource");
+    return disk.sqlite;
+  }
+  async initAsync() {}
   async execAsync(sql) {
     this.sqlite.exec(sql);
   }
@@ -31,6 +41,10 @@ class NativeDatabase {
     nativeStatement.statement = this.sqlite.prepare(sql);
   }
 }
+
+export const collectGarbage = () => void (opened.isClosed = opened.hasStaleWrapper);
+
+export const endProcess = () => void (opened = null);
 
 export default {
   NativeDatabase,

@@ -1,7 +1,7 @@
 const unchanged = (columns) => columns.map((name) => `NEW.${name} IS OLD.${name}`).join(" AND ");
 
 // Limits are written out, not imported: a migration must never change once it is released.
-export const SCHEMA_V1 = `
+const SCHEMA = `
 CREATE TABLE properties (
   id TEXT PRIMARY KEY NOT NULL,
   name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 80),
@@ -103,3 +103,5 @@ BEGIN SELECT RAISE(ABORT, 'An observation cannot be replaced'); END;
 
 CREATE TABLE settings (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL) STRICT;
 `;
+
+export const VERSION_1 = { upgradeDatabase: (connection) => connection.execAsync(SCHEMA) };

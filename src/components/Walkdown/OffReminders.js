@@ -1,0 +1,58 @@
+import { useDispatch, useSelector } from "react-redux";
+
+import { useDatabase } from "../../context/DatabaseContext.js";
+import { groupBy } from "../../rules/collections.js";
+import { isReminder } from "../../rules/walkdown/breakersOff.js";
+import { maybeOffText, panelsText } from "../../rules/walkdown/walkdownText.js";
+import { breakersOff, selectBreakersOff } from "../../store/breakersOffSlice.js";
+import { selectDraft } from "../../store/walkdownSlice.js";
+import { Notice } from "../Common/Surfaces.js";
+import { useDialogs } from "../Common/useDialogs.js";
+
+function Reminder({ breakers, onResume }) {
+  const db = useDatabase();
+  const dispatch = useDispatch();
+  const { ask } = useDialogs();
+  const [{ propertyId, propertyName }] = breakers;
+  const property = db.records.properties.get(propertyId);
+  // Resuming here would throw away a walkdown in another property.
+  const isBusyElsewhere = useSelector(
+    (state) => (selectDraft(state)?.propertyId ?? propertyId) !== propertyId,
+  );
+  const canResume = onResume && property && !isBusyElsewhere;
+  const title = maybeOffText(breakers);
+  const where = `${panelsText(breakers)} at ${property?.name ?? propertyName}.`;
+
+  async function settle() {
+    const message = `${where} Whatever you switched off, switch back on.`;
+    if (await ask({ title, message, confirm: "It is back on", cancel: "Not yet" })) {
+      dispatch(breakersOff.backOn(breakers));
+    }
+  }
+
+  return (
+    <Notice
+      tone="warn"
+      icon="power"
+      title={title}
+      onPress={canResume ? () => onResume(propertyId) : settle}
+    >
+      {`${where} ${canResume ? "Resume the walkdown." : "Tap once you have checked."}`}
+    </Notice>
+  );
+}
+
+/** The breakers that may be off in each property that `showsIn(propertyId)`, a list per property. */
+export function useBreakersToRemindOf(showsIn = () => true) {
+  const breakers = useSelector(selectBreakersOff).filter(isReminder);
+  return [...groupBy(breakers, ({ propertyId }) => propertyId)]
+    .filter(([propertyId]) => showsIn(propertyId))
+    .map(([, own]) => own);
+}
+
+/** A notice for each such property. `onResume(propertyId)` opens its walkdown. */
+export function OffReminders({ showsIn, onResume }) {
+  return useBreakersToRemindOf(showsIn).map((breakers) => (
+    <Reminder key={breakers[0].propertyId} breakers={breakers} onResume={onResume} />
+  ));
+}

@@ -1,0 +1,33 @@
+import { upgradeWalkdown } from "./version2Walkdown.js";
+
+// SQLite cannot drop a NOT NULL, so the table is built anew. Rows keep their order.
+const AMPS_MAY_BE_UNKNOWN = `
+CREATE TABLE newCircuits (
+  id TEXT PRIMARY KEY NOT NULL,
+  panelId TEXT NOT NULL REFERENCES panels ON DELETE CASCADE,
+  label TEXT NOT NULL CHECK (length(label) BETWEEN 1 AND 60),
+  startSlot INTEGER NOT NULL CHECK (startSlot >= 1 AND startSlot + 2 * (poles - 1) <= 84),
+  startHalf TEXT CHECK (startHalf IS NULL OR (startHalf IN ('A', 'B') AND poles < 3)),
+  poles INTEGER NOT NULL,
+  amps REAL CHECK (amps > 0),
+  voltage INTEGER NOT NULL,
+  multiWire INTEGER NOT NULL CHECK (multiWire = 0 OR (multiWire = 1 AND poles = 2)),
+  notes TEXT NOT NULL CHECK (length(notes) <= 2000),
+  updatedAt INTEGER NOT NULL,
+  CHECK (
+    (poles = 1 AND voltage = 120) OR (poles = 2 AND voltage IN (208, 240)) OR (poles = 3 AND voltage = 208)
+  )
+) STRICT;
+INSERT INTO newCircuits SELECT * FROM circuits ORDER BY rowid;
+DROP TABLE circuits;
+ALTER TABLE newCircuits RENAME TO circuits;
+CREATE INDEX circuitsByPanel ON circuits (panelId);
+`;
+
+export const VERSION_2 = {
+  async upgradeDatabase(connection) {
+    await connection.execAsync(AMPS_MAY_BE_UNKNOWN);
+    await upgradeWalkdown(connection);
+  },
+  upgradeBackup: (tables) => tables,
+};

@@ -1,0 +1,20 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+import { isSameBreaker } from "../rules/walkdown/breakersOff.js";
+
+const without = (record, breakers) =>
+  record.filter((entry) => !breakers.some((breaker) => isSameBreaker(entry, breaker)));
+
+/** Every breaker that may be off, in any property. rules/walkdown/breakersOff.js has the states. */
+export const breakersOffSlice = createSlice({
+  name: "breakersOff",
+  initialState: [],
+  reducers: {
+    noted: (record, { payload: breaker }) => [...without(record, [breaker]), breaker],
+    backOn: (record, { payload: breakers }) => without(record, breakers),
+  },
+});
+
+export const breakersOff = breakersOffSlice.actions;
+
+export const selectBreakersOff = (state) => state.breakersOff;
