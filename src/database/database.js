@@ -38,7 +38,7 @@ export async function openDatabase(connection) {
   const listeners = new Set();
   const statements = statementsOn(connection);
 
-  async function transact(work) {
+  async function transact(work, ending) {
     // A transaction's `records` and `settings` are as they stood when it began.
     const transaction = {
       ...statements,
@@ -47,15 +47,27 @@ export async function openDatabase(connection) {
       now: Date.now(),
       newId: () => nanoid(),
     };
-    const { outcome, changed } = await atomically(connection, async () => ({
-      outcome: await work(transaction),
-      changed: await readChangedTables(connection, { ...records, settings }),
-    }));
+    const { outcome, changed } = await atomically(
+      connection,
+      async () => ({
+        outcome: await work(transaction),
+        changed: await readChangedTables(connection, { ...records, settings }),
+      }),
+      ending,
+    );
     const { settings: changedSettings = settings, ...changedRecords } = changed;
-    settings = changedSettings;
-    if (Object.keys(changedRecords).length > 0) records = { ...records, ...changedRecords };
-    for (const listener of listeners) listener();
-    return outcome;
+    const isChanged = Object.keys(changedRecords).length > 0;
+    return {
+      outcome,
+      settings: changedSettings,
+      records: isChanged ? { ...records, ...changedRecords } : records,
+    };
+  }
+
+  function inTurn(task) {
+    const done = queue.then(task);
+    queue = done.catch(() => {});
+    return done;
   }
 
   return {
@@ -65,11 +77,18 @@ export async function openDatabase(connection) {
     get settings() {
       return settings;
     },
-    write(work) {
-      const done = queue.then(() => transact(work));
-      queue = done.catch(() => {});
-      return done;
-    },
+    write: (work) =>
+      inTurn(async () => {
+        const committed = await transact(work);
+        ({ records, settings } = committed);
+        for (const listener of listeners) listener();
+        return committed.outcome;
+      }),
+    /** Resolves to the records that `callService(db)` would leave, and changes nothing. */
+    rehearse: (callService) =>
+      callService({
+        write: (work) => inTurn(async () => (await transact(work, "ROLLBACK")).records),
+      }),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

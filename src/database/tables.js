@@ -27,7 +27,17 @@ export const RECORD_TABLES = {
   ],
   rooms: ["id", "propertyId", "name"],
   deletedRooms: ["id", "propertyId", "name"],
-  fixtures: ["id", "propertyId", "roomId", "name", "kind", "watts", "important", "circuitId"],
+  fixtures: [
+    "id",
+    "propertyId",
+    "roomId",
+    "name",
+    "kind",
+    "watts",
+    "important",
+    "circuitId",
+    "fedByBoth",
+  ],
   observations: [
     "id",
     "circuitId",
@@ -46,4 +56,4 @@ export const RECORD_TABLES = {
 /** The first column of each is its primary key. */
 export const TABLES = { ...RECORD_TABLES, settings: ["key", "value"] };
 
-export const BOOLEAN_COLUMNS = ["multiWire", "important"];
+export const BOOLEAN_COLUMNS = ["multiWire", "important", "fedByBoth"];

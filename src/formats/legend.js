@@ -1,4 +1,4 @@
-import { STATUS_NAMES } from "../rules/evidence/statusText.js";
+import { statusLabel } from "../rules/evidence/statusText.js";
 import { circuitTitle, panelText } from "../rules/panel/circuitText.js";
 import { panelBands } from "../rules/panel/grid.js";
 import { seatName } from "../rules/panel/slots.js";
@@ -21,7 +21,7 @@ const RATING_WIDTH = 80;
 const LABEL_WIDTH = WIDTH / 2 - SLOT_WIDTH - RATING_WIDTH;
 
 const KEY =
-  "Unverified: not confirmed by a test. Conflict: the recorded results differ. Any label can be wrong.";
+  "Unverified: not confirmed. Conflict: results differ. Shared room: it has other breakers too. Any label can be wrong.";
 
 const CSS = `
 @page { size: letter; margin: 0; }
@@ -48,8 +48,8 @@ function tileBoxes({ seat, circuit, continued, left, top, span }, track) {
       height: span * track,
       ...box,
     });
-  const { slotName = seatName(seat), label = "", amps, status } = circuit ?? {};
-  const doubt = circuit && status !== "observed" && STATUS_NAMES[status];
+  const { slotName = seatName(seat), label = "", amps, status, reason } = circuit ?? {};
+  const doubt = circuit && status !== "observed" && statusLabel(circuit);
   return [
     cell(slotName, 0, SLOT_WIDTH, { size: 13, bold: true, oneLine: true, className: "cell slot" }),
     cell(continued ? `Second pole of ${slotName}` : label, SLOT_WIDTH, LABEL_WIDTH, {
@@ -62,7 +62,7 @@ function tileBoxes({ seat, circuit, continued, left, top, span }, track) {
       RATING_WIDTH,
       {
         size: 12,
-        bold: status === "conflict",
+        bold: reason === "disagree",
         className: "cell end",
       },
     ),

@@ -21,7 +21,7 @@ const MapScreen = loadOnFirstUse(() => import("../screens/panels/MapScreen.js"),
 export const TABS = {
   Panels: { icon: "grid", List: PanelListScreen, prompt: "Choose a panel to see its breakers." },
   Rooms: { icon: "home", List: RoomListScreen, prompt: "Choose a fixture to see its details." },
-  Search: { icon: "search", List: SearchScreen, prompt: "Choose a result to see its circuit." },
+  Search: { icon: "search", List: SearchScreen, prompt: "Choose a result to see more." },
   Audit: {
     icon: "bar-chart-2",
     List: AuditScreen,

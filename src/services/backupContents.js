@@ -17,7 +17,6 @@ import {
   roomFields,
 } from "../rules/records/fields.js";
 import { InputError } from "../rules/records/inputError.js";
-import { nameKey } from "../rules/text/text.js";
 
 const text = v.pipe(v.string(), v.nonEmpty());
 const optionalText = v.nullable(text);
@@ -129,10 +128,11 @@ function checkedContents(contents) {
     const cleaned = tables[name].map((row) => Object.assign(row, readFields(FIELDS[name], row)));
     records[name] = indexById(cleaned);
   }
+  // Not by nameKey: format 1 let two names differ by their quotes alone.
   for (const name of ["panels", "rooms", "deletedRooms"]) {
     checkUnique(
       tables[name],
-      (row) => `${row.propertyId} ${nameKey(row.name)}`,
+      (row) => `${row.propertyId} ${row.name.toLowerCase()}`,
       `names in ${name}`,
     );
   }

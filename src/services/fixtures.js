@@ -56,4 +56,7 @@ export const linkFixtures = (db, fixtureIds, circuitId) =>
     );
   });
 
+export const markFedByBoth = (db, id) =>
+  db.write((tx) => putRow(tx, "fixtures", { id, fedByBoth: true }));
+
 export const deleteFixture = (db, id) => db.write((tx) => tx.remove("fixtures", [id]));

@@ -1,7 +1,7 @@
 import { problemText } from "../rules/panel/fit.js";
 import { describeHouse } from "../rules/records/house.js";
 import { InputError } from "../rules/records/inputError.js";
-import { findByName } from "../rules/text/text.js";
+import { nameKey } from "../rules/text/text.js";
 
 /** The row of `rows` with this id. `what` names it if it has been deleted meanwhile. */
 export function mustFind(rows, id, what, field = "root") {
@@ -26,8 +26,10 @@ export function refuse(problem) {
 }
 
 export function refuseTakenName(siblings, { id, name }, what) {
-  const taken = findByName(siblings, name);
-  if (taken && taken.id !== id) {
+  // Format 1 let two names differ by their quotes alone, and either may keep its own.
+  const namesakes = siblings.filter((sibling) => nameKey(sibling.name) === nameKey(name));
+  const [taken] = namesakes;
+  if (taken && !namesakes.some((namesake) => namesake.id === id)) {
     throw new InputError({
       name: `There is already a ${what} named ${taken.name}. Choose another name.`,
     });

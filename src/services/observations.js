@@ -1,4 +1,4 @@
-import { subjectKey } from "../rules/evidence/status.js";
+import { subjectKey } from "../rules/evidence/observations.js";
 import { areaFields, readFields, resultFields } from "../rules/records/fields.js";
 import { InputError } from "../rules/records/inputError.js";
 import { findByName } from "../rules/text/text.js";
@@ -48,7 +48,7 @@ export const recordObservations = (db, { circuitId, subjects, link, ...input }, 
   });
 
 /** Takes back a save: its observations, and the links that it made unless they changed since. */
-export const undoObservations = (db, { circuitId, observationIds, relinked }) =>
+export const undoObservations = (db, { circuitId, observationIds, relinked, markedBoth }) =>
   db.write(async (tx) => {
     const { fixtures, circuits } = tx.records;
     const restored = relinked
@@ -56,6 +56,10 @@ export const undoObservations = (db, { circuitId, observationIds, relinked }) =>
       .map(({ id, from }) => ({ id, circuitId: circuits.has(from) ? from : null }));
     await tx.remove("observations", observationIds);
     await tx.update("fixtures", restored);
+    await tx.update(
+      "fixtures",
+      markedBoth.map((id) => ({ id, fedByBoth: false })),
+    );
   });
 
 export const deleteObservation = (db, id) => db.write((tx) => tx.remove("observations", [id]));

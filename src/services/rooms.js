@@ -1,3 +1,4 @@
+import { heirName } from "../rules/evidence/places.js";
 import { readFields, roomFields } from "../rules/records/fields.js";
 import { nameKey } from "../rules/text/text.js";
 import { houseIn, mustFind, putRow, refuseTakenName } from "./guards.js";
@@ -9,12 +10,10 @@ import { houseIn, mustFind, putRow, refuseTakenName } from "./guards.js";
 export async function takeOverPlaces(tx, house, rooms) {
   const roomIds = new Map(rooms.map(({ id, name }) => [nameKey(name), id]));
   const heirOf = (name) => name && roomIds.get(nameKey(name));
-  const placeName = ({ roomId, areaText }) =>
-    roomId ? house.deletedRoomById.get(roomId)?.name : areaText;
 
   const refiled = house.circuits
     .flatMap(({ observations }) => observations)
-    .map((observation) => ({ id: observation.id, roomId: heirOf(placeName(observation)) }))
+    .map((observation) => ({ id: observation.id, roomId: heirOf(heirName(house, observation)) }))
     .filter(({ roomId }) => roomId);
   await tx.update("observations", refiled);
 
@@ -25,12 +24,43 @@ export async function takeOverPlaces(tx, house, rooms) {
   );
 }
 
+/**
+ * Stores as one room what already reads as one, so that no rename or deletion can part it again.
+ * Resolves to its observations.
+ */
+async function absorbNamesakes(tx, house, id) {
+  const room = mustFind(house.roomById, id, "room");
+  const twinIds = [...house.roomById]
+    .filter(([key, one]) => one === room && key !== id)
+    .map(([key]) => key);
+  const filedHere = house.circuits
+    .flatMap(({ observations }) => observations)
+    .filter(({ roomId }) => roomId === room.id);
+  const strays = (rows, table) =>
+    rows
+      .filter((row) => tx.records[table].get(row.id).roomId !== id)
+      .map((row) => ({ id: row.id, roomId: id }));
+
+  await tx.update("fixtures", strays(room.fixtures, "fixtures"));
+  await tx.remove("rooms", twinIds);
+  await tx.update("observations", strays(filedHere, "observations"));
+  const deletedTwins = house.deletedRooms.filter(
+    ({ name }) => nameKey(name) === nameKey(room.name),
+  );
+  await tx.remove(
+    "deletedRooms",
+    deletedTwins.map((twin) => twin.id),
+  );
+  return filedHere;
+}
+
 /** Adds a room, or renames the one with `input.id`. Resolves to its id. */
 export const saveRoom = (db, { id, propertyId, ...input }) =>
   db.write(async (tx) => {
     const house = houseIn(tx, propertyId);
     const room = { ...readFields(roomFields, input), id, propertyId };
     refuseTakenName(house.rooms, room, "room");
+    if (id) await absorbNamesakes(tx, house, id);
     const savedId = await putRow(tx, "rooms", room);
     await takeOverPlaces(tx, house, [{ ...room, id: savedId }]);
     return savedId;
@@ -39,7 +69,7 @@ export const saveRoom = (db, { id, propertyId, ...input }) =>
 export const deleteRoom = (db, id) =>
   db.write(async (tx) => {
     const room = mustFind(tx.records.rooms, id, "room");
+    const observations = await absorbNamesakes(tx, houseIn(tx, room.propertyId), id);
     await tx.remove("rooms", [id]);
-    const holdsObservations = [...tx.records.observations.values()].some((o) => o.roomId === id);
-    if (holdsObservations) await tx.insert("deletedRooms", [room]);
+    if (observations.length > 0) await tx.insert("deletedRooms", [room]);
   });

@@ -1,6 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
 
-import { subjectKey } from "../rules/evidence/status.js";
+import { subjectKey } from "../rules/evidence/observations.js";
 import { NOTHING_ENTERED, promptFor } from "../rules/walkdown/draft.js";
 
 const isTicked = (draft, subject) =>
@@ -103,8 +103,10 @@ const draftChanges = {
 
   noteTyped: (draft, note) => void (draft.note = note),
 
-  relinkAnswered({ receipt }, { id, moved }) {
-    if (moved) receipt.relinked.push(...receipt.linkedElsewhere.filter((asked) => asked.id === id));
+  relinkAnswered({ receipt }, { id, answer }) {
+    if (answer === "both") receipt.markedBoth.push(id);
+    if (answer === "move")
+      receipt.relinked.push(...receipt.linkedElsewhere.filter((asked) => asked.id === id));
     receipt.linkedElsewhere = receipt.linkedElsewhere.filter((asked) => asked.id !== id);
   },
   relinkDismissed({ receipt }) {

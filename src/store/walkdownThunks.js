@@ -1,11 +1,13 @@
 import { describeHouse } from "../rules/records/house.js";
+import { NO_ROOM } from "../rules/rooms/fixtures.js";
 import { breakerOf } from "../rules/walkdown/breakersOff.js";
-import { newDraft, NO_ROOM } from "../rules/walkdown/draft.js";
-import { breakerAfter, startingRoom, warningsFor } from "../rules/walkdown/plan.js";
+import { newDraft } from "../rules/walkdown/draft.js";
+import { breakerAfter, startingRoom } from "../rules/walkdown/plan.js";
 import { fixturesAmong } from "../rules/walkdown/result.js";
 import { aimedAt, resumed } from "../rules/walkdown/resume.js";
 import { foundOffAbove, walkOf } from "../rules/walkdown/stage.js";
-import { linkFixtures } from "../services/fixtures.js";
+import { offEntry, warningsFor } from "../rules/walkdown/warnings.js";
+import { linkFixtures, markFedByBoth } from "../services/fixtures.js";
 import { recordObservations, undoObservations } from "../services/observations.js";
 import { breakersOff, selectBreakersOff } from "./breakersOffSlice.js";
 import { draftAfterSave, selectDraft, walkdown } from "./walkdownSlice.js";
@@ -48,14 +50,15 @@ export const chooseBreaker = onWalk(({ house, dispatch }, circuitId) =>
   dispatch(walkdown.breakerChosen(breakerOf(house, house.circuitById.get(circuitId)))),
 );
 
-export const goAhead = onWalk(({ house, draft, circuit, dispatch }) =>
-  dispatch(walkdown.warned(warningsFor(house, draft, circuit).fixtures.map(({ id }) => id))),
-);
+export const goAhead = onWalk(({ house, circuit, dispatch }) => {
+  const { cut, possible } = warningsFor(house, circuit);
+  dispatch(walkdown.warned([...cut, ...possible].map(({ id }) => id)));
+});
 
 /** From here on the breaker may be off, whether or not the user comes back to say so. */
 export const showInstruction = onWalk(({ house, circuit, dispatch }) => {
   dispatch(walkdown.toldToSwitch());
-  dispatch(breakersOff.noted({ ...breakerOf(house, circuit), state: "asked" }));
+  dispatch(breakersOff.noted(offEntry(house, circuit, "asked")));
 });
 
 /** The user has done what the prompt asked: the others are back on, and this one is off. */
@@ -63,7 +66,7 @@ export const confirmOff = onWalk(({ house, draft, circuit, off, dispatch }) => {
   const [ticked] = fixturesAmong(house, draft.next.ticks);
   const roomId = ticked ? (ticked.roomId ?? NO_ROOM) : (startingRoom(house, circuit)?.id ?? null);
   dispatch(breakersOff.backOn(off));
-  dispatch(breakersOff.noted({ ...breakerOf(house, circuit), state: "off" }));
+  dispatch(breakersOff.noted(offEntry(house, circuit, "off")));
   dispatch(walkdown.switchedOff(roomId));
 });
 
@@ -92,7 +95,7 @@ function passOver({ house, draft, circuit, dispatch }, found) {
 }
 
 export const findAlreadyOff = onWalk((walk) => {
-  const breaker = { ...breakerOf(walk.house, walk.circuit), state: "found" };
+  const breaker = offEntry(walk.house, walk.circuit, "found");
   passOver(walk, [breaker]);
   walk.dispatch(breakersOff.noted(breaker));
 });
@@ -125,10 +128,12 @@ export const undoSave = onWalk(async ({ draft: { receipt }, dispatch, getState, 
   if (selectDraft(getState())?.receipt === receipt) dispatch(walkdown.undone());
 });
 
-export const answerRelink = onWalk(async ({ draft: { receipt }, dispatch, db }, moved) => {
+/** `answer` is "keep", "move" or "both". */
+export const answerRelink = onWalk(async ({ draft: { receipt }, dispatch, db }, answer) => {
   const [{ id }] = receipt.linkedElsewhere;
-  if (moved) await linkFixtures(db, [id], receipt.circuitId);
-  dispatch(walkdown.relinkAnswered({ id, moved }));
+  if (answer === "both") await markFedByBoth(db, id);
+  if (answer === "move") await linkFixtures(db, [id], receipt.circuitId);
+  dispatch(walkdown.relinkAnswered({ id, answer }));
 });
 
 /** Leaves the draft ready to go on where it was. */

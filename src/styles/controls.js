@@ -105,7 +105,6 @@ export const controlStyles = (palette) => ({
     borderRadius: 6,
     borderWidth: 2,
     borderStyle: "dotted",
-    borderColor: palette.warn,
   },
   meter: { height: 10, borderRadius: 5, overflow: "hidden", backgroundColor: palette.outline },
   meterBar: { height: 10, borderRadius: 5 },

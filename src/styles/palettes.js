@@ -49,6 +49,22 @@ export const PALETTES = {
 /** Each names a text colour of the palette, and has a matching `<tone>Tint` ground. */
 export const TONES = ["brand", "good", "warn", "bad"];
 
-export const STATUS_TONES = { observed: "good", unverified: "warn", conflict: "bad" };
+const STATUS_TONES = { observed: "good", unverified: "warn", conflict: "bad" };
+
+// What a faultless walkdown leaves behind must not look like a failure.
+const CALM_REASONS = ["shared_room", "still_on"];
+
+/** Takes a circuit or a path. */
+export const statusTone = ({ status, reason }) =>
+  CALM_REASONS.includes(reason) ? "brand" : STATUS_TONES[status];
+
+export const statusIcon = ({ status, reason }) =>
+  reason === "shared_room" ? "columns" : { observed: "check", conflict: "alert-triangle" }[status];
+
+/** A count of conflicts is red only where results disagree. */
+export const tallyStatus = ({ conflicts, sharedRooms }) => ({
+  status: "conflict",
+  reason: conflicts > sharedRooms ? "disagree" : "shared_room",
+});
 
 export const RESULT_ICONS = { lost_power: "power", still_on: "zap", not_sure: "help-circle" };

@@ -2,6 +2,7 @@
 export const FONTS = { regular: "Atkinson500", heavy: "Atkinson800" };
 
 const SCALE = {
+  answer: [FONTS.heavy, 40, 46],
   display: [FONTS.heavy, 30, 37],
   section: [FONTS.heavy, 26, 32],
   heading: [FONTS.heavy, 21, 27],

@@ -1,4 +1,4 @@
-import { GUTTER } from "./layout.js";
+import { GUTTER, TAP_TARGET } from "./layout.js";
 
 /** From this text scale up, what is always in view has to be brief. */
 export const LARGE_TEXT = 1.5;
@@ -8,6 +8,15 @@ const row = { flexDirection: "row", alignItems: "center" };
 /** The map, search and audit. */
 export const viewStyles = (palette) => ({
   underHeader: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 4 },
+  groupedRow: {
+    ...row,
+    gap: 8,
+    minHeight: TAP_TARGET,
+    borderTopWidth: 1,
+    borderColor: palette.outline,
+  },
+  groupCard: { paddingTop: 14, paddingBottom: 6, gap: 0 },
+  groupHead: { paddingBottom: 10, minHeight: TAP_TARGET },
   mapKey: {
     ...row,
     flexWrap: "wrap",

@@ -1,6 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 
 import { expect, test } from "./support/test.js";
+import { setTextSize } from "./support/textSize.js";
 import { longest, takeTour, TOURS } from "./support/tour.js";
 
 /** Runs in the page: text that leaves the screen, its control or a box that clips it, and small targets. */
@@ -74,8 +75,7 @@ for (const [name, tour] of Object.entries(TOURS)) {
     }) => {
       test.slow();
       await page.setViewportSize({ width: 320, height: 640 });
-      const browser = await page.context().newCDPSession(page);
-      await browser.send("Page.setFontSizes", { fontSizes: { standard: textSize } });
+      await setTextSize(page, textSize);
       const check = async (screen) => {
         await expect(page.locator("html")).toHaveCSS("font-size", `${textSize}px`);
         await expect.soft

@@ -28,6 +28,7 @@ test("results that disagree stand side by side, and a retest does not end the co
   await app.openCircuit("7");
   const card = app.part("conflict");
   await expect(card).toContainText("Results disagree for Toaster");
+  await expect(card).toContainText("Lower half");
   await expect(card).toContainText(/a split outlet.*ask an electrician/);
   const [lost, stayed] = await Promise.all(
     ["Lost power", "Still on"].map((name) => card.getByText(name).boundingBox()),
@@ -85,13 +86,13 @@ test("a conflict outlives its fixture, its room, a renumbering and a reload", as
 });
 
 test("a conflict shows wherever its circuit does", async ({ app }) => {
-  await app.tap("2 conflicts");
+  await app.tap("2 conflicts, 1 of them a shared room");
   await expect(app.page.getByRole("heading", { level: 2 })).toHaveText([
     "Results disagree",
     "Needs a look",
     "Shared room",
   ]);
-  await expect(app.text("Doorbell stayed on while its own breaker 11 was off.")).toBeVisible();
+  await expect(app.text("Doorbell (Hall) is linked to breaker 11, but stayed on")).toBeVisible();
   await app.tap("Back");
   await expect(app.button(/^Main/)).toContainText("2 conflicts");
   await app.tab("Rooms");

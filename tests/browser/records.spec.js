@@ -44,7 +44,7 @@ test("rooms come from suggestions, keep unique names, and leave their fixtures b
   await app.tapInDialog("Delete room");
   await app.tapInDialog("Delete");
   await expect(app.page.getByRole("heading", { level: 2 })).toHaveText(["Laundry", "No room"]);
-  await expect(app.button(/^Toaster/)).toContainText("Breaker 9");
+  await expect(app.button(/^Toaster/)).toContainText("Listed on 9");
 });
 
 test("a suggested fixture starts with its type and importance, and units follow Settings", async ({
@@ -70,7 +70,7 @@ test("a suggested fixture starts with its type and importance, and units follow 
   await app.field("Nameplate watts (optional)").fill("1,250");
   await app.tap("Save");
   await expect(app.button(/^Sump pump/)).toContainText(
-    /1\.25 kW.*Hallway · never tested.*Important/,
+    /1\.25 kW.*Hallway · Listed on 13, not tested.*Important/,
   );
 });
 

@@ -41,11 +41,11 @@ test("the audit has High, missing watts, legs, reasons and what needs a look", a
   await expect(app.part("panel-load")).toContainText(/L1 at least 6.3 A.*L2 at least 6.3 A/);
   await app.pick("Unresolved · 2");
   await expect(app.button(/^\d/)).toContainText([
-    "Never tested; no fixtures linked",
     "Kitchen: stayed on, so it may not be on this breaker",
+    "Never tested; no fixtures linked",
   ]);
   await app.pick("Needs a look · 1");
-  await app.tap(/^Kettle stayed on/);
+  await app.tap(/^Kettle .* stayed on/);
   await expect(app.named("heading", "Pair")).toBeVisible();
 });
 
@@ -92,16 +92,16 @@ test("an outage trace says what it does not know", async ({ app }) => {
   await app.tick(/Mystery/);
   await app.tap("Trace 1 circuit");
   await expect(app.text("Nothing recorded for this circuit")).toBeVisible();
-  await expect(app.text("1 important fixture not ruled out: CPAP machine")).toBeInViewport();
+  await expect(app.button(/^CPAP machine/)).toBeInViewport();
 
   await app.tap("Back");
   await app.tick(/Outside/);
   await app.tap("Trace 2 circuits");
   await expect(listed(app)).toHaveText([
+    "Important, not ruled out",
+    /^CPAP machine/,
     "May also lose power",
     /^Porch.*Lost power .* with breaker 2 off/,
-    "Important, breaker unknown",
-    /^CPAP machine/,
     "Could feed anything",
     /^1 · Mystery.*Nothing recorded for this circuit/,
   ]);
@@ -116,15 +116,10 @@ test("acceptance 11: search finds a note's circuit under its panel", async ({ ap
   });
   const box = app.named("searchbox", "Search this property");
   await box.pressSequentially("fr");
-  await expect(listed(app)).toHaveText([
-    "Garage",
-    /^2 · Back wall/,
-    "Breaker unknown",
-    /^Fridge.*Breaker unknown/,
-  ]);
+  await expect(listed(app)).toHaveText([/^Fridge.*Breaker unknown/, "Garage", /^2 · Back wall/]);
   await box.pressSequentially("eez");
-  await expect(listed(app)).toHaveText(["Garage", /^2 · Back wall.*Notes: freezer/]);
-  await app.tap(/^2 · Back wall/);
+  await expect(listed(app)).toHaveText(["Garage", /^Back wall.*Breaker 2.*Notes: freezer/]);
+  await app.tap(/^Back wall/);
   await expect(app.named("heading", "Back wall")).toBeVisible();
   await app.tap("Back");
   await box.pressSequentially("%");

@@ -21,7 +21,7 @@ test("from 768 dp, each tab is a list beside its detail", async ({ app }) => {
   for (const [tab, row, title] of [
     ["Panels", /^Garage/, "Garage"],
     ["Rooms", /^Attic fan/, "Attic fan"],
-    ["Search", /^10\/12/, "Garage panel"],
+    ["Search", /^Garage panel/, "Garage panel"],
     ["Audit", /^1\/3 · Range/, "Range"],
   ]) {
     await app.tab(tab);

@@ -35,9 +35,9 @@ test("step 2 lists linked, unknown, then other fixtures, and takes areas", async
   await expect(app.text("Breaker 9 should be OFF")).toBeVisible();
   await expect(app.text("Main · Basement · 20 A")).toBeVisible();
   await expect(app.page.getByRole("checkbox")).toHaveText([
-    /Toaster.*Linked here · never tested/,
+    /Toaster.*Listed on 9/,
     /Lamp.*Breaker unknown/,
-    /Kettle.*On breaker 11/,
+    /Kettle.*Listed on 11/,
   ]);
   for (const name of ["Outlet", "Outlet 2", "Oven"]) await app.tap(`Add ${name}`);
   await app.tap("Remove Oven");
@@ -116,7 +116,7 @@ test("a save that creates a conflict says so at once, and the walkdown goes on",
   await report(app, "Lamp", "Still on");
   await app.tap("Next breaker: 11");
   await expect(app.page.getByRole("main")).toContainText(
-    "Conflict. Toaster lost power; Lamp stayed on.",
+    "Conflict · shared room. Toaster lost power; Lamp stayed on.",
   );
   await app.tap("I switched 11 off");
   await expect(app.text("Breaker 11 should be OFF")).toBeVisible();

@@ -1,16 +1,24 @@
-import { leftToDo } from "../../src/rules/evidence/status.js";
+import { openDatabase } from "../../src/database/database.js";
 import {
   CONFLICT_ADVICE,
   conflictText,
+  otherBreakersText,
+} from "../../src/rules/evidence/conflictText.js";
+import { leftToDo } from "../../src/rules/evidence/progress.js";
+import { statusChanges } from "../../src/rules/evidence/review.js";
+import { circuitEvidence } from "../../src/rules/evidence/status.js";
+import {
   fixtureEvidenceText,
+  notOnText,
   pathReasonText,
+  statusLabel,
 } from "../../src/rules/evidence/statusText.js";
-import { evidenceWith } from "../../src/rules/records/house.js";
+import { describeHouse } from "../../src/rules/records/house.js";
 import { deleteFixture } from "../../src/services/fixtures.js";
 import { deleteObservation } from "../../src/services/observations.js";
-import { deleteRoom } from "../../src/services/rooms.js";
+import { deleteRoom, saveRoom } from "../../src/services/rooms.js";
 import { editRoom } from "./support/edits.js";
-import { LOST, STILL, tickTheClock, UNSURE } from "./support/helpers.js";
+import { LOST, refusalOf, STILL, tickTheClock, UNSURE } from "./support/helpers.js";
 import { openKitchen } from "./support/kitchen.js";
 
 tickTheClock();
@@ -69,10 +77,11 @@ describe("the status of a circuit with", () => {
     [", then the light is moved", () => home.move(light, "Den")],
     [", then the light is deleted", () => deleteFixture(db, light)],
     [", then Kitchen is deleted", async () => deleteRoom(db, await home.room("Kitchen"))],
-  ])("Toaster Lost power; Ceiling light Still on%s", async (_, change) => {
+  ])("Toaster Lost power; Ceiling light Still on%s", async (then, change) => {
     await shareKitchen();
     await change();
-    expectReading("conflict", "Kitchen: conflict shared_room");
+    const name = then.includes("Kitchen") ? "Kitchen (deleted room)" : "Kitchen";
+    expectReading("conflict", `${name}: conflict shared_room`);
   });
 
   test("Toaster Lost power; Lamp Still on", async () => {
@@ -96,28 +105,67 @@ describe("the status of a circuit with", () => {
 });
 
 describe("places", () => {
-  test("a linked fixture without a room is its own place, until it has an observation", async () => {
-    await home.link(await home.fixture("Pump"));
-    await home.link(toaster);
-    await see(toaster, LOST);
-    await home.move(toaster, null);
-    expectReading("unverified", "Kitchen: observed", "Pump: unverified never_tested");
+  test("fixtures without a room are judged apart and drawn as one", async () => {
+    await see(await home.fixture("Pump"), LOST);
+    expectReading("observed", "No room: observed");
+    await see(await home.fixture("Bell"), STILL);
+    expectReading("unverified", "No room: unverified still_on");
   });
 
-  test("a fixture’s own observations move to its first room, and no further", async () => {
-    const pump = await home.fixture("Pump");
-    await see(pump, LOST);
-    expectReading("observed", "Pump: observed");
-    await home.move(pump, "Den");
-    await home.move(pump, "Kitchen");
-    expectReading("observed", "Den: observed");
+  test("correcting a fixture’s room takes its evidence along, and stores nothing", async () => {
+    await home.link(toaster);
+    await see(toaster, LOST);
+    const { observations } = db.records;
+    await home.move(toaster, "Laundry");
+    expectReading("observed", "Laundry: observed");
+    expect(db.records.observations).toBe(observations);
+  });
+
+  test("evidence stays behind for a conflict, and the new room does not read never tested", async () => {
+    await home.link(toaster);
+    await shareKitchen();
+    await home.move(toaster, "Laundry");
+    expectReading("conflict", "Kitchen: conflict shared_room", "Laundry: unverified moved_in");
+  });
+
+  test("evidence stays behind if the new room holds the other result", async () => {
+    await see(toaster, LOST);
+    await see(lamp, STILL);
+    await home.move(toaster, "Den");
+    expectReading("unverified", "Den: unverified still_on", "Kitchen: observed");
+  });
+
+  test("a room’s deletion can be rehearsed without changing anything", async () => {
+    await home.link(light);
+    await see(toaster, LOST);
+    const [{ records }, roomId] = [db, await home.room("Kitchen")];
+    const after = describeHouse(
+      await db.rehearse((rehearsal) => deleteRoom(rehearsal, roomId)),
+      home.propertyId,
+    );
+    expect(statusChanges(home.house(), after)).toMatchObject([
+      { changed: { status: "unverified" } },
+    ]);
+    expect(db.records).toBe(records);
+    expect((await openDatabase(home.connection)).records).toEqual(records);
+  });
+
+  test("curly and straight quotes make one name", async () => {
+    await see({ areaText: "Kid's closet" }, LOST);
+    await see({ areaText: "Kid’s closet" }, STILL);
+    expect(read().conflicts).toMatchObject([{ reason: "disagree" }]);
+    await home.room("Kid’s closet");
+    const refusal = await refusalOf(
+      saveRoom(db, { propertyId: home.propertyId, name: "Kid's closet" }),
+    );
+    expect(refusal.name).toMatch(/already a room/);
   });
 
   test("an area is filed under a deleted room of its name", async () => {
     await see(lamp, LOST);
     await deleteRoom(db, await home.room("Den"));
     await see({ areaText: "DEN" }, STILL);
-    expectReading("conflict", "Den: conflict shared_room");
+    expectReading("conflict", "Den (deleted room): conflict shared_room");
   });
 
   test.each([
@@ -166,7 +214,7 @@ describe("conflicts", () => {
   test("deleting an observation ends one, with the status that was shown first", async () => {
     await see(toaster, LOST, STILL);
     const [newest, ...rest] = read().observations;
-    expect(evidenceWith(home.house(), read(), rest).status).toBe("observed");
+    expect(circuitEvidence(home.house(), read(), rest).status).toBe("observed");
     await deleteObservation(db, newest.id);
     expectReading("observed", "Kitchen: observed");
   });
@@ -178,14 +226,31 @@ describe("conflicts", () => {
   });
 });
 
-test("circuits held back only by Still on come last in what is left to do", async () => {
-  await home.link(toaster);
-  await see(toaster, LOST);
-  await see(lamp, STILL);
-  await home.circuit(home.panelId, 8);
-  await home.observe(await home.circuit(home.panelId, 9), lamp, LOST, { link: true });
-  await home.observe(await home.circuit(home.panelId, 10), light, LOST);
-  expect(leftToDo(home.house().circuits).map(({ slotName }) => slotName)).toEqual(["8", "10", "7"]);
+describe("what is left to do", () => {
+  const left = () => leftToDo(home.house().circuits).map(({ slotName }) => slotName);
+
+  test("is nothing after a faultless walk, whatever stayed on", async () => {
+    const nine = await home.circuit(home.panelId, 9);
+    await home.observe(home.seven, toaster, LOST, { link: true });
+    await see(light, STILL);
+    await home.observe(nine, light, LOST, { link: true });
+    await home.observe(nine, lamp, STILL);
+    expect(left()).toEqual([]);
+    expect(home.house().circuits.map(statusLabel)).toEqual([
+      "Conflict · shared room",
+      "Unverified",
+    ]);
+    expect(otherBreakersText(home.house(), read().conflicts[0])).toBe("Ceiling light is on 9.");
+    expect(notOnText(home.house(), read(nine))).toBe("Not on it: Lamp (Den)");
+  });
+
+  test("has disagreements first, and last the circuits where things only stayed on", async () => {
+    await see(lamp, STILL);
+    await home.circuit(home.panelId, 8);
+    const nine = await home.circuit(home.panelId, 9);
+    for (const result of [LOST, STILL]) await home.observe(nine, toaster, result);
+    expect(left()).toEqual(["9", "8", "7"]);
+  });
 });
 
 test("each linked fixture shows its own evidence, and the circuit counts it", async () => {

@@ -1,4 +1,5 @@
-import { lookText } from "../../src/rules/evidence/statusText.js";
+import { lookText } from "../../src/rules/evidence/conflictText.js";
+import { reviewOf } from "../../src/rules/evidence/review.js";
 import { editCircuit } from "./support/edits.js";
 import { LOST, STILL } from "./support/helpers.js";
 import { addSubPanel, openKitchen } from "./support/kitchen.js";
@@ -17,7 +18,9 @@ test("a fixture lost power on two circuits", async () => {
   await home.see(toaster, LOST);
   await home.observe(nine, toaster, LOST);
   for (const circuitId of [home.seven, nine]) {
-    expect(looksOn(circuitId)).toEqual(["Toaster lost power on breaker 7 and breaker 9."]);
+    expect(looksOn(circuitId)).toEqual([
+      "Toaster (Kitchen) lost power on breaker 7 and breaker 9.",
+    ]);
     expect(home.read(circuitId).status).toBe("observed");
   }
 });
@@ -27,7 +30,7 @@ test("a fixture lost power on one circuit while linked to another", async () => 
   await home.see(toaster, LOST);
   for (const circuitId of [home.seven, nine]) {
     expect(looksOn(circuitId)).toEqual([
-      "Toaster lost power on breaker 7, but is linked to breaker 9.",
+      "Toaster (Kitchen) is linked to breaker 9, but lost power on breaker 7.",
     ]);
   }
 });
@@ -50,7 +53,9 @@ test("a fixture stayed on while its own circuit was off", async () => {
   await home.observe(nine, toaster, STILL);
   expect(home.house().looks).toEqual([]);
   await home.see(toaster, STILL);
-  expect(looksOn(home.seven)).toEqual(["Toaster stayed on while its own breaker 7 was off."]);
+  expect(looksOn(home.seven)).toEqual([
+    "Toaster (Kitchen) is linked to breaker 7, but stayed on while breaker 7 was off.",
+  ]);
 });
 
 test("a fixture stayed on while a feeder above its circuit was off", async () => {
@@ -59,7 +64,7 @@ test("a fixture stayed on while a feeder above its circuit was off", async () =>
   await home.link(lamp, shed.below);
   await home.observe(garage.feeder, lamp, STILL);
   for (const circuitId of [garage.feeder, shed.below]) {
-    expect(looksOn(circuitId)).toEqual([expect.stringMatching(/stayed on while its feeder/)]);
+    expect(looksOn(circuitId)).toEqual([expect.stringMatching(/which feeds it, was off/)]);
   }
 });
 
@@ -81,4 +86,37 @@ test("every loss of power was recorded under another slot", async () => {
   expect(home.read().status).toBe("observed");
   await home.see(toaster, LOST);
   expect(looksOn(home.seven)).toEqual([]);
+});
+
+describe("one mistake makes one entry in Review:", () => {
+  beforeEach(async () => {
+    for (const id of [toaster, home.light])
+      await home.observe(home.seven, id, LOST, { link: true });
+    await home.observe(nine, await home.fixture("Kettle", "Kitchen"), LOST, { link: true });
+  });
+
+  const counts = () => Object.values(reviewOf(home.house())).map(({ length }) => length);
+
+  test.each([
+    ["Still on, on its own breaker", () => home.see(toaster, STILL), [1, 0, 0]],
+    ["Lost power, on another", () => home.observe(nine, toaster, LOST), [0, 1, 0]],
+    [
+      "a wrong link, shown up on both breakers",
+      async () => {
+        const mixer = await home.fixture("Mixer", "Kitchen", { circuitId: home.seven });
+        await home.see(mixer, STILL);
+        await home.observe(nine, mixer, LOST);
+      },
+      [0, 1, 0],
+    ],
+  ])("%s", async (_, mistake, expected) => {
+    await mistake();
+    expect(counts()).toEqual(expected);
+  });
+
+  test("a room that is shared anyway keeps its own", async () => {
+    await home.see(toaster, STILL);
+    await home.see(await home.fixture("Mixer", "Kitchen"), STILL);
+    expect(counts()).toEqual([1, 0, 1]);
+  });
 });

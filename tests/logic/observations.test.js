@@ -1,4 +1,4 @@
-import { filedRoomText, subjectText, testedAsText } from "../../src/rules/evidence/statusText.js";
+import { filedRoomText, subjectText, testedAsText } from "../../src/rules/evidence/historyText.js";
 import { deleteFixture } from "../../src/services/fixtures.js";
 import { recordObservations, undoObservations } from "../../src/services/observations.js";
 import { deleteRoom } from "../../src/services/rooms.js";

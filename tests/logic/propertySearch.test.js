@@ -1,5 +1,8 @@
-import { matchLines, searchProperty } from "../../src/rules/search/propertySearch.js";
-import { openTestHome, startProperty } from "../support/records.js";
+import { fixtureAndRoom } from "../../src/rules/rooms/fixtures.js";
+import { filterCircuits, matchLines } from "../../src/rules/search/circuitSearch.js";
+import { searchProperty } from "../../src/rules/search/propertySearch.js";
+import { openTestDatabase, openTestHome, startProperty } from "../support/records.js";
+import { seedSampleHouse } from "../support/sampleHouse.js";
 
 let home;
 
@@ -18,20 +21,23 @@ beforeAll(async () => {
   await elsewhere.circuit(await elsewhere.panel(), 1, { label: "Counters and sauna" });
 });
 
-const found = (text) =>
-  searchProperty(home.house(), text).panels.flatMap(({ hits }) =>
-    hits.map((hit) => [hit.circuit.slotName, ...matchLines(hit)].join(" | ")),
+function found(text) {
+  const house = home.house();
+  const { words, numbered, panels, stayedOn } = searchProperty(house, text);
+  return [...numbered, ...panels.flatMap(({ circuits }) => circuits), ...stayedOn].map((circuit) =>
+    [circuit.slotName, ...matchLines(house, circuit, words)].join(" | "),
   );
+}
 
 test.each([
   ["COUNTERS", ["1 | Label: Counters"]],
   [" kitch ", ["1 | Room: Kitchen"]],
-  ["12", ["10/12 | Slot: 10/12", "1 | Fixture: Outlet 12 (Kitchen)"]],
-  ["7b", ["7B | Slot: 7B"]],
+  ["12", ["10/12", "1 | Fixture: Outlet 12 (Kitchen)"]],
+  ["slot 7b", ["7B"]],
   ["crawl", ["7B | Area: Crawl space (lost power)"]],
   ["aquar", ["7B | Tested here: Aquarium (stayed on, so it may not be on this breaker)"]],
   ["den", ["7B | Room: Den (stayed on, so it may not be on this breaker)"]],
-  [`cafe's 30”`, [`1 | Notes: …spring after the café’s 30" range went in, at 100% cost to the…`]],
+  [`cafe's 30”`, [`1 | Notes: …spring after the café’s 30" range went in, at 100% cost to…`]],
   ["%", [`1 | Notes: …went in, at 100% cost to the owner of the day and…`]],
   ["_", ["7B | Label: Desk_2"]],
   ["c%s", []],
@@ -40,6 +46,61 @@ test.each([
   ["  ", []],
 ])("searching for %j", (text, expected) => expect(found(text)).toEqual(expected));
 
-test.each(["aquarium", "den"])("%j finds the fixture that has no circuit", (text) =>
-  expect(searchProperty(home.house(), text).unlinked).toMatchObject([{ name: "Aquarium" }]),
-);
+describe("in the sample house", () => {
+  let sample;
+  beforeAll(async () => (sample = await seedSampleHouse((await openTestDatabase()).db)));
+
+  const titleOf = ({ panel, slotName }) => `${panel.name} ${slotName}`;
+  const search = (text) => searchProperty(sample.house(), text);
+
+  test.each([
+    ["dining room light", "Ceiling light (Dining room)", "Main 19"],
+    ["kitchen toaster", "Toaster (Kitchen)", "Main 9"],
+    ["toaster kitchen", "Toaster (Kitchen)", "Main 9"],
+    ["which breaker is the fridge on?", "Refrigerator (Kitchen)", "Main 13"],
+    ["laundry plugs", "Outlet (Laundry)", "Main 14"],
+    ["bedroom lamp", "Lamp (Bedroom)", "Main 23B"],
+    ["main bedroom lamp", "Lamp (Main bedroom)", "Main 23A"],
+    ["garage outlet 3", "Outlet 3 (Garage)", "Garage 2"],
+    ["guest room light", "Ceiling light (Guest room)", "Main 27"],
+  ])("%j leads with %s on %s", (text, name, breaker) => {
+    const { numbered, rooms, fixtures } = search(text);
+    expect([numbered, rooms]).toEqual([[], []]);
+    expect([fixtureAndRoom(fixtures[0]), ...fixtures[0].answer.breakers.map(titleOf)]).toEqual([
+      name,
+      breaker,
+    ]);
+  });
+
+  test.each([
+    ["breaker 3", ["Main 1/3", "Garage 1/3"]],
+    ["Garage 2", ["Garage 2"]],
+    ["garage panel #2", ["Garage 2"]],
+    ["circuit 23", ["Main 23A", "Main 23B"]],
+  ])("%j leads with %j, as every list of breakers does", (text, expected) => {
+    const house = sample.house();
+    expect(search(text).numbered.map(titleOf)).toEqual(expected);
+    expect(
+      filterCircuits(house, house.circuits, text).slice(0, expected.length).map(titleOf),
+    ).toEqual(expected);
+  });
+
+  test("a room’s name gives its fixtures by breaker", () => {
+    const [{ room, groups }] = search("Kitchen").rooms;
+    expect(room.name).toBe("Kitchen");
+    expect(
+      groups.map(({ circuit, fixtures }) => `${circuit.slotName}: ${fixtures.length}`),
+    ).toEqual(["1/3: 1", "9: 4", "11: 2", "13: 1", "15: 2", "17: 2", "19: 2"]);
+  });
+
+  test("a circuit that matches only through something that stayed on comes last", async () => {
+    const toaster = sample.house().fixtures.find(({ name }) => name === "Toaster");
+    await sample.observe(sample.circuitIds["Main 1"], toaster.id, "still_on");
+    const house = sample.house();
+    expect(search("toaster").stayedOn.map(titleOf)).toEqual(["Main 1/3"]);
+    expect(filterCircuits(house, house.circuits, "toaster").map(titleOf)).toEqual([
+      "Main 9",
+      "Main 1/3",
+    ]);
+  });
+});

@@ -94,7 +94,7 @@ describe("suggestions", () => {
     await home.circuit(home.panelId, 10, { poles: 2 });
     await home.circuit(home.panelId, "3B", { label: "Café" });
     await home.link(home.lamp);
-    const found = filterCircuits(home.house().circuits, query);
+    const found = filterCircuits(home.house(), home.house().circuits, query);
     expect(found.map(({ slotName }) => slotName)).toEqual(slotNames);
   });
 });

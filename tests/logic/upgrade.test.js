@@ -6,10 +6,12 @@ import { migrate } from "../../src/database/migrations.js";
 import { describeHouse } from "../../src/rules/records/house.js";
 import { deleteCircuit } from "../../src/services/circuits.js";
 import { deleteProperty } from "../../src/services/properties.js";
+import { deleteRoom } from "../../src/services/rooms.js";
 import { DRAFT_SETTING, readSetting } from "../../src/services/settings.js";
 import { saveResult } from "../../src/store/walkdownThunks.js";
 import { FORMAT_1, restoreFrom } from "../support/files.js";
 import { openTestDatabase } from "../support/records.js";
+import { editPanel, editRoom } from "./support/edits.js";
 import { createWalker } from "./support/walker.js";
 
 const FROZEN = readFileSync(FORMAT_1.database);
@@ -83,6 +85,30 @@ describe("the first release’s database", () => {
       tally: { observations: 11 },
       panels: [{}, { feeder: null }],
     });
+  });
+
+  test.each([
+    ["renamed", (db, { id }) => editRoom(db, id, { name: "Nook" }), "Nook"],
+    ["deleted", (db, { id }) => deleteRoom(db, id), "Kid's closet (deleted room)"],
+  ])(
+    "shows the conflict that two spellings of a room hid, also once it is %s",
+    async (_, change, name) => {
+      const db = await openDatabase(await openFrozen());
+      const paths = () => birchRoad(db).circuits.find(({ label }) => label === "Closet").paths;
+      const closets = birchRoad(db).rooms.filter((room) => room.name.startsWith("Kid"));
+      expect(closets).toMatchObject([{ fixtures: [{ name: "Closet light" }, { name: "Outlet" }] }]);
+      expect(paths()).toMatchObject([{ status: "conflict" }]);
+      await change(db, closets[0]);
+      expect(paths().filter(({ status }) => status === "conflict")).toMatchObject([{ name }]);
+      expect(birchRoad(db).rooms.filter((room) => room.name.startsWith("Kid"))).toEqual([]);
+    },
+  );
+
+  test("lets either of two panels whose names differ by a quote be edited", async () => {
+    const db = await openDatabase(await openFrozen());
+    const twins = [...db.records.panels.values()].filter(({ name }) => name.startsWith("Owner"));
+    for (const { id } of twins) await editPanel(db, id, { location: "Porch" });
+    expect(twins.map(({ id }) => db.records.panels.get(id).location)).toEqual(["Porch", "Porch"]);
   });
 
   test("stays at format 1, whole, whichever statement of the upgrade fails", async () => {

@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 
-import { NO_ROOM } from "../../src/rules/walkdown/draft.js";
+import { CUTS, effectOn, NOT_RULED_OUT } from "../../src/rules/evidence/answers.js";
+import { NO_ROOM } from "../../src/rules/rooms/fixtures.js";
 import { toSwitchOn } from "../../src/rules/walkdown/stage.js";
 import { deleteCircuit } from "../../src/services/circuits.js";
 import { deleteFixture } from "../../src/services/fixtures.js";
@@ -45,9 +46,6 @@ const MEANWHILE = [
 
 const nameOf = ({ id, circuitId = id, slotName }) => `${slotName} ${circuitId}`;
 
-const isAtOrBelow = (circuit, top) =>
-  Boolean(circuit) && (circuit === top || isAtOrBelow(circuit.panel.feeder, top));
-
 async function startWalk() {
   const home = await openKitchenWalk();
   const { below } = await addSubPanel(home);
@@ -89,7 +87,7 @@ async function pressButton({ walker, user }, rolls) {
   }
   const { id: propertyId, circuits, fixtures, rooms } = walker.house();
   const circuit = walker.circuit();
-  user.warnedHere = button === "goAhead" ? walker.warnings().fixtures.map(({ id }) => id) : [];
+  user.warnedHere = button === "goAhead" ? walker.warnings().map(({ id }) => id) : [];
   user.warnedEver.push(...user.warnedHere);
 
   const forget = (isMeant) => {
@@ -115,7 +113,7 @@ async function pressButton({ walker, user }, rolls) {
         pick([LOST, LOST, STILL, UNSURE], rolls[1]),
         pick(["more", "done", "nextBreaker"], rolls[2]),
       ),
-    relink: () => walker.relink(rolls[1] % 2 === 0),
+    relink: () => walker.relink(pick(["keep", "move", "both"], rolls[1])),
   };
   return (withChoices[button] ?? walker[button])();
 }
@@ -135,14 +133,9 @@ function expectReminders({ walker, user }) {
 }
 
 function expectWarnedFirst({ walker, user }) {
-  const { fixtures, circuitById } = walker.house();
-  const isCut = (circuit) => isAtOrBelow(circuit, walker.circuit());
-  const unwarned = fixtures.filter(({ id, important, circuit, observations }) => {
-    const seenDark = observations.some(
-      ({ result, circuitId }) => result === LOST && isCut(circuitById.get(circuitId)),
-    );
-    if (isCut(circuit) || seenDark) return important && !user.warnedHere.includes(id);
-    return important && !circuit && !user.warnedEver.includes(id);
+  const unwarned = walker.house().important.filter((fixture) => {
+    const agreedTo = { [CUTS]: user.warnedHere, [NOT_RULED_OUT]: user.warnedEver };
+    return agreedTo[effectOn(fixture, walker.circuit())]?.includes(fixture.id) === false;
   });
   expect(unwarned.map(({ name }) => name)).toEqual([]);
 }

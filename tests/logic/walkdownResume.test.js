@@ -71,6 +71,7 @@ test.each([
 test("nobody is told to switch off a slot that now holds another circuit", async () => {
   await home.fixture("Oxygen", "Den", { important: true, circuitId: home.eleven });
   await walker.save(LOST, "nextBreaker");
+  await walker.goAhead();
   await resumeAfter(() => editCircuit(db, home.eleven, { startSlot: 9 }, { swap: true }));
   expect(walker.instruction()).toBe("Switch 7 back on");
   expect(walker.reminder()).toBe("Breakers 7 and 9 may still be off.");

@@ -1,4 +1,6 @@
+import { answerText } from "../../src/rules/evidence/answerText.js";
 import { nextToTest } from "../../src/rules/walkdown/plan.js";
+import { mayBeSplit } from "../../src/rules/walkdown/result.js";
 import { summaryLines } from "../../src/rules/walkdown/summary.js";
 import { walkdown } from "../../src/store/walkdownSlice.js";
 import { LOST, refusalOf, STILL, tickTheClock } from "./support/helpers.js";
@@ -65,16 +67,29 @@ describe("saving a result", () => {
   });
 
   test.each([
-    ["Keep", false],
-    ["Move", true],
-  ])("a fixture linked elsewhere: %s, then Undo", async (_, moved) => {
+    ["keep", false],
+    ["move", true],
+  ])("a fixture linked elsewhere: %s, then Undo", async (answer, moved) => {
     await home.link(toaster, nine);
     await walker.save(LOST);
     expect(walker.stage()).toBe("relink");
-    await walker.relink(moved);
+    await walker.relink(answer);
     expect([walker.stage(), linkOf(toaster)]).toEqual(["fixture", moved ? seven : nine]);
     await walker.undo();
     expect(linkOf(toaster)).toBe(nine);
+  });
+
+  test("a split outlet names both breakers, is not asked about again, and Undo unmarks it", async () => {
+    const fixture = () => home.house().fixtureById.get(toaster);
+    await home.observe(nine, toaster, LOST, { link: true });
+    await walker.save(LOST);
+    expect(mayBeSplit(fixture(), walker.circuit())).toBe(true);
+    await walker.relink("both");
+    expect(answerText(home.house(), fixture())).toBe("Breakers 7 and 9: switch off both");
+    expect([home.house().looks, home.read().alsoCuts.length]).toEqual([[], 1]);
+    expect((await home.observe(seven, toaster, LOST)).linkedElsewhere).toEqual([]);
+    await walker.undo();
+    expect(fixture().fedByBoth).toBe(false);
   });
 });
 
@@ -193,6 +208,6 @@ test("the summary says what was learned and what is left", async () => {
   expect(summaryLines(home.house(), walker.draft())).toEqual([
     "You recorded 2 observations on 1 breaker.",
     "1 breaker still to test.",
-    "1 tested breaker is unresolved.",
+    "1 tested breaker has something left to do.",
   ]);
 });

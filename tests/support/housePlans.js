@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { RESULTS } from "../../src/rules/evidence/status.js";
+import { RESULTS } from "../../src/rules/evidence/observations.js";
 import { hasRoomFor } from "../../src/rules/panel/slots.js";
 import { startProperty } from "./records.js";
 

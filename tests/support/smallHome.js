@@ -1,3 +1,4 @@
+import { findByName } from "../../src/rules/text/text.js";
 import { briefedSetting, saveSetting } from "../../src/services/settings.js";
 import { startProperty } from "./records.js";
 
@@ -17,3 +18,5 @@ export const smallHome =
     await more(home, { panelId, nine, eleven, thirteen });
     return home;
   };
+
+export const fixtureNamed = (home, name) => findByName(home.house().fixtures, name).id;

@@ -1,4 +1,6 @@
 import { useOpenDetail } from "../../context/DetailContext.js";
+import { useHouse } from "../../context/HouseContext.js";
+import { notOnText } from "../../rules/evidence/statusText.js";
 import { ratingText } from "../../rules/panel/circuitText.js";
 import { dotted } from "../../rules/text/text.js";
 import { StatusPill } from "../Common/Pills.js";
@@ -6,14 +8,15 @@ import { ListRow } from "../Common/Rows.js";
 
 /** A circuit in a list, always with its status. It opens Circuit detail unless given `onPress`. */
 export function CircuitRow({ circuit, detail, mark, ...row }) {
+  const house = useHouse();
   const openDetail = useOpenDetail();
   return (
     <ListRow
       title={dotted(circuit.slotName, circuit.label)}
-      detail={dotted(circuit.panel.name, detail ?? ratingText(circuit))}
+      detail={dotted(circuit.panel.name, detail ?? ratingText(circuit), notOnText(house, circuit))}
       pills={
         <>
-          <StatusPill status={circuit.status} />
+          <StatusPill of={circuit} />
           {mark}
         </>
       }

@@ -2,17 +2,18 @@ import { View } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { lostPower, stayedOn } from "../../rules/evidence/status.js";
 import {
   CONFLICT_ADVICE,
   conflictPlaces,
   conflictText,
-  RESULT_NAMES,
-  subjectText,
-} from "../../rules/evidence/statusText.js";
+  otherBreakersText,
+} from "../../rules/evidence/conflictText.js";
+import { subjectText } from "../../rules/evidence/historyText.js";
+import { lostPower, stayedOn } from "../../rules/evidence/observations.js";
+import { RESULT_NAMES } from "../../rules/evidence/statusText.js";
 import { momentText } from "../../rules/text/dates.js";
 import { Button, SquareButton } from "../Common/Buttons.js";
-import { StatusPill } from "../Common/Pills.js";
+import { ConflictPill } from "../Common/Pills.js";
 import { Card } from "../Common/Surfaces.js";
 import { BodyText, QuietText } from "../Common/Texts.js";
 import { useStartWalkdown } from "../Walkdown/useStartWalkdown.js";
@@ -36,6 +37,7 @@ function Sighting({ observation, disputed }) {
       <BodyText kind="fine" tone="quiet">
         {momentText(observation.observedAt)}
       </BodyText>
+      {observation.note ? <BodyText kind="detail">{`“${observation.note}”`}</BodyText> : null}
     </View>
   );
 }
@@ -61,6 +63,8 @@ export function ConflictCard({ circuit, conflict }) {
   const { reason, observations } = conflict;
   const disputed = reason === "disagree";
 
+  const otherBreakers = !disputed && otherBreakersText(house, conflict);
+
   const [{ fixtureId, areaText }] = observations;
   const subject = fixtureId ? { fixtureId } : { areaText };
   const ticks = !fixtureId || house.fixtureById.has(fixtureId) ? [subject] : [];
@@ -69,11 +73,10 @@ export function ConflictCard({ circuit, conflict }) {
     <Card
       testID="conflict"
       title={conflictPlaces(house, conflict)}
-      corner={<StatusPill status="conflict" />}
+      corner={<ConflictPill reason={reason} />}
     >
-      <BodyText kind="strong">
-        {disputed ? conflictText(conflict) : `Shared room: ${conflictText(conflict)}`}
-      </BodyText>
+      <BodyText kind="strong">{conflictText(conflict)}</BodyText>
+      {otherBreakers ? <BodyText>{otherBreakers}</BodyText> : null}
       <View style={sheet.sideBySide}>
         <Side observations={observations.filter(lostPower)} disputed={disputed} />
         <Side observations={observations.filter(stayedOn)} disputed={disputed} />

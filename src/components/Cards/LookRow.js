@@ -1,6 +1,6 @@
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { lookText } from "../../rules/evidence/statusText.js";
+import { lookText } from "../../rules/evidence/conflictText.js";
 import { Notice } from "../Common/Surfaces.js";
 
 /** Something that needs a look. In a list of them, `opensCircuit` leads to the first circuit involved. */

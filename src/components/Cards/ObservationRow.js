@@ -1,17 +1,12 @@
 import { useHouse } from "../../context/HouseContext.js";
-import {
-  CONFLICT_NAMES,
-  filedRoomText,
-  RESULT_NAMES,
-  subjectText,
-  testedAsText,
-} from "../../rules/evidence/statusText.js";
+import { filedRoomText, subjectText, testedAsText } from "../../rules/evidence/historyText.js";
+import { CONFLICT_NAMES, RESULT_NAMES } from "../../rules/evidence/statusText.js";
 import { circuitTitle } from "../../rules/panel/circuitText.js";
 import { momentText } from "../../rules/text/dates.js";
 import { dotted } from "../../rules/text/text.js";
 import { RESULT_ICONS } from "../../styles/palettes.js";
 import { SquareButton } from "../Common/Buttons.js";
-import { StatusPill } from "../Common/Pills.js";
+import { ConflictPill } from "../Common/Pills.js";
 import { ListRow } from "../Common/Rows.js";
 import { BodyText } from "../Common/Texts.js";
 import { useDeleteObservation } from "./useDeleteObservation.js";
@@ -35,9 +30,9 @@ export function ObservationRow({ observation, withBreaker }) {
       )}
       pills={
         conflict && (
-          <StatusPill
-            status="conflict"
-            label={`Conflict: ${CONFLICT_NAMES[conflict.reason].toLowerCase()}`}
+          <ConflictPill
+            reason={conflict.reason}
+            label={dotted("Conflict", CONFLICT_NAMES[conflict.reason].toLowerCase())}
           />
         )
       }

@@ -16,7 +16,7 @@ export function PanelCard({ panel, onPress }) {
     <Tappable style={sheet.card} onPress={onPress}>
       <View style={sheet.spread}>
         <BodyText kind="heading">{panel.name}</BodyText>
-        <ConflictCount count={tally.conflicts} />
+        <ConflictCount tally={tally} />
       </View>
       <QuietText>
         {dotted(panelText(panel), feeder && `fed by ${feeder.panel.name} ${feeder.slotName}`)}

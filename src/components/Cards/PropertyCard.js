@@ -1,9 +1,11 @@
 import { View } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
+import { conflictCountText } from "../../rules/evidence/statusText.js";
 import { countOf, dotted } from "../../rules/text/text.js";
+import { tallyStatus } from "../../styles/palettes.js";
 import { SquareButton } from "../Common/Buttons.js";
-import { Card, Meter, Notice } from "../Common/Surfaces.js";
+import { Card, Meter, StatusNotice } from "../Common/Surfaces.js";
 import { Tappable } from "../Common/Tappable.js";
 import { BodyText, QuietText } from "../Common/Texts.js";
 
@@ -22,7 +24,11 @@ export function PropertyCard({ house, onOpen, onReview, onOptions }) {
         <QuietText>{`${tested} of ${countOf(circuits, "breaker")} tested`}</QuietText>
       </Tappable>
       {conflicts > 0 && (
-        <Notice tone="bad" title={countOf(conflicts, "conflict")} onPress={onReview} />
+        <StatusNotice
+          of={tallyStatus(house.tally)}
+          title={conflictCountText(house.tally)}
+          onPress={onReview}
+        />
       )}
       <View style={sheet.cardCorner}>
         <SquareButton

@@ -9,7 +9,7 @@ export function WalkdownSummaryCard({ walk, children }) {
   const house = useHouse();
   const { tally } = house;
   return (
-    <Card title={progressText(tally)} corner={<ConflictCount count={tally.conflicts} />}>
+    <Card title={progressText(tally)} corner={<ConflictCount tally={tally} />}>
       <Meter fraction={tally.tested / tally.circuits} />
       <BodyText>{summaryLines(house, walk).join(" ")}</BodyText>
       {children}

@@ -1,9 +1,9 @@
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { lostPower } from "../../rules/evidence/status.js";
+import { lostPower } from "../../rules/evidence/observations.js";
+import { circuitEvidence } from "../../rules/evidence/status.js";
 import { RESULT_NAMES, statusAndReason } from "../../rules/evidence/statusText.js";
 import { breakerName } from "../../rules/panel/circuitText.js";
-import { evidenceWith } from "../../rules/records/house.js";
 import { momentText } from "../../rules/text/dates.js";
 import { capitalise } from "../../rules/text/text.js";
 import { deleteObservation } from "../../services/observations.js";
@@ -19,7 +19,7 @@ export function useDeleteObservation(observation) {
 
   function onPress() {
     const circuit = house.circuitById.get(circuitId);
-    const after = evidenceWith(
+    const after = circuitEvidence(
       house,
       circuit,
       circuit.observations.filter((other) => other.id !== id),

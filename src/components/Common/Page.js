@@ -60,9 +60,21 @@ const keyOf = (item) => item.key ?? item.id;
  * - `onBack`: replaces going back; null leaves the button out.
  * - `pinned` stays under the header and `footer` at the bottom.
  * - `list`: FlatList's props. Children then come before its items, which need a `key` or an `id`.
+ * - `readFirst`: the footer comes after the children, so that it cannot be answered unread.
  * - `still`: the children fill the page and do not scroll.
  */
-export function Page({ title, subtitle, menu, onBack, pinned, footer, list, still, children }) {
+export function Page({
+  title,
+  subtitle,
+  menu,
+  onBack,
+  pinned,
+  footer,
+  list,
+  still,
+  readFirst,
+  children,
+}) {
   const { sheet, palette } = useAppearance();
   const navigation = useContext(NavigationContext);
   const insets = useSafeAreaInsets();
@@ -72,7 +84,7 @@ export function Page({ title, subtitle, menu, onBack, pinned, footer, list, stil
   const [footerIsTall, measureFooter] = useIsTallerThan(height * FOOTER_SHARE);
   const headerScrolls = (height / useTextScale() < ROOMY_HEIGHT || headerIsTall) && !still;
   // The end of a list may be far away, so a list's footer always stays.
-  const footerScrolls = footerIsTall && !list && !still;
+  const footerScrolls = (readFirst || footerIsTall) && !list && !still;
 
   const back = onBack === undefined ? () => navigation.goBack() : onBack;
   const top = (
@@ -98,7 +110,7 @@ export function Page({ title, subtitle, menu, onBack, pinned, footer, list, stil
   ) : null;
   const scrolling = {
     style: sheet.fill,
-    contentContainerStyle: sheet.pageBody,
+    contentContainerStyle: [sheet.pageBody, footerScrolls && sheet.fullHeight],
     keyboardShouldPersistTaps: "handled",
     // A keyboard can then scroll a page that has no controls.
     tabIndex: 0,

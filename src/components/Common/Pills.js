@@ -1,9 +1,9 @@
 import { View } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
-import { STATUS_NAMES } from "../../rules/evidence/statusText.js";
-import { countOf } from "../../rules/text/text.js";
-import { STATUS_TONES } from "../../styles/palettes.js";
+import { ANSWER_NAMES } from "../../rules/evidence/answerText.js";
+import { conflictCountText, statusLabel } from "../../rules/evidence/statusText.js";
+import { statusIcon, statusTone, tallyStatus } from "../../styles/palettes.js";
 import { Icon } from "./Icon.js";
 import { BodyText } from "./Texts.js";
 
@@ -19,23 +19,46 @@ export function Pill({ label, tone = "brand", icon, mark }) {
   );
 }
 
-const STATUS_ICONS = { observed: "check", conflict: "alert-triangle" };
-
-/** A status is always a word and a shape as well as a colour. */
-export function StatusPill({ status, label = STATUS_NAMES[status] }) {
-  const { sheet } = useAppearance();
+/** The status `of` a circuit or a path: always a word and a shape as well as a colour. */
+export function StatusPill({ of, label = statusLabel(of) }) {
+  const { sheet, palette } = useAppearance();
+  const tone = statusTone(of);
   return (
     <Pill
       label={label}
-      tone={STATUS_TONES[status]}
-      icon={STATUS_ICONS[status]}
-      mark={<View style={sheet.dashedRing} />}
+      tone={tone}
+      icon={statusIcon(of)}
+      mark={<View style={[sheet.dashedRing, { borderColor: palette[tone] }]} />}
     />
   );
 }
 
-export function ConflictCount({ count }) {
-  return count > 0 ? <StatusPill status="conflict" label={countOf(count, "conflict")} /> : null;
+export function ConflictPill({ reason, label }) {
+  return reason ? <StatusPill of={{ status: "conflict", reason }} label={label} /> : null;
+}
+
+export function ConflictCount({ tally }) {
+  return tally.conflicts > 0 ? (
+    <StatusPill of={tallyStatus(tally)} label={conflictCountText(tally)} />
+  ) : null;
+}
+
+const ANSWER_MARKS = {
+  confirmed: { tone: "good", icon: "check" },
+  two_breakers: { tone: "warn", icon: "git-branch" },
+  in_doubt: { tone: "warn", icon: "alert-circle" },
+};
+
+/** How sure the record is of a fixture's breaker. */
+export function AnswerPill({ fixture: { answer } }) {
+  return (
+    <Pill
+      label={ANSWER_NAMES[answer.kind]}
+      tone="warn"
+      icon="help-circle"
+      {...ANSWER_MARKS[answer.kind]}
+    />
+  );
 }
 
 export function HighPill() {

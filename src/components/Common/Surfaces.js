@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
+import { statusIcon, statusTone } from "../../styles/palettes.js";
 import { Icon } from "./Icon.js";
 import { Tappable } from "./Tappable.js";
 import { BodyText, Heading } from "./Texts.js";
@@ -60,6 +61,11 @@ export function Notice({
       {props.onPress ? <Icon name="chevron-right" tone={tone} size={20} /> : action}
     </Frame>
   );
+}
+
+/** A Notice in the tone of a status. */
+export function StatusNotice({ of, ...notice }) {
+  return <Notice tone={statusTone(of)} icon={statusIcon(of)} {...notice} />;
 }
 
 export function ErrorNotice({ message }) {

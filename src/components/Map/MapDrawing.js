@@ -87,8 +87,13 @@ function Parts({ lines, boxes, choice }) {
   const ordered = sortBy(lines, ({ status }) => Number(status === "conflict"));
   return (
     <>
-      {ordered.map(({ key, from, to, status }) => (
-        <PathLine key={key} testID={`line:${key}`} heavy={choice} {...{ from, to, status }} />
+      {ordered.map(({ key, from, to, status, reason }) => (
+        <PathLine
+          key={key}
+          testID={`line:${key}`}
+          heavy={choice}
+          {...{ from, to, status, reason }}
+        />
       ))}
       {boxes.map((box) => (
         <Box key={box.key} box={box} chosen={isChosen(choice, box)} />

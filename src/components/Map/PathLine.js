@@ -1,7 +1,7 @@
 import { Circle, G, Path, Text } from "react-native-svg";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
-import { STATUS_TONES } from "../../styles/palettes.js";
+import { statusTone } from "../../styles/palettes.js";
 import { FONTS } from "../../styles/typography.js";
 
 const ZIG_LENGTH = 5;
@@ -21,9 +21,9 @@ function zigZag(from, to) {
 }
 
 /** Solid for observed, dashed for unverified, and a zig-zag with a "!" for conflict. */
-export function PathLine({ from, to, status, heavy, testID }) {
+export function PathLine({ from, to, status, reason, heavy, testID }) {
   const { palette } = useAppearance();
-  const colour = palette[STATUS_TONES[status]];
+  const colour = palette[statusTone({ status, reason })];
   const points = status === "conflict" ? zigZag(from, to) : [from, to];
   const line = (
     <Path

@@ -1,7 +1,8 @@
 import { View } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
-import { STATUS_NAMES } from "../../rules/evidence/statusText.js";
+import { useHouse } from "../../context/HouseContext.js";
+import { notOnText, statusLabel } from "../../rules/evidence/statusText.js";
 import { ratingText } from "../../rules/panel/circuitText.js";
 import { seatName } from "../../rules/panel/slots.js";
 import { dotted } from "../../rules/text/text.js";
@@ -11,14 +12,15 @@ import { BodyText, QuietText } from "../Common/Texts.js";
 
 function spokenName({ seat, circuit, continued }) {
   if (!circuit) return `Slot ${seatName(seat)}, empty`;
-  const { slotName, label, status } = circuit;
+  const { slotName, label } = circuit;
   const name = continued ? `Second pole of breaker ${slotName}` : `Breaker ${slotName}`;
-  return `${name}, ${label}, ${ratingText(circuit)}, ${STATUS_NAMES[status]}`;
+  return `${name}, ${label}, ${ratingText(circuit)}, ${statusLabel(circuit)}`;
 }
 
 /** A breaker or an empty place. `legs` names its legs where no busbar is drawn beside it. */
 export function BreakerTile({ tile, legs, style, onLayout, onPress }) {
   const { sheet } = useAppearance();
+  const house = useHouse();
   const { seat, circuit, continued } = tile;
   const subPanels = circuit?.feeds.map(({ name }) => `Feeds ${name}`) ?? [];
   return (
@@ -27,7 +29,7 @@ export function BreakerTile({ tile, legs, style, onLayout, onPress }) {
       style={[
         sheet.tile,
         !circuit && sheet.emptyTile,
-        circuit?.status === "conflict" && sheet.conflictTile,
+        circuit?.reason === "disagree" && sheet.conflictTile,
         style,
       ]}
       onPress={() => onPress(tile)}
@@ -44,8 +46,10 @@ export function BreakerTile({ tile, legs, style, onLayout, onPress }) {
         {circuit && (
           <>
             <BodyText kind="label">{circuit.label}</BodyText>
-            <QuietText kind="fine">{dotted(continued && "Second pole", ...subPanels)}</QuietText>
-            <StatusPill status={circuit.status} />
+            <QuietText kind="fine">
+              {dotted(continued && "Second pole", ...subPanels, notOnText(house, circuit, 1))}
+            </QuietText>
+            <StatusPill of={circuit} />
           </>
         )}
       </View>

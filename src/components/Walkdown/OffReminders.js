@@ -1,27 +1,31 @@
 import { useDispatch, useSelector } from "react-redux";
 
-import { useDatabase } from "../../context/DatabaseContext.js";
+import { useRecords } from "../../context/DatabaseContext.js";
 import { groupBy } from "../../rules/collections.js";
+import { describeHouse } from "../../rules/records/house.js";
 import { isReminder } from "../../rules/walkdown/breakersOff.js";
-import { maybeOffText, panelsText } from "../../rules/walkdown/walkdownText.js";
+import { maybeOffText, panelsText, withoutPowerText } from "../../rules/walkdown/walkdownText.js";
+import { importantNamesOn } from "../../rules/walkdown/warnings.js";
 import { breakersOff, selectBreakersOff } from "../../store/breakersOffSlice.js";
 import { selectDraft } from "../../store/walkdownSlice.js";
 import { Notice } from "../Common/Surfaces.js";
 import { useDialogs } from "../Common/useDialogs.js";
 
 function Reminder({ breakers, onResume }) {
-  const db = useDatabase();
   const dispatch = useDispatch();
   const { ask } = useDialogs();
   const [{ propertyId, propertyName }] = breakers;
-  const property = db.records.properties.get(propertyId);
+  const property = describeHouse(useRecords(), propertyId);
   // Resuming here would throw away a walkdown in another property.
   const isBusyElsewhere = useSelector(
     (state) => (selectDraft(state)?.propertyId ?? propertyId) !== propertyId,
   );
   const canResume = onResume && property && !isBusyElsewhere;
   const title = maybeOffText(breakers);
-  const where = `${panelsText(breakers)} at ${property?.name ?? propertyName}.`;
+  const important = withoutPowerText(importantNamesOn(property, breakers));
+  const where = [important, `${panelsText(breakers)} at ${property?.name ?? propertyName}.`]
+    .filter(Boolean)
+    .join(" ");
 
   async function settle() {
     const message = `${where} Whatever you switched off, switch back on.`;

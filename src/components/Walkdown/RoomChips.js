@@ -6,7 +6,7 @@ import { useAppearance } from "../../context/AppearanceContext.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { groupBy, sortBy } from "../../rules/collections.js";
-import { fixturesIn } from "../../rules/rooms/fixtures.js";
+import { fixturesIn, NO_ROOM } from "../../rules/rooms/fixtures.js";
 import {
   labelNames,
   likelyRoomsFirst,
@@ -14,7 +14,6 @@ import {
   roomNames,
 } from "../../rules/rooms/suggestions.js";
 import { dotted, findByName } from "../../rules/text/text.js";
-import { NO_ROOM } from "../../rules/walkdown/draft.js";
 import { fixturesAmong } from "../../rules/walkdown/result.js";
 import { saveRoom } from "../../services/rooms.js";
 import { walkdown } from "../../store/walkdownSlice.js";

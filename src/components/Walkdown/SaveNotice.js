@@ -1,12 +1,13 @@
 import { useDispatch, useSelector } from "react-redux";
 
 import { announce } from "../../device/screenReader";
-import { CONFLICT_ADVICE } from "../../rules/evidence/statusText.js";
+import { CONFLICT_ADVICE } from "../../rules/evidence/conflictText.js";
+import { statusLabel } from "../../rules/evidence/statusText.js";
 import { savedText } from "../../rules/walkdown/walkdownText.js";
 import { selectDraft } from "../../store/walkdownSlice.js";
 import { undoSave } from "../../store/walkdownThunks.js";
 import { Chip } from "../Common/Buttons.js";
-import { Notice } from "../Common/Surfaces.js";
+import { Notice, StatusNotice } from "../Common/Surfaces.js";
 import { useDialogs } from "../Common/useDialogs.js";
 
 const conflictNews = ({ reason, text }) =>
@@ -33,9 +34,13 @@ export function SaveNotice() {
         {savedText(receipt)}
       </Notice>
       {receipt.conflicts.map((conflict, index) => (
-        <Notice key={index} tone="bad" title="Conflict.">
+        <StatusNotice
+          key={index}
+          of={{ status: "conflict", ...conflict }}
+          title={`${statusLabel({ status: "conflict", ...conflict })}.`}
+        >
           {conflictNews(conflict)}
-        </Notice>
+        </StatusNotice>
       ))}
     </>
   );

@@ -4,7 +4,10 @@ import { useSelector } from "react-redux";
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { progressText } from "../../rules/evidence/statusText.js";
+import { fixtureAndRoom } from "../../rules/rooms/fixtures.js";
 import { dotted } from "../../rules/text/text.js";
+import { withoutPowerText } from "../../rules/walkdown/walkdownText.js";
+import { warningsFor } from "../../rules/walkdown/warnings.js";
 import { selectDraft } from "../../store/walkdownSlice.js";
 import { Icon } from "../Common/Icon.js";
 import { Page } from "../Common/Page.js";
@@ -18,8 +21,9 @@ export const whereText = ({ panel, amps }) => dotted(panel.name, panel.location,
 
 function OffBar({ circuit }) {
   const { sheet } = useAppearance();
+  const important = withoutPowerText(warningsFor(useHouse(), circuit).cut.map(fixtureAndRoom));
   return (
-    <View accessible style={sheet.offBar}>
+    <View accessible testID="off-bar" style={sheet.offBar}>
       <Icon name="power" tone="onFill" size={26} />
       <View style={sheet.grow}>
         <BodyText
@@ -29,6 +33,11 @@ function OffBar({ circuit }) {
         <BodyText kind="detail" tone="onFill">
           {whereText(circuit)}
         </BodyText>
+        {important && (
+          <BodyText kind="label" tone="onFill">
+            {important}
+          </BodyText>
+        )}
       </View>
     </View>
   );

@@ -4,31 +4,22 @@ import { useDispatch } from "react-redux";
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { isInConflict } from "../../rules/evidence/status.js";
-import { fixtureEvidenceText } from "../../rules/evidence/statusText.js";
-import { breakerName } from "../../rules/panel/circuitText.js";
-import { dotted } from "../../rules/text/text.js";
+import { answerText } from "../../rules/evidence/answerText.js";
 import { deleteFixture } from "../../services/fixtures.js";
 import { walkdown } from "../../store/walkdownSlice.js";
 import { SquareButton } from "../Common/Buttons.js";
-import { ImportantPill, StatusPill } from "../Common/Pills.js";
+import { ConflictPill, ImportantPill } from "../Common/Pills.js";
 import { TickRow } from "../Common/Rows.js";
 import { useDialogs } from "../Common/useDialogs.js";
 
-function linkText(house, fixture, circuit) {
-  if (!fixture.circuit) return "Breaker unknown";
-  return fixture.circuit === circuit ? "Linked here" : `On ${breakerName(house, fixture.circuit)}`;
-}
-
 /** A fixture to tick. One added by a slip of the thumb can be removed until it has any record. */
-export function SubjectRow({ fixture, circuit, draft }) {
+export function SubjectRow({ fixture, draft }) {
   const { sheet } = useAppearance();
   const db = useDatabase();
   const house = useHouse();
   const dispatch = useDispatch();
   const { attempt } = useDialogs();
   const { id, name, important } = fixture;
-  const conflicted = isInConflict(fixture, circuit) || isInConflict(fixture, fixture.circuit);
   const removable = draft.addedIds.includes(id) && fixture.observations.length === 0;
 
   const remove = () => {
@@ -41,9 +32,9 @@ export function SubjectRow({ fixture, circuit, draft }) {
       <View style={sheet.grow}>
         <TickRow
           title={name}
-          detail={dotted(linkText(house, fixture, circuit), fixtureEvidenceText(fixture, circuit))}
+          detail={answerText(house, fixture)}
           corner={important && <ImportantPill />}
-          pills={conflicted && <StatusPill status="conflict" />}
+          pills={fixture.conflict && <ConflictPill reason={fixture.conflict} />}
           ticked={draft.ticks.some(({ fixtureId }) => fixtureId === id)}
           onPress={() => dispatch(walkdown.tickToggled({ fixtureId: id }))}
         />

@@ -24,10 +24,17 @@ ALTER TABLE newCircuits RENAME TO circuits;
 CREATE INDEX circuitsByPanel ON circuits (panelId);
 `;
 
+const NEW_COLUMNS = `
+ALTER TABLE fixtures ADD COLUMN fedByBoth INTEGER NOT NULL DEFAULT 0 CHECK (fedByBoth IN (0, 1));
+`;
+
 export const VERSION_2 = {
   async upgradeDatabase(connection) {
-    await connection.execAsync(AMPS_MAY_BE_UNKNOWN);
+    await connection.execAsync(AMPS_MAY_BE_UNKNOWN + NEW_COLUMNS);
     await upgradeWalkdown(connection);
   },
-  upgradeBackup: (tables) => tables,
+  upgradeBackup: (tables) => ({
+    ...tables,
+    fixtures: tables.fixtures?.map((row) => ({ ...row, fedByBoth: false })),
+  }),
 };

@@ -1,36 +1,48 @@
 import { groupBy, unique } from "../collections.js";
-import { cuts, onOneFeed } from "../panel/feeders.js";
-import { lostPower, placeKey, stayedOn, subjectKey } from "./status.js";
+import { covers, deepest } from "../panel/feeders.js";
+import { fixtureAndRoom } from "../rooms/fixtures.js";
+import { findingOf, isOld, lostPower, placeKey, stayedOn, subjectKey } from "./observations.js";
 
 // A look is `{ key, kind, circuits, ... }`: an oddity that changes no status.
 
+/** The deepest breakers that claim a fixture, where they are not all on one feed. */
+function rivalsFor(fixture, lostOn) {
+  const own = fixture?.circuit;
+  const rivals = deepest(own ? [...lostOn, own] : lostOn);
+  const isSplitOutlet =
+    fixture?.fedByBoth && rivals.length === 2 && rivals.every((rival) => lostOn.includes(rival));
+  return rivals.length > 1 && !isSplitOutlet ? rivals : [];
+}
+
+/** At most one for a fixture. Where its results disagree, the conflict has said it all. */
 function fixtureLooks(fixtureId, observations, house) {
   const fixture = house.fixtureById.get(fixtureId);
   const own = fixture?.circuit;
-  const circuitsOf = (some) => unique(some.map((o) => house.circuitById.get(o.circuitId)));
-  const about = { fixtureId, name: fixture?.name ?? observations[0].subjectName, own };
-  const looks = [];
+  const findings = [...groupBy(observations, ({ circuitId }) => circuitId)];
+  const circuitsWhere = (finding) =>
+    findings
+      .filter(([, seen]) => findingOf(seen) === finding)
+      .map(([id]) => house.circuitById.get(id));
 
-  const lostOn = circuitsOf(observations.filter(lostPower));
-  const claims = own ? unique([...lostOn, own]) : lostOn;
-  const rivals = claims.filter((a) => claims.some((b) => !onOneFeed(a, b)));
-  if (rivals.length > 0) {
-    const seenOn = rivals.filter((circuit) => circuit !== own || lostOn.includes(own));
-    looks.push({
-      key: `two:${fixtureId}`,
-      kind: "two_breakers",
-      circuits: rivals,
-      seenOn,
-      ...about,
-    });
-  }
+  const lostOn = circuitsWhere("lost_power");
+  const rivals = rivalsFor(fixture, lostOn);
+  const claims = deepest(own ? [...lostOn, own] : lostOn);
+  const despite = circuitsWhere("still_on").filter((off) =>
+    claims.some((claim) => covers(off, claim)),
+  );
+  if (rivals.length + despite.length === 0) return [];
 
-  const despite = own ? circuitsOf(observations.filter(stayedOn)).filter((c) => cuts(c, own)) : [];
-  if (despite.length > 0) {
-    const circuits = unique([...despite, own]);
-    looks.push({ key: `on:${fixtureId}`, kind: "stayed_on", circuits, seenOn: despite, ...about });
-  }
-  return looks;
+  const contradicted = claims.filter((claim) => despite.some((off) => covers(off, claim)));
+  return {
+    key: `fixture:${fixtureId}`,
+    kind: "fixture",
+    circuits: unique([...rivals, ...despite, ...contradicted]),
+    fixtureId,
+    name: fixture ? fixtureAndRoom(fixture) : observations[0].subjectName,
+    own,
+    lostOn: deepest(lostOn),
+    despite,
+  };
 }
 
 function joinedRoomLooks(circuit, house) {
@@ -57,8 +69,9 @@ function joinedRoomLooks(circuit, house) {
 }
 
 function otherSlotLooks(circuit) {
-  const testedAs = unique(circuit.observations.filter(lostPower).map(({ slotName }) => slotName));
-  if (testedAs.length === 0 || testedAs.includes(circuit.slotName)) return [];
+  const losses = circuit.observations.filter(lostPower);
+  if (losses.length === 0 || !losses.every((loss) => isOld(loss, circuit))) return [];
+  const testedAs = unique(losses.map(({ slotName }) => slotName));
   return [{ key: `slot:${circuit.id}`, kind: "other_slot", circuits: [circuit], testedAs }];
 }
 

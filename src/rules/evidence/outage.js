@@ -1,42 +1,46 @@
 import { groupBy, sortBy, unique } from "../collections.js";
-import { withCircuitsBelow } from "../panel/feeders.js";
+import { covers, withCircuitsBelow } from "../panel/feeders.js";
 import { nameKey } from "../text/text.js";
-import { findingOf, lostPower, subjectKey } from "./status.js";
+import { atStake } from "./answers.js";
+import { lostPower, subjectKey } from "./observations.js";
+import { isRoom } from "./places.js";
+import { CONFLICT_NAMES } from "./statusText.js";
 
-const isImportant = (fixture) => Boolean(fixture?.important);
-
-/** Each room that the circuits have a path to, as `{ key, name, affected, conflicted }`. */
+/** Each room that the circuits have a path to, as `{ key, name, affected, conflict }`. */
 function roomsReached(house, circuits, fixtures) {
   const linkedRooms = new Set(fixtures.map(({ roomId }) => roomId));
   const paths = circuits
     .flatMap((circuit) => circuit.paths)
-    .filter(({ key }) => house.roomById.has(key) || house.deletedRoomById.has(key));
+    .filter(({ key }) => isRoom(house, key));
   const rooms = [...groupBy(paths, ({ key }) => key)].map(([key, own]) => ({
     key,
     name: own[0].name,
     affected: linkedRooms.has(key) || own.some(({ status }) => status === "observed"),
-    conflicted: own.some(({ status }) => status === "conflict"),
+    conflict: Object.keys(CONFLICT_NAMES).find((wanted) =>
+      own.some(({ reason }) => reason === wanted),
+    ),
   }));
   return sortBy(rooms, ({ name }) => nameKey(name));
 }
 
-/** Subjects that lost power on the circuits without being linked to any, important ones first. */
-function seenLosingPower(house, circuits, fixtures) {
-  const linked = new Set(fixtures.map(({ id }) => id));
+/** The latest loss of power of each area, and of each fixture that has since been deleted. */
+function otherSightings(house, circuits) {
   const losses = circuits
     .flatMap(({ observations }) => observations)
-    .filter((observation) => lostPower(observation) && !linked.has(observation.fixtureId));
-  const sightings = [...groupBy(losses, subjectKey)].map(([key, [observation]]) => ({
-    key,
-    observation,
-    fixture: house.fixtureById.get(observation.fixtureId),
-  }));
-  return sortBy(sightings, ({ fixture }) => Number(!isImportant(fixture)));
+    .filter(
+      (observation) => lostPower(observation) && !house.fixtureById.has(observation.fixtureId),
+    );
+  return [...groupBy(losses, subjectKey).values()].map(([latest]) => latest);
 }
 
-/** Whether the fixture lost power on its own breaker, and never stayed on there. */
-const isConfirmed = ({ observations, circuitId }) =>
-  findingOf(observations.filter((o) => o.circuitId === circuitId)) === "lost_power";
+/** The ordinary fixtures that are known only as far as a feeder above the `selected` circuits. */
+function somewhereOnTheirPanel(house, selected) {
+  const isAbove = (feeder) => selected.some((circuit) => covers(feeder, circuit));
+  const nearby = house.fixtures.filter(
+    ({ important, answer }) => !important && answer.cutBy.some(isAbove),
+  );
+  return atStake(nearby, selected).possible;
+}
 
 /**
  * What the records say about the `selected` circuits being off, their sub-panels included.
@@ -44,36 +48,29 @@ const isConfirmed = ({ observations, circuitId }) =>
  */
 export function traceOutage(house, selected) {
   const circuits = unique(selected.flatMap(withCircuitsBelow));
-  const fixtures = circuits.flatMap((circuit) => circuit.fixtures);
-  const rooms = roomsReached(house, circuits, fixtures);
-  const seen = seenLosingPower(house, circuits, fixtures);
-  const listed = new Set([...fixtures, ...seen.map(({ fixture }) => fixture)]);
+  const linked = circuits.flatMap((circuit) => circuit.fixtures);
+  const ordinary = new Set(linked.filter(({ important }) => !important));
+  const unlinked = unique(circuits.flatMap(({ alsoCuts }) => alsoCuts)).filter(
+    (fixture) => !fixture.important && !ordinary.has(fixture),
+  );
+  const rooms = roomsReached(house, circuits, linked);
+  const important = atStake(house.important, selected);
+  const sightings = otherSightings(house, circuits);
 
   return {
     subPanels: circuits.flatMap(({ feeds }) => feeds),
-    important: fixtures.filter(isImportant),
-    ordinary: fixtures.filter((fixture) => !isImportant(fixture)),
+    important,
+    ordinary: [...ordinary],
     rooms: rooms.filter(({ affected }) => affected),
-    seen,
-    disputedRooms: rooms.filter(({ affected, conflicted }) => conflicted && !affected),
-    unknown: house.important.filter((fixture) => !fixture.circuit && !listed.has(fixture)),
-    unconfirmed: house.fixtures.filter(
-      (fixture) =>
-        fixture.important && fixture.circuit && !listed.has(fixture) && !isConfirmed(fixture),
-    ),
+    alsoPossible: [...unlinked, ...somewhereOnTheirPanel(house, selected)],
+    sightings,
+    disputedRooms: rooms.filter(({ affected, conflict }) => conflict && !affected),
     unrecorded: circuits.filter(
       (circuit) =>
         circuit.fixtures.length === 0 &&
         !circuit.observations.some(lostPower) &&
         circuit.feeds.every((panel) => panel.circuits.length === 0),
     ),
-    isEmpty: fixtures.length + seen.length === 0,
+    isEmpty: ordinary.size + important.cut.length + unlinked.length + sightings.length === 0,
   };
 }
-
-/** The important fixtures that the trace neither lists as linked nor rules out. */
-export const importantInDoubt = ({ seen, unknown, unconfirmed }) => [
-  ...seen.map(({ fixture }) => fixture).filter(isImportant),
-  ...unknown,
-  ...unconfirmed,
-];

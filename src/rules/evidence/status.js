@@ -1,85 +1,48 @@
 import { groupBy, sortBy, unique } from "../collections.js";
+import { NO_ROOM } from "../rooms/fixtures.js";
 import { nameKey } from "../text/text.js";
+import { findConflicts } from "./conflicts.js";
+import { findingOf, placeKey } from "./observations.js";
+import { byCurrentPlace, isRoom, placeNameIn, placeOfFixture } from "./places.js";
 
-export const RESULTS = ["lost_power", "still_on", "not_sure"];
+export const WORST_FIRST = ["conflict", "unverified", "observed"];
 
-const WORST_FIRST = ["conflict", "unverified", "observed"];
-
-export const worstStatus = (statuses) =>
+const worstStatus = (statuses) =>
   WORST_FIRST.find((status) => statuses.includes(status)) ?? "unverified";
 
-export const lostPower = ({ result }) => result === "lost_power";
-
-export const stayedOn = ({ result }) => result === "still_on";
-
-const isDefinite = (observation) => lostPower(observation) || stayedOn(observation);
-
-const hasBothResults = (observations) =>
-  observations.some(lostPower) && observations.some(stayedOn);
-
-/** What an observation or a walkdown tick is about: a fixture, or an area by its name. */
-export const subjectKey = ({ fixtureId, areaText }) => fixtureId ?? `area:${nameKey(areaText)}`;
-
-export const placeKey = (observation) => observation.roomId ?? subjectKey(observation);
-
-export const newestFirst = (observations) =>
-  [...observations].sort((a, b) => b.observedAt - a.observedAt || (a.id < b.id ? -1 : 1));
-
-/** One word for some observations: disagree, lost_power, still_on, not_sure or never_tested. */
-export function findingOf(observations) {
-  if (hasBothResults(observations)) return "disagree";
-  return RESULTS.find((result) => observations.some((o) => o.result === result)) ?? "never_tested";
-}
-
-/**
- * A place's share of a shared-room conflict. A subject that disagrees with itself counts only to
- * oppose the others, so that retesting it does not end the conflict that they are in.
- */
-function sharedRoomSides(observations, disputed) {
-  const isUndisputed = (observation) => !disputed.has(subjectKey(observation));
-  const undisputed = observations.filter(isUndisputed);
-  const finding = findingOf(undisputed);
-  if (finding === "disagree") return undisputed;
-  if (!undisputed.some(isDefinite)) return [];
-  return observations.filter((o) => isUndisputed(o) || o.result !== finding);
-}
-
-function findConflicts(observations, byPlace) {
-  const conflicts = [];
-  const disputed = new Set();
-  for (const [subject, own] of groupBy(observations, subjectKey)) {
-    if (!hasBothResults(own)) continue;
-    disputed.add(subject);
-    conflicts.push({ key: `disagree:${subject}`, reason: "disagree", observations: own });
-  }
-  for (const [place, all] of byPlace) {
-    const sides = disputed.size > 0 ? sharedRoomSides(all, disputed) : all;
-    if (!hasBothResults(sides)) continue;
-    conflicts.push({ key: `shared:${place}`, reason: "shared_room", observations: sides });
-  }
-  return conflicts.map((conflict) => ({
-    ...conflict,
-    observations: conflict.observations.filter(isDefinite),
-  }));
-}
-
-function pathStatus(observations, conflictReason) {
+function pathStatus(observations, conflictReason, hasTestedFixture) {
   if (conflictReason) return { status: "conflict", reason: conflictReason };
   const finding = findingOf(observations);
-  return finding === "lost_power"
-    ? { status: "observed", reason: null }
-    : { status: "unverified", reason: finding };
+  if (finding === "lost_power") return { status: "observed", reason: null };
+  const isTestedElsewhere = finding === "never_tested" && hasTestedFixture;
+  return { status: "unverified", reason: isTestedElsewhere ? "moved_in" : finding };
+}
+
+const WORST_REASON_FIRST = [
+  "disagree",
+  "shared_room",
+  "never_tested",
+  "not_sure",
+  "moved_in",
+  "still_on",
+  null,
+];
+
+/** Fixtures without a room are judged one by one, and then drawn as one. */
+function joinRoomless(paths) {
+  const roomless = paths.filter(({ name }) => !name);
+  if (roomless.length === 0) return paths;
+  const [worst] = sortBy(roomless, ({ reason }) => WORST_REASON_FIRST.indexOf(reason));
+  return [...paths.filter(({ name }) => name), { ...worst, key: NO_ROOM, name: "No room" }];
 }
 
 /**
- * The one derivation of a circuit's paths, status and conflicts, from its observations and linked
- * fixtures. `placeNamed(key)` gives the name of a room (deleted or not) or fixture, if there is one.
- *
- * A path is `{ key, name, status, reason }`; a conflict is `{ key, reason, observations }`.
+ * The one derivation of a circuit's paths, status and conflicts, from its linked fixtures and
+ * these observations. A path is `{ key, name, status, reason }`.
  */
-export function circuitEvidence(observations, linkedFixtures, placeNamed) {
-  const byPlace = groupBy(observations, placeKey);
-  const conflicts = findConflicts(observations, byPlace);
+export function circuitEvidence(house, { fixtures }, observations) {
+  const conflicts = findConflicts(observations);
+  const byPlace = byCurrentPlace(house, observations, conflicts);
 
   const reasonByPlace = new Map();
   for (const { reason, observations: behind } of conflicts) {
@@ -89,45 +52,26 @@ export function circuitEvidence(observations, linkedFixtures, placeNamed) {
   }
 
   const tested = new Set(observations.map(({ fixtureId }) => fixtureId));
-  const linkedPlaces = linkedFixtures
-    .filter(({ id, roomId }) => roomId || !tested.has(id))
-    .map(({ id, roomId }) => roomId ?? id);
+  const isTestedHere = ({ id }) => tested.has(id);
+  const linked = groupBy(
+    fixtures.filter((fixture) => fixture.room || !isTestedHere(fixture)),
+    placeOfFixture,
+  );
 
-  const paths = unique([...byPlace.keys(), ...linkedPlaces]).map((key) => {
-    const filed = byPlace.get(key) ?? [];
-    const name = placeNamed(key) ?? filed.at(-1).subjectName;
-    return { key, name, ...pathStatus(filed, reasonByPlace.get(key)) };
+  const paths = unique([...byPlace.keys(), ...linked.keys()]).map((key) => {
+    const here = byPlace.get(key) ?? [];
+    const name = isRoom(house, key) ? placeNameIn(house, key) : here.at(-1)?.areaText;
+    return {
+      key,
+      name,
+      ...pathStatus(here, reasonByPlace.get(key), linked.get(key)?.some(isTestedHere)),
+    };
   });
 
   return {
-    paths: sortBy(paths, ({ name }) => nameKey(name)),
+    paths: sortBy(joinRoomless(paths), ({ name }) => nameKey(name)),
     status: worstStatus(paths.map(({ status }) => status)),
     conflicts,
-    testedFixtures: linkedFixtures.filter(({ id }) => tested.has(id)).length,
+    testedFixtures: fixtures.filter(isTestedHere).length,
   };
 }
-
-export const isTested = (circuit) => circuit.observations.length > 0;
-
-/** Unverified only because something stayed on, which more testing will not change. */
-const onlyStayedOn = ({ status, paths }) =>
-  status === "unverified" &&
-  paths.length > 0 &&
-  paths.every((path) => path.status === "observed" || path.reason === "still_on");
-
-const isUnresolved = (circuit) => circuit.status !== "observed" || circuit.fixtures.length === 0;
-
-/** The unresolved circuits, conflicts first and those that only stayed on last. */
-export const leftToDo = (circuits) =>
-  sortBy(circuits.filter(isUnresolved), (circuit) => {
-    if (circuit.status === "conflict") return 0;
-    return onlyStayedOn(circuit) ? 2 : 1;
-  });
-
-/** Whether one of a fixture's observations is behind a conflict on `circuit`. */
-export const isInConflict = (fixture, circuit) =>
-  Boolean(
-    circuit?.conflicts.some(({ observations }) =>
-      observations.some((o) => o.fixtureId === fixture.id),
-    ),
-  );

@@ -1,9 +1,12 @@
 import { unique } from "../collections.js";
-import { breakerName } from "../panel/circuitText.js";
-import { placeNameIn } from "../records/house.js";
+import { panelTitle } from "../panel/circuitText.js";
+import { isFeeder } from "../panel/feeders.js";
+import { fixtureAndRoom } from "../rooms/fixtures.js";
 import { dayText } from "../text/dates.js";
-import { capitalise, countOf, listOf } from "../text/text.js";
-import { findingOf, lostPower, newestFirst, placeKey, stayedOn } from "./status.js";
+import { capitalise, countOf, dotted, listOf } from "../text/text.js";
+import { isConfirmed } from "./answers.js";
+import { findingOf, isOld, lostPower, stayedOn } from "./observations.js";
+import { hasNothingLeft, isAccountedFor, isTested } from "./progress.js";
 
 export const STATUS_NAMES = {
   observed: "Observed",
@@ -26,6 +29,7 @@ const FINDING_WORDS = {
   still_on: "stayed on",
   not_sure: "not sure",
   never_tested: "never tested",
+  moved_in: "tested while it was in another room",
 };
 
 /** Why a path is unverified or in conflict; null when it is observed. */
@@ -34,14 +38,65 @@ export const pathReasonText = ({ reason }) =>
     ? "stayed on, so it may not be on this breaker"
     : (FINDING_WORDS[reason] ?? null);
 
-/** Why a circuit is unresolved. */
-export function unresolvedText({ paths, fixtures }) {
+/** "Conflict · shared room", for a circuit or a path. */
+export const statusLabel = ({ status, reason }) =>
+  dotted(STATUS_NAMES[status], reason === "shared_room" && FINDING_WORDS[reason]);
+
+/** "4 conflicts, 3 of them shared rooms" */
+export function conflictCountText({ conflicts, sharedRooms }) {
+  const count = countOf(conflicts, "conflict");
+  if (sharedRooms === 0) return count;
+  if (conflicts === 1) return dotted(count, "shared room");
+  if (sharedRooms === conflicts) return `${count}, all shared rooms`;
+  return `${count}, ${sharedRooms} of them ${sharedRooms === 1 ? "a shared room" : "shared rooms"}`;
+}
+
+/** "Not on it: Lamp (Den)", for a circuit that is Unverified only because that stayed on. */
+export function notOnText(house, circuit, limit = 3) {
+  if (circuit.reason !== "still_on") return null;
+  const names = circuit.observations
+    .filter((observation) => stayedOn(observation) && !isOld(observation, circuit))
+    .map(({ fixtureId, subjectName }) => {
+      const fixture = house.fixtureById.get(fixtureId);
+      return fixture ? !fixture.answer.doubt && fixtureAndRoom(fixture) : subjectName;
+    })
+    .filter(Boolean);
+  return names.length > 0 ? `Not on it: ${listOf(unique(names), limit)}` : null;
+}
+
+function whatIsLeft(circuit) {
+  const { paths, fixtures, looks, observations } = circuit;
+  const inDoubt = fixtures.some(({ answer }) => answer.doubt);
   const reasons = paths
-    .filter(({ reason }) => reason)
+    .filter(
+      ({ reason }) => reason && reason !== "shared_room" && (reason !== "still_on" || inDoubt),
+    )
     .map((path) => `${path.name}: ${pathReasonText(path)}`);
-  if (paths.length === 0) reasons.push("never tested");
-  if (fixtures.length === 0) reasons.push("no fixtures linked");
-  return capitalise(reasons.join("; "));
+  const unconfirmed = fixtures.filter((fixture) => !isConfirmed(fixture)).map(({ name }) => name);
+  return [
+    ...reasons,
+    reasons.length === 0 && unconfirmed.length > 0 && `not confirmed: ${listOf(unconfirmed, 3)}`,
+    paths.length === 0 && "never tested",
+    observations.length > 0 && !isTested(circuit) && "not tested in this slot",
+    isTested(circuit) && !isAccountedFor(circuit) && "nothing seen losing power yet",
+    looks.length > 0 && "needs a look",
+  ];
+}
+
+/** Why a circuit is unresolved, or what is left to do on it. */
+export function unresolvedText(circuit) {
+  const shared = circuit.paths
+    .filter(({ reason }) => reason === "shared_room")
+    .map(({ name }) => name);
+  const reasons = hasNothingLeft(circuit)
+    ? [shared.length > 0 && `shares ${listOf(shared)} with another breaker`]
+    : whatIsLeft(circuit);
+  if (circuit.fixtures.length === 0) {
+    reasons.push(
+      isFeeder(circuit) ? `feeds ${listOf(circuit.feeds.map(panelTitle))}` : "no fixtures linked",
+    );
+  }
+  return capitalise(reasons.filter(Boolean).join("; "));
 }
 
 /** What a fixture did while `circuit` was off: "lost power Jan 4", "never tested". */
@@ -56,89 +111,11 @@ export function fixtureEvidenceText(fixture, circuit) {
     : FINDING_WORDS[finding];
 }
 
-/** A fixture's breaker and its evidence there. Without a breaker, what was last seen anywhere. */
-export function fixtureSummary(house, fixture) {
-  if (fixture.circuit) {
-    const breaker = capitalise(breakerName(house, fixture.circuit));
-    return `${breaker} · ${fixtureEvidenceText(fixture, fixture.circuit)}`;
-  }
-  const history = newestFirst(fixture.observations);
-  const telling = history.find(lostPower) ?? history[0];
-  if (!telling) return "Breaker unknown · never tested";
-  const circuit = house.circuitById.get(telling.circuitId);
-  const evidence = fixtureEvidenceText(fixture, circuit);
-  return `Breaker unknown · ${evidence} with ${breakerName(house, circuit)} off`;
-}
-
-/** The subject as it was named then, and what has become of it: "Freezer (since moved to Basement)". */
-export function subjectText(house, observation) {
-  const { fixtureId, subjectName, roomId } = observation;
-  if (!fixtureId) return subjectName;
-  const fixture = house.fixtureById.get(fixtureId);
-  if (!fixture) return `${subjectName} (since deleted)`;
-  const changes = [
-    fixture.name !== subjectName && `renamed ${fixture.name}`,
-    fixture.room && fixture.roomId !== roomId && `moved to ${fixture.room.name}`,
-    !fixture.room && house.roomById.has(roomId) && "moved out of the room",
-  ].filter(Boolean);
-  return changes.length > 0 ? `${subjectName} (since ${changes.join(" and ")})` : subjectName;
-}
-
-/** The room that an observation is filed under, or null. */
-export function filedRoomText(house, { roomId, roomName }) {
-  if (!roomId) return null;
-  const name = placeNameIn(house, roomId);
-  if (house.deletedRoomById.has(roomId)) return `${roomName ?? name} (room since deleted)`;
-  return roomName && roomName !== name ? `${roomName} (now ${name})` : name;
-}
-
-export const testedAsText = (circuit, { slotName }) =>
-  slotName === circuit.slotName ? null : `tested as slot ${slotName}`;
-
-export const conflictPlaces = (house, { observations }) =>
-  listOf(unique(observations.map((o) => placeNameIn(house, placeKey(o)) ?? o.subjectName)));
-
-/** "Results disagree for Toaster", or "Toaster lost power; Ceiling light stayed on." */
-export function conflictText({ reason, observations }) {
-  if (reason === "disagree") return `Results disagree for ${observations[0].subjectName}`;
-  const names = (test) => listOf(unique(observations.filter(test).map((o) => o.subjectName)), 3);
-  return `${names(lostPower)} lost power; ${names(stayedOn)} stayed on.`;
-}
-
-export const CONFLICT_ADVICE = {
-  disagree:
-    "Ordinary causes include the wrong breaker being off, a split outlet, a wall switch or a battery backup. If it keeps happening, ask an electrician.",
-  shared_room: "A room often has more than one breaker. Treat everything in it as live.",
-};
-
 /** "Conflict (shared room)", for the status that a deletion would leave. */
 export const statusAndReason = ({ status, conflicts }) =>
   status === "conflict"
     ? `Conflict (${listOf(unique(conflicts.map(({ reason }) => FINDING_WORDS[reason])))})`
     : STATUS_NAMES[status];
-
-export function lookText(house, look) {
-  const breakers = (circuits) =>
-    listOf(
-      circuits.map((circuit) => breakerName(house, circuit)),
-      4,
-    );
-  const { name, own, seenOn } = look;
-  switch (look.kind) {
-    case "two_breakers":
-      return own && !seenOn.includes(own) && look.circuits.includes(own)
-        ? `${name} lost power on ${breakers(seenOn)}, but is linked to ${breakers([own])}.`
-        : `${name} lost power on ${breakers(seenOn)}.`;
-    case "stayed_on":
-      return seenOn.includes(own)
-        ? `${name} stayed on while its own ${breakers([own])} was off.`
-        : `${name} is linked to ${breakers([own])}, but stayed on while its feeder, ${breakers(seenOn)}, was off.`;
-    case "joined_room":
-      return `${look.lost.subjectName} lost power and ${look.stayed.subjectName} stayed on. They were recorded apart, but are now both in ${look.room.name}.`;
-    default:
-      return `Every loss of power here was tested as slot ${listOf(look.testedAs)}, and this is now ${breakers(look.circuits)}.`;
-  }
-}
 
 /** What goes with a deleted circuit, panel or property. */
 export const lossText = ({ observations, conflicts }) =>

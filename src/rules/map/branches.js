@@ -80,6 +80,7 @@ export function branch(breakers, { left, at, boxAt, columns, bottom }) {
         breakerKey: breaker.key,
         placeBoxKey: boxKeyOf(line.path.key),
         status: line.path.status,
+        reason: line.path.reason,
         from,
         to: endOf.has(line)
           ? { x: at(placeStart), y: endOf.get(line) }

@@ -1,18 +1,19 @@
-import { groupBy } from "../collections.js";
-import { worstStatus } from "../evidence/status.js";
+import { groupBy, sortBy } from "../collections.js";
+import { WORST_FIRST } from "../evidence/status.js";
 import { STATUS_NAMES } from "../evidence/statusText.js";
 import { listOf } from "../text/text.js";
 
-const NO_ROOM = "no room recorded";
+const NOWHERE = "no room recorded";
 
 /**
  * The lines that leave a circuit on the map, for the drawing and the Text view alike. A circuit
  * without paths gets one line, with a null `key`, that ends nowhere.
  */
 export const linesOf = ({ paths, status }) =>
-  paths.length > 0 ? paths : [{ key: null, name: NO_ROOM, status }];
+  paths.length > 0 ? paths : [{ key: null, name: NOWHERE, status }];
 
-const statusWord = ({ status }) => STATUS_NAMES[status].toLowerCase();
+const statusWord = ({ status, reason }) =>
+  `${STATUS_NAMES[status].toLowerCase()}${reason === "shared_room" ? " (shared room)" : ""}`;
 
 /** "Slot 7, Kitchen counters, 20 A → Kitchen: observed; Dining: conflict" */
 export function circuitPathsText(circuit) {
@@ -29,11 +30,10 @@ export function placePathsText(panel, placeKey) {
     circuit.paths.filter(({ key }) => key === placeKey).map((path) => ({ circuit, path })),
   );
   if (arriving.length === 0) return null;
-  const byStatus = groupBy(arriving, ({ path }) => path.status);
-  const worstFirst = [...byStatus.keys()].sort((a, b) => (worstStatus([a, b]) === a ? -1 : 1));
-  const starts = worstFirst.map((status) => {
-    const slots = byStatus.get(status).map(({ circuit }) => circuit.slotName);
-    return `${statusWord({ status })}: ${slots.length > 1 ? "slots" : "slot"} ${listOf(slots)}`;
+  const worstFirst = sortBy(arriving, ({ path }) => WORST_FIRST.indexOf(path.status));
+  const starts = [...groupBy(worstFirst, ({ path }) => statusWord(path))].map(([status, alike]) => {
+    const slots = alike.map(({ circuit }) => circuit.slotName);
+    return `${status}: ${slots.length > 1 ? "slots" : "slot"} ${listOf(slots)}`;
   });
   return `${arriving[0].path.name} ← ${starts.join("; ")}`;
 }

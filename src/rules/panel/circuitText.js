@@ -16,6 +16,15 @@ export const panelText = ({ location, serviceType, mainAmps }) =>
 export const breakerName = (house, { slotName, panel }) =>
   house.panels.length > 1 ? `breaker ${slotName} (${panel.name})` : `breaker ${slotName}`;
 
+/** "9", or "Main 9" where the house has several panels. */
+export const shortName = (house, { slotName, panel }) =>
+  house.panels.length > 1 ? `${panel.name} ${slotName}` : slotName;
+
+export const panelTitle = ({ name }) => (/panel/i.test(name) ? name : `${name} panel`);
+
+/** "Main panel · Basement": where to go. */
+export const panelPlace = (panel) => dotted(panelTitle(panel), panel.location);
+
 /** "Main 9 · Kitchen counters", for lists that span panels. */
 export const circuitTitle = ({ panel, slotName, label }) =>
   dotted(`${panel.name} ${slotName}`, label);

@@ -1,13 +1,29 @@
+import { sortBy, unique } from "../collections.js";
+
 // These take the circuits and panels of a described house.
 
-/** The breakers that a circuit's power passes through, nearest first. */
-export function feedersAbove(circuit) {
-  const feeders = [];
-  for (let feeder = circuit.panel.feeder; feeder; feeder = feeder.panel.feeder) {
-    feeders.push(feeder);
+/**
+ * Numbers the circuits depth first, so that those which one covers are the run from its `order` to
+ * its `lastBelow`. A loop with its own stack, since a chain of sub-panels may be long.
+ */
+export function orderByFeed(panels) {
+  const circuitsOf = (some) => some.flatMap(({ circuits }) => circuits).reverse();
+  const waiting = circuitsOf(panels.filter(({ feeder }) => !feeder));
+  const ordered = [];
+  while (waiting.length > 0) {
+    const circuit = waiting.pop();
+    circuit.order = circuit.lastBelow = ordered.push(circuit);
+    if (isFeeder(circuit)) waiting.push(...circuitsOf(circuit.feeds));
   }
-  return feeders;
+  for (const {
+    lastBelow,
+    panel: { feeder },
+  } of ordered.reverse()) {
+    if (feeder) feeder.lastBelow = Math.max(feeder.lastBelow, lastBelow);
+  }
 }
+
+export const isFeeder = ({ feeds }) => feeds.length > 0;
 
 /** The circuit itself and every circuit on the sub-panels below it. */
 export function withCircuitsBelow(circuit) {
@@ -18,7 +34,12 @@ export function withCircuitsBelow(circuit) {
   return circuits;
 }
 
-/** Whether switching `upper` off also cuts `lower`. */
-export const cuts = (upper, lower) => upper === lower || feedersAbove(lower).includes(upper);
+/** A breaker covers itself and everything in the panels that it feeds. */
+export const covers = (upper, lower) =>
+  upper.order <= lower.order && lower.order <= upper.lastBelow;
 
-export const onOneFeed = (a, b) => cuts(a, b) || cuts(b, a);
+export const inFeedOrder = (circuits) => sortBy(unique(circuits), ({ order }) => order);
+
+/** Those of `circuits` that cover none of the others. */
+export const deepest = (circuits) =>
+  inFeedOrder(circuits).filter((circuit, at, all) => !all[at + 1] || !covers(circuit, all[at + 1]));

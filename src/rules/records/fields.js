@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-import { RESULTS } from "../evidence/status.js";
+import { RESULTS } from "../evidence/observations.js";
 import { UNLABELLED } from "../panel/circuitText.js";
 import { HALVES } from "../panel/slots.js";
 import { SERVICE_TYPES } from "../panel/voltage.js";
@@ -90,6 +90,7 @@ export const fixtureFields = v.object({
   ),
   important: v.optional(v.boolean(), false),
   circuitId: link,
+  fedByBoth: v.optional(v.boolean(), false),
 });
 
 export const areaFields = v.object({ name: name(LIMITS.name, "Enter a name for the area.") });

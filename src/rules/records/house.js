@@ -1,9 +1,10 @@
-import { groupBy, indexById, sortBy } from "../collections.js";
+import { groupBy } from "../collections.js";
+import { answerOf } from "../evidence/answers.js";
 import { findLooks } from "../evidence/needsALook.js";
-import { circuitEvidence, isTested, newestFirst } from "../evidence/status.js";
+import { statusReason, tallyOf } from "../evidence/progress.js";
+import { circuitEvidence } from "../evidence/status.js";
 import { circuitLoad, panelTotals } from "../load/load.js";
-import { inSlotOrder, slotName } from "../panel/slots.js";
-import { nameKey } from "../text/text.js";
+import { linkRows } from "./links.js";
 
 // `records` holds one Map of rows by id per table. It is replaced on each commit and never
 // changed, so whatever is derived from it can be kept for as long as it lives.
@@ -28,85 +29,38 @@ function indexOf(records) {
   return derivedFrom.get(records);
 }
 
-function linkRows(index, property) {
-  const panels = sortBy(index.panelsOf(property.id), (row) => row.sortIndex).map((row) => {
-    const panel = { ...row };
-    panel.circuits = inSlotOrder(index.circuitsOf(row.id)).map((circuit) => ({
-      ...circuit,
-      panel,
-      slotName: slotName(circuit),
-      observations: newestFirst(index.observationsOf(circuit.id)),
-      fixtures: [],
-      feeds: [],
-      looks: [],
-    }));
-    return panel;
-  });
-  const circuits = panels.flatMap((panel) => panel.circuits);
-  const circuitById = indexById(circuits);
-  for (const panel of panels) {
-    panel.feeder = circuitById.get(panel.feederCircuitId) ?? null;
-    panel.feeder?.feeds.push(panel);
+function addAnswers(house, observationsByFixture) {
+  for (const fixture of house.fixtures) {
+    fixture.observations = observationsByFixture.get(fixture.id) ?? [];
+    fixture.answer = answerOf(fixture, house.circuitById);
+    for (const circuit of fixture.answer.cutBy) {
+      if (circuit !== fixture.circuit) circuit.alsoCuts.push(fixture);
+    }
   }
-
-  const rooms = sortBy(index.roomsOf(property.id), (row) => nameKey(row.name)).map((row) => ({
-    ...row,
-    fixtures: [],
-  }));
-  const roomById = indexById(rooms);
-  const fixtures = index.fixturesOf(property.id).map((row) => {
-    const room = roomById.get(row.roomId) ?? null;
-    const circuit = circuitById.get(row.circuitId) ?? null;
-    const fixture = { ...row, room, circuit, observations: [] };
-    room?.fixtures.push(fixture);
-    circuit?.fixtures.push(fixture);
-    return fixture;
-  });
-
-  const deletedRooms = index.deletedRoomsOf(property.id);
-  return {
-    ...property,
-    panels,
-    circuits,
-    rooms,
-    deletedRooms,
-    fixtures,
-    important: fixtures.filter(({ important }) => important),
-    panelById: indexById(panels),
-    circuitById,
-    roomById,
-    deletedRoomById: indexById(deletedRooms),
-    fixtureById: indexById(fixtures),
-  };
 }
 
-export const placeNameIn = (house, key) =>
-  (house.roomById.get(key) ?? house.deletedRoomById.get(key) ?? house.fixtureById.get(key))?.name;
-
-/** A circuit's evidence as it would read with these observations. */
-export const evidenceWith = (house, circuit, observations) =>
-  circuitEvidence(observations, circuit.fixtures, (key) => placeNameIn(house, key));
-
-const tallyOf = (circuits) => ({
-  circuits: circuits.length,
-  tested: circuits.filter(isTested).length,
-  conflicts: circuits.filter(({ status }) => status === "conflict").length,
-  observations: circuits.reduce((sum, { observations }) => sum + observations.length, 0),
-});
+function markFixturesInConflict(house, { reason, observations }) {
+  for (const { fixtureId } of observations) {
+    const fixture = house.fixtureById.get(fixtureId);
+    if (fixture && fixture.conflict !== "disagree") fixture.conflict = reason;
+  }
+}
 
 function addEvidence(house) {
-  for (const circuit of house.circuits) {
-    Object.assign(circuit, evidenceWith(house, circuit, circuit.observations));
-  }
   const byFixture = groupBy(
     house.circuits.flatMap(({ observations }) => observations),
     ({ fixtureId }) => fixtureId,
   );
-  for (const fixture of house.fixtures) fixture.observations = byFixture.get(fixture.id) ?? [];
+  addAnswers(house, byFixture);
 
   house.looks = findLooks(house, byFixture);
   for (const look of house.looks) for (const circuit of look.circuits) circuit.looks.push(look);
 
+  for (const circuit of house.circuits) {
+    Object.assign(circuit, circuitEvidence(house, circuit, circuit.observations));
+    circuit.reason = statusReason(circuit);
+    for (const conflict of circuit.conflicts) markFixturesInConflict(house, conflict);
+  }
   house.tally = tallyOf(house.circuits);
   for (const panel of house.panels) panel.tally = tallyOf(panel.circuits);
 }
@@ -121,8 +75,8 @@ function addLoads(house) {
 }
 
 /**
- * A property's rows linked to each other, with every derived value: the one source of statuses
- * and loads. Null when there is no such property. docs/architecture.md lists the fields.
+ * A property's rows linked to each other, with every derived value: the one source of statuses,
+ * answers and loads. Null when there is no such property. docs/architecture.md lists the fields.
  */
 export function describeHouse(records, propertyId) {
   const property = records.properties.get(propertyId);

@@ -18,3 +18,6 @@ export const tellApart = (subjects) =>
       ? fixtureAndRoom(subject)
       : subject.name,
   );
+
+/** Stands for a room's id among the fixtures that have none. */
+export const NO_ROOM = "none";

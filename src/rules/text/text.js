@@ -7,22 +7,17 @@ export const cleanText = (text) =>
 
 export const cleanLine = (text) => cleanText(text).replace(/\s+/g, " ");
 
-/** Two names are the same name when their keys are equal. */
-export const nameKey = (name) => name.trim().toLowerCase();
+/** Two names are the same name when their keys are equal. Phone keyboards type curly quotes. */
+export const nameKey = (name) =>
+  name.trim().toLowerCase().replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
 
 export const findByName = (items, name) => {
   const key = nameKey(name);
   return items.find((item) => nameKey(item.name) === key);
 };
 
-/** Ignores case, accents and the curly quotes that phone keyboards type. */
-export const searchKey = (text) =>
-  text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036F]/g, "")
-    .replace(/[‘’]/g, "'")
-    .replace(/[“”]/g, '"')
-    .toLowerCase();
+/** Ignores accents as well. */
+export const searchKey = (text) => nameKey(text.normalize("NFD").replace(/[\u0300-\u036F]/g, ""));
 
 export const capitalise = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
@@ -30,10 +25,12 @@ export const countOf = (count, singular, plural = `${singular}s`) =>
   `${count} ${count === 1 ? singular : plural}`;
 
 /** "A, B and C", or "A, B and 3 more" past the limit. */
-export function listOf(names, limit = Infinity) {
+export function listOf(names, limit = Infinity, joiner = "and") {
   const shown =
     names.length > limit ? [...names.slice(0, limit), `${names.length - limit} more`] : names;
-  return shown.length < 2 ? shown.join("") : `${shown.slice(0, -1).join(", ")} and ${shown.at(-1)}`;
+  return shown.length < 2
+    ? shown.join("")
+    : `${shown.slice(0, -1).join(", ")} ${joiner} ${shown.at(-1)}`;
 }
 
 export const dotted = (...parts) => parts.filter(Boolean).join(" · ");

@@ -21,7 +21,9 @@ export const breakerShape = v.object({
  */
 const state = v.fallback(v.picklist(["off", "asked", "found"]), "asked");
 
-const recordShape = v.array(v.object({ ...breakerShape.entries, state }));
+const importantNames = v.fallback(v.array(v.string()), () => []);
+
+const recordShape = v.array(v.object({ ...breakerShape.entries, state, importantNames }));
 
 export const readBreakersOff = (text) => readStoredJson(recordShape, text) ?? [];
 

@@ -1,11 +1,8 @@
 import * as v from "valibot";
 
-import { RESULTS } from "../evidence/status.js";
+import { RESULTS } from "../evidence/observations.js";
 import { readStoredJson } from "../records/storedJson.js";
 import { breakerShape } from "./breakersOff.js";
-
-/** `roomId` while the fixtures without a room are showing. */
-export const NO_ROOM = "none";
 
 export const NOTHING_ENTERED = { ticks: [], result: null, note: "", link: true };
 
@@ -33,6 +30,7 @@ const receiptShape = v.object({
   names: ids,
   relinked: links,
   linkedElsewhere: links,
+  markedBoth: ids,
   conflicts: list(v.object({ reason: v.string(), text: v.string() })),
   entered: v.object(entered),
 });

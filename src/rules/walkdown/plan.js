@@ -1,8 +1,9 @@
 import { sortBy, unique } from "../collections.js";
-import { isTested, lostPower, placeKey, stayedOn } from "../evidence/status.js";
+import { lostPower, placeKey } from "../evidence/observations.js";
+import { placeNameIn } from "../evidence/places.js";
+import { isTested } from "../evidence/progress.js";
 import { UNLABELLED } from "../panel/circuitText.js";
-import { feedersAbove, withCircuitsBelow } from "../panel/feeders.js";
-import { placeNameIn } from "../records/house.js";
+import { withCircuitsBelow } from "../panel/feeders.js";
 import { LIMITS } from "../records/limits.js";
 import { devicesFor, labelNames, roomNames } from "../rooms/suggestions.js";
 import { listOf, nameKey } from "../text/text.js";
@@ -28,37 +29,6 @@ export function nextToTest(house, draft, current) {
 export function breakerAfter(house, draft, current) {
   const next = nextToTest(house, draft, current);
   return next ? breakerOf(house, next) : null;
-}
-
-/** Important fixtures linked to, or seen losing power on, this circuit or one below it. */
-export function importantAtRisk(house, circuit) {
-  const reached = withCircuitsBelow(circuit).flatMap(({ fixtures, observations }) => [
-    ...fixtures,
-    ...observations.filter(lostPower).map(({ fixtureId }) => house.fixtureById.get(fixtureId)),
-  ]);
-  return unique(reached).filter((fixture) => fixture?.important);
-}
-
-const stayedOnOwnBreaker = ({ observations, circuitId }) =>
-  observations.some((observation) => observation.circuitId === circuitId && stayedOn(observation));
-
-/** Important fixtures that any breaker may cut: unlinked, or seen staying on despite their link. */
-export const importantUntraced = (house) =>
-  house.important.filter((fixture) => !fixture.circuit || stayedOnOwnBreaker(fixture));
-
-/** What to warn of before `circuit` is switched off. */
-export function warningsFor(house, draft, circuit) {
-  const atRisk = importantAtRisk(house, circuit);
-  const named = new Set(draft.warnedIds);
-  const unwarned = importantUntraced(house).filter(({ id }) => !named.has(id));
-  // One traced only as far as a feeder may be on any breaker below it.
-  const onFeeders = feedersAbove(circuit).flatMap(({ fixtures }) => fixtures);
-  const fixtures = unique([
-    ...atRisk,
-    ...onFeeders.filter(({ important }) => important),
-    ...unwarned,
-  ]);
-  return { atRisk, unknown: fixtures.slice(atRisk.length), fixtures };
 }
 
 /** The room to open for a circuit, where its fixtures or its label leave little doubt. */

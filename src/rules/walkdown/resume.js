@@ -1,6 +1,7 @@
 import { indexById } from "../collections.js";
+import { NO_ROOM } from "../rooms/fixtures.js";
 import { breakerOf, circuitAt } from "./breakersOff.js";
-import { newDraft, NO_ROOM, NOTHING_ENTERED, promptFor } from "./draft.js";
+import { newDraft, NOTHING_ENTERED, promptFor } from "./draft.js";
 
 const stillThere = (house, ticks) =>
   ticks.filter(({ fixtureId }) => !fixtureId || house.fixtureById.has(fixtureId));

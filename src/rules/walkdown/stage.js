@@ -1,6 +1,6 @@
-import { cuts } from "../panel/feeders.js";
+import { covers } from "../panel/feeders.js";
 import { circuitAt, isReminder, isSameBreaker } from "./breakersOff.js";
-import { warningsFor } from "./plan.js";
+import { mustWarn } from "./warnings.js";
 
 // A walk is `{ house, draft, off, foundOff }`: a draft with its property, the breakers there that
 // may be off by the user's hand, and those that were found off.
@@ -25,15 +25,14 @@ export const toSwitchOn = ({ off, draft: { next } }) =>
 export const foundOffAbove = ({ house, foundOff, circuit }) =>
   foundOff.filter((breaker) => {
     const found = circuitAt(house, breaker);
-    return found && cuts(found, circuit);
+    return found && covers(found, circuit);
   });
 
 function promptStage(walk) {
-  const { house, draft, off, circuit } = walk;
+  const { draft, off } = walk;
   if (!draft.next.told && toSwitchOn(walk).length < off.length) return "didYouSwitch";
   if (foundOffAbove(walk).length > 0) return "foundOff";
-  const { fixtures } = warningsFor(house, draft, circuit);
-  return fixtures.some(({ id }) => !draft.next.warnedIds.includes(id)) ? "warning" : "switchOff";
+  return mustWarn(walk) ? "warning" : "switchOff";
 }
 
 /** Which of the walkdown's pages a walk is on. Warnings come before any instruction to switch off. */

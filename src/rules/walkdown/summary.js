@@ -1,5 +1,6 @@
 import { unique } from "../collections.js";
-import { isTested, leftToDo, RESULTS } from "../evidence/status.js";
+import { RESULTS } from "../evidence/observations.js";
+import { isTested, leftToDo } from "../evidence/progress.js";
 import { RESULT_NAMES } from "../evidence/statusText.js";
 import { breakerName } from "../panel/circuitText.js";
 import { countOf, dotted, listOf } from "../text/text.js";
@@ -34,7 +35,7 @@ export function summaryLines(house, walk) {
       ? `${countOf(untested, "breaker")} still to test.`
       : "Every breaker has been tested.",
     unsettled > 0 &&
-      `${countOf(unsettled, "tested breaker is", "tested breakers are")} unresolved.`,
+      `${countOf(unsettled, "tested breaker has", "tested breakers have")} something left to do.`,
     foundOff.length > 0 &&
       `Found already off and left that way: ${listOf(foundOff.map((circuit) => breakerName(house, circuit)))}.`,
   ].filter(Boolean);

@@ -24,7 +24,7 @@ export function switchText(off, next) {
 
 /** "9 is back on" */
 export const backOnText = (off, next) =>
-  `${numbers(off, [...off, next])} ${off.length > 1 ? "are" : "is"} back on`;
+  `${numbers(off, next ? [...off, next] : off)} ${off.length > 1 ? "are" : "is"} back on`;
 
 export function unsureText(off) {
   const unsure = off.filter(isUnsure);
@@ -35,6 +35,9 @@ export function unsureText(off) {
 
 export const maybeOffText = (breakers) =>
   `${breakers.length > 1 ? "Breakers" : "Breaker"} ${numbers(breakers, breakers)} may still be off.`;
+
+export const withoutPowerText = (names) =>
+  names.length > 0 ? `${listOf(names)} may be without power.` : null;
 
 export const panelsText = (breakers) =>
   `Panel: ${listOf(unique(breakers.map(({ panelName }) => panelName)))}`;

@@ -12,7 +12,7 @@ import { useAppearance } from "../../context/AppearanceContext.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { useIsCramped } from "../../context/PaneContext.js";
-import { leftToDo } from "../../rules/evidence/status.js";
+import { hasNothingLeft, isUnresolved, leftToDo } from "../../rules/evidence/progress.js";
 import { unresolvedText } from "../../rules/evidence/statusText.js";
 import { countOf, dotted } from "../../rules/text/text.js";
 import { auditPartChosen, selectAuditPart } from "../../store/listsSlice.js";
@@ -25,9 +25,13 @@ const loadSection = (panel) => ({
   render: (circuit) => <LoadRow circuit={circuit} />,
 });
 
+const renderUnresolved = (circuit) => (
+  <CircuitRow circuit={circuit} detail={unresolvedText(circuit)} />
+);
+
 /** One shows at a time, so that what is left to do is not buried under every circuit's load. */
 function partsOf({ panels, circuits, looks }) {
-  const unresolved = leftToDo(circuits);
+  const unresolved = circuits.filter(isUnresolved);
   return {
     loads: { label: "Circuit loads", sections: panels.map(loadSection) },
     legs: {
@@ -40,9 +44,17 @@ function partsOf({ panels, circuits, looks }) {
       label: `Unresolved · ${unresolved.length}`,
       sections: [
         {
-          items: unresolved,
-          empty: "Every circuit has linked fixtures, and each of its rooms was seen losing power.",
-          render: (circuit) => <CircuitRow circuit={circuit} detail={unresolvedText(circuit)} />,
+          items: leftToDo(unresolved),
+          empty:
+            unresolved.length === 0 &&
+            "Every circuit has linked fixtures, and each of its rooms was seen losing power.",
+          render: renderUnresolved,
+        },
+        {
+          title: "Nothing left to do",
+          note: "These are tested, and more testing would not change how they read.",
+          items: unresolved.filter(hasNothingLeft),
+          render: renderUnresolved,
         },
       ],
     },

@@ -26,11 +26,11 @@ export function OutagePickerScreen() {
       title="Outage trace"
       subtitle="Which breakers would be off?"
       list={{
-        data: filterCircuits(house.circuits, query),
+        data: filterCircuits(house, house.circuits, query),
         renderItem: ({ item }) => (
           <TickRow
             title={circuitTitle(item)}
-            pills={<StatusPill status={item.status} />}
+            pills={<StatusPill of={item} />}
             ticked={circuitIds.includes(item.id)}
             onPress={() => setTickedIds(toggled(circuitIds, item.id))}
           />

@@ -2,16 +2,15 @@ import { CircuitRow } from "../../components/Cards/CircuitRow.js";
 import { FixtureRow } from "../../components/Cards/FixtureRow.js";
 import { DeletedRecord } from "../../components/Common/DeletedRecord.js";
 import { Page } from "../../components/Common/Page.js";
-import { ImportantPill, StatusPill } from "../../components/Common/Pills.js";
+import { ConflictPill } from "../../components/Common/Pills.js";
 import { ListRow } from "../../components/Common/Rows.js";
 import { sectionList } from "../../components/Common/sectionList.js";
 import { Notice } from "../../components/Common/Surfaces.js";
 import { QuietText } from "../../components/Common/Texts.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { importantInDoubt, traceOutage } from "../../rules/evidence/outage.js";
-import { isInConflict } from "../../rules/evidence/status.js";
-import { filedRoomText, fixtureSummary, subjectText } from "../../rules/evidence/statusText.js";
+import { filedRoomText, subjectText } from "../../rules/evidence/historyText.js";
+import { traceOutage } from "../../rules/evidence/outage.js";
 import { breakerName, circuitTitle } from "../../rules/panel/circuitText.js";
 import { dayText } from "../../rules/text/dates.js";
 import { countOf, dotted, listOf } from "../../rules/text/text.js";
@@ -19,17 +18,7 @@ import { PlanningBanner } from "./PlanningBanner.js";
 
 const NOTHING_RECORDED = "Nothing recorded for this circuit";
 
-function TracedFixture({ fixture }) {
-  return (
-    <FixtureRow
-      fixture={fixture}
-      detail={dotted(fixture.room?.name, fixtureSummary(useHouse(), fixture))}
-      conflicted={isInConflict(fixture, fixture.circuit)}
-    />
-  );
-}
-
-function Sighting({ observation, fixture }) {
+function Sighting({ observation }) {
   const house = useHouse();
   const openDetail = useOpenDetail();
   const { circuitId, observedAt } = observation;
@@ -41,52 +30,36 @@ function Sighting({ observation, fixture }) {
         filedRoomText(house, observation),
         `Lost power ${dayText(observedAt)} with ${breaker} off`,
       )}
-      pills={fixture?.important && <ImportantPill />}
       onPress={() => openDetail("CircuitDetail", { circuitId })}
     />
   );
 }
 
-const renderFixture = (fixture) => <TracedFixture fixture={fixture} />;
+const renderFixture = (fixture) => <FixtureRow fixture={fixture} />;
 
-const renderRoom = ({ name, conflicted }) => (
-  <ListRow icon="home" title={name} corner={conflicted && <StatusPill status="conflict" />} />
+const renderRoom = ({ name, conflict }) => (
+  <ListRow icon="home" title={name} corner={<ConflictPill reason={conflict} />} />
 );
 
-/** Named near the top, since their own sections may lie below a long list. */
-function doubtSection(trace) {
-  const names = importantInDoubt(trace).map(({ name }) => name);
-  return {
-    items: names.length > 0 ? [{ key: "doubt" }] : [],
-    render: () => (
-      <Notice tone="warn" title={`${countOf(names.length, "important fixture")} not ruled out:`}>
-        {`${listOf(names, 4)}. See below.`}
-      </Notice>
-    ),
-  };
+function renderPossible(item) {
+  if (item.answer) return renderFixture(item);
+  return item.result ? <Sighting observation={item} /> : renderRoom(item);
 }
 
 const sectionsOf = (trace) => [
-  { title: "Important fixtures", items: trace.important, render: renderFixture },
-  doubtSection(trace),
+  { title: "Important fixtures", items: trace.important.cut, render: renderFixture },
+  {
+    title: "Important, not ruled out",
+    note: "Nothing recorded shows that these keep their power.",
+    items: trace.important.possible,
+    render: renderFixture,
+  },
   { title: "Rooms affected", items: trace.rooms, render: renderRoom },
   { title: "Fixtures affected", items: trace.ordinary, render: renderFixture },
   {
     title: "May also lose power",
-    items: [...trace.seen, ...trace.disputedRooms],
-    render: (item) =>
-      item.observation ? (
-        <Sighting observation={item.observation} fixture={item.fixture} />
-      ) : (
-        renderRoom(item)
-      ),
-  },
-  { title: "Important, breaker unknown", items: trace.unknown, render: renderFixture },
-  {
-    title: "Important, breaker not confirmed",
-    note: "These are linked to other breakers, but no walkdown has confirmed that.",
-    items: trace.unconfirmed,
-    render: renderFixture,
+    items: [...trace.alsoPossible, ...trace.sightings, ...trace.disputedRooms],
+    render: renderPossible,
   },
   {
     title: "Could feed anything",

@@ -1,5 +1,3 @@
-import { View } from "react-native";
-
 import { ConflictCard } from "../../components/Cards/ConflictCard.js";
 import { FixtureRow } from "../../components/Cards/FixtureRow.js";
 import { CircuitLoadCard } from "../../components/Cards/LoadCards.js";
@@ -16,70 +14,91 @@ import { BodyText, QuietText } from "../../components/Common/Texts.js";
 import { LabelOffer } from "../../components/Walkdown/LabelOffer.js";
 import { useOffReminder } from "../../components/Walkdown/useOffReminder.js";
 import { useStartWalkdown } from "../../components/Walkdown/useStartWalkdown.js";
-import { useAppearance } from "../../context/AppearanceContext.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { isInConflict } from "../../rules/evidence/status.js";
-import {
-  fixtureEvidenceText,
-  pathReasonText,
-  STATUS_NAMES,
-} from "../../rules/evidence/statusText.js";
+import { hasNothingLeft } from "../../rules/evidence/progress.js";
+import { notOnText, pathReasonText, STATUS_NAMES } from "../../rules/evidence/statusText.js";
 import { legsText, ratingText } from "../../rules/panel/circuitText.js";
+import { isFeeder } from "../../rules/panel/feeders.js";
 import { countOf, dotted } from "../../rules/text/text.js";
 import { useDeleteCircuit } from "./useDeleteCircuit.js";
 
 function StatusCard({ circuit }) {
-  const { sheet } = useAppearance();
-  const { paths, status, fixtures, testedFixtures } = circuit;
+  const house = useHouse();
+  const { paths, fixtures, testedFixtures } = circuit;
   return (
-    <Card testID="circuit-status" title="Status" corner={<StatusPill status={status} />}>
+    <Card testID="circuit-status" title="Status" corner={<StatusPill of={circuit} />}>
       {paths.map((path) => (
-        <View key={path.key} accessible style={sheet.tightStack}>
-          <BodyText>{`${path.name}: ${STATUS_NAMES[path.status].toLowerCase()}${path.reason ? ` (${pathReasonText(path)})` : ""}`}</BodyText>
-        </View>
+        <BodyText
+          key={path.key}
+        >{`${path.name}: ${STATUS_NAMES[path.status].toLowerCase()}${path.reason ? ` (${pathReasonText(path)})` : ""}`}</BodyText>
       ))}
       <QuietText>
         {paths.length === 0 && "Nothing recorded yet. A walkdown shows what this breaker controls."}
       </QuietText>
       <QuietText>
-        {fixtures.length > 0 &&
-          `${testedFixtures} of ${countOf(fixtures.length, "fixture")} tested`}
+        {dotted(
+          fixtures.length > 0 &&
+            `${testedFixtures} of ${countOf(fixtures.length, "fixture")} tested`,
+          notOnText(house, circuit),
+          hasNothingLeft(circuit) && "Nothing left to do",
+        )}
       </QuietText>
     </Card>
   );
 }
 
-function Overview({ circuit, walk }) {
-  const { sheet } = useAppearance();
+function SubPanelLink({ panel }) {
   const openDetail = useOpenDetail();
   return (
-    <View style={sheet.stack}>
-      {walk && (
-        <WalkdownSummaryCard walk={walk}>
-          <Button label="See summary" onPress={() => openDetail("WalkdownSummary", { walk })} />
-        </WalkdownSummaryCard>
-      )}
-      <LabelOffer circuit={circuit} />
-      <StatusCard circuit={circuit} />
-      {circuit.feeds.map(({ id, name }) => (
-        <Notice
-          key={id}
-          icon="corner-right-down"
-          title="Feeds"
-          onPress={() => openDetail("Schedule", { panelId: id })}
-        >
-          {name}
-        </Notice>
-      ))}
-      <CircuitLoadCard circuit={circuit} />
-      {circuit.notes ? (
+    <Notice
+      icon="corner-right-down"
+      title="Feeds"
+      onPress={() => openDetail("Schedule", { panelId: panel.id })}
+    >
+      {panel.name}
+    </Notice>
+  );
+}
+
+const renderFixture = (fixture) => <FixtureRow fixture={fixture} />;
+
+/** What must be put right, then what the breaker feeds, and only then its evidence and figures. */
+function sectionsOf(circuit) {
+  const one = (render) => ({ items: [circuit], render });
+  const conflicts = (reason) => ({
+    items: circuit.conflicts.filter((conflict) => conflict.reason === reason),
+    render: (conflict) => <ConflictCard circuit={circuit} conflict={conflict} />,
+  });
+  return [
+    conflicts("disagree"),
+    { items: circuit.looks, render: (look) => <LookRow look={look} /> },
+    one(() => <StatusCard circuit={circuit} />),
+    { items: circuit.feeds, render: (panel) => <SubPanelLink panel={panel} /> },
+    {
+      title: "Fixtures",
+      items: circuit.fixtures,
+      empty: !isFeeder(circuit) && "No fixtures are linked yet.",
+      render: renderFixture,
+    },
+    { title: "Also seen losing power", items: circuit.alsoCuts, render: renderFixture },
+    conflicts("shared_room"),
+    one(() => <CircuitLoadCard circuit={circuit} />),
+    {
+      items: circuit.notes ? [circuit] : [],
+      render: () => (
         <Card title="Notes">
           <BodyText selectable>{circuit.notes}</BodyText>
         </Card>
-      ) : null}
-    </View>
-  );
+      ),
+    },
+    {
+      title: "History",
+      items: circuit.observations,
+      empty: "No observations yet.",
+      render: (observation) => <ObservationRow observation={observation} />,
+    },
+  ];
 }
 
 export function CircuitDetailScreen({ route }) {
@@ -92,33 +111,6 @@ export function CircuitDetailScreen({ route }) {
   if (!circuit) return <DeletedRecord />;
 
   const { panel } = circuit;
-  const list = sectionList([
-    {
-      items: circuit.conflicts,
-      render: (conflict) => <ConflictCard circuit={circuit} conflict={conflict} />,
-    },
-    { items: circuit.looks, render: (look) => <LookRow look={look} /> },
-    { items: [circuit], render: () => <Overview circuit={circuit} walk={walk} /> },
-    {
-      title: "Fixtures",
-      items: circuit.fixtures,
-      empty: "No fixtures are linked yet.",
-      render: (fixture) => (
-        <FixtureRow
-          fixture={fixture}
-          detail={dotted(fixture.room?.name, fixtureEvidenceText(fixture, circuit))}
-          conflicted={isInConflict(fixture, circuit)}
-        />
-      ),
-    },
-    {
-      title: "History",
-      items: circuit.observations,
-      empty: "No observations yet.",
-      render: (observation) => <ObservationRow observation={observation} />,
-    },
-  ]);
-
   return (
     <Page
       title={circuit.label}
@@ -136,7 +128,7 @@ export function CircuitDetailScreen({ route }) {
         },
         { label: "Delete circuit", icon: "trash-2", onPress: () => deleteCircuit(circuit) },
       ]}
-      list={{ ...list, initialNumToRender: 3 }}
+      list={sectionList(sectionsOf(circuit))}
       footer={
         <ButtonRow>
           <Button label="Link fixture" onPress={() => openDetail("LinkFixture", { circuitId })} />
@@ -145,6 +137,12 @@ export function CircuitDetailScreen({ route }) {
       }
     >
       {offReminder}
+      {walk && (
+        <WalkdownSummaryCard walk={walk}>
+          <Button label="See summary" onPress={() => openDetail("WalkdownSummary", { walk })} />
+        </WalkdownSummaryCard>
+      )}
+      <LabelOffer circuit={circuit} />
     </Page>
   );
 }

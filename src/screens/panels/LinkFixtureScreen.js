@@ -10,10 +10,11 @@ import { SearchBox } from "../../components/Forms/Inputs.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { sortBy, toggled } from "../../rules/collections.js";
-import { fixtureSummary } from "../../rules/evidence/statusText.js";
+import { answerText } from "../../rules/evidence/answerText.js";
 import { circuitTitle } from "../../rules/panel/circuitText.js";
 import { fixtureAndRoom } from "../../rules/rooms/fixtures.js";
-import { mentions } from "../../rules/rooms/suggestions.js";
+import { findFixtures } from "../../rules/search/fixtureSearch.js";
+import { wordsOf } from "../../rules/search/query.js";
 import { linkFixtures } from "../../services/fixtures.js";
 
 export function LinkFixtureScreen({ navigation, route }) {
@@ -26,8 +27,8 @@ export function LinkFixtureScreen({ navigation, route }) {
   const circuit = house.circuitById.get(circuitId);
   if (!circuit) return <DeletedRecord />;
 
-  const candidates = house.fixtures.filter(
-    (fixture) => fixture.circuit !== circuit && mentions(fixtureAndRoom(fixture), query.trim()),
+  const candidates = findFixtures(house, wordsOf(query)).filter(
+    (fixture) => fixture.circuit !== circuit,
   );
   const link = async () =>
     (await attempt(() => linkFixtures(db, tickedIds, circuitId))) &&
@@ -43,7 +44,7 @@ export function LinkFixtureScreen({ navigation, route }) {
         renderItem: ({ item }) => (
           <TickRow
             title={fixtureAndRoom(item)}
-            detail={fixtureSummary(house, item)}
+            detail={answerText(house, item)}
             ticked={tickedIds.includes(item.id)}
             onPress={() => setTickedIds(toggled(tickedIds, item.id))}
           />

@@ -1,12 +1,14 @@
 import { PanelCard } from "../../components/Cards/PanelCard.js";
 import { Button, ButtonRow } from "../../components/Common/Buttons.js";
-import { EmptyState, Notice } from "../../components/Common/Surfaces.js";
+import { EmptyState, StatusNotice } from "../../components/Common/Surfaces.js";
 import { TabPage } from "../../components/Common/TabPage.js";
 import { useOffReminder } from "../../components/Walkdown/useOffReminder.js";
 import { useStartWalkdown } from "../../components/Walkdown/useStartWalkdown.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
+import { conflictCountText } from "../../rules/evidence/statusText.js";
 import { countOf, dotted } from "../../rules/text/text.js";
+import { tallyStatus } from "../../styles/palettes.js";
 
 export function PanelListScreen() {
   const { panels, tally, looks } = useHouse();
@@ -14,9 +16,11 @@ export function PanelListScreen() {
   const startWalkdown = useStartWalkdown();
   const offReminder = useOffReminder();
   const toReview = dotted(
-    tally.conflicts > 0 && countOf(tally.conflicts, "conflict"),
+    tally.conflicts > 0 && conflictCountText(tally),
     looks.length > 0 && countOf(looks.length, "thing needs a look", "things need a look"),
   );
+  // Amber where only something that needs a look calls for attention.
+  const needsMore = looks.length > 0 && tally.conflicts === tally.sharedRooms;
   const canWalk = tally.circuits > 0;
 
   return (
@@ -48,13 +52,13 @@ export function PanelListScreen() {
     >
       {offReminder}
       {toReview ? (
-        <Notice
-          tone={tally.conflicts > 0 ? "bad" : "warn"}
+        <StatusNotice
+          of={needsMore ? { status: "unverified" } : tallyStatus(tally)}
           title="Review:"
           onPress={() => openDetail("Review")}
         >
           {toReview}
-        </Notice>
+        </StatusNotice>
       ) : null}
     </TabPage>
   );

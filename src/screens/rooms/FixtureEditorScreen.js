@@ -14,13 +14,13 @@ import { FormPage } from "../../components/Forms/FormPage.js";
 import { useRecordForm } from "../../components/Forms/useRecordForm.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { newestFirst } from "../../rules/evidence/status.js";
-import { fixtureSummary } from "../../rules/evidence/statusText.js";
+import { newestFirst } from "../../rules/evidence/observations.js";
 import { circuitTitle } from "../../rules/panel/circuitText.js";
 import { FIXTURE_KINDS } from "../../rules/rooms/fixtures.js";
 import { deviceDefaults, deviceNames } from "../../rules/rooms/suggestions.js";
 import { deleteFixture, saveFixture } from "../../services/fixtures.js";
-import { useAskRoomName } from "./useAskRoomName.js";
+import { FixtureAnswer } from "./FixtureAnswer.js";
+import { useAskRoomName } from "./useRoomActions.js";
 
 const NEW_ROOM = "new room";
 
@@ -30,8 +30,8 @@ const recordSections = (house, fixture) => [
     render: (look) => <LookRow look={look} />,
   },
   {
-    title: "Breaker",
-    items: fixture.circuit ? [fixture.circuit] : [],
+    title: fixture.answer.cutBy.length > 1 ? "Breakers" : "Breaker",
+    items: fixture.answer.cutBy,
     render: (circuit) => <CircuitRow circuit={circuit} />,
   },
   {
@@ -55,6 +55,7 @@ function FixtureForm({ navigation, house, fixture, preset }) {
       watts: asTyped(start.watts),
       important: start.important,
       circuitId: start.circuitId ?? "",
+      fedByBoth: Boolean(start.fedByBoth),
     },
     { isStored: Boolean(fixture) },
   );
@@ -92,10 +93,19 @@ function FixtureForm({ navigation, house, fixture, preset }) {
     <FormPage
       form={form}
       title={fixture?.name ?? "Add fixture"}
-      subtitle={fixture ? fixtureSummary(house, fixture) : house.name}
+      subtitle={fixture ? (fixture.room?.name ?? "No room") : house.name}
       list={fixture && sectionList(recordSections(house, fixture))}
       footer={<Button label="Save" kind="main" onPress={save} />}
     >
+      {fixture && <FixtureAnswer fixture={fixture} />}
+      {fixture?.answer.lostOn.length === 2 && (
+        <TickField
+          form={form}
+          name="fedByBoth"
+          title="Fed by both: a split outlet"
+          detail="Its two halves are on different breakers."
+        />
+      )}
       <TextField
         form={form}
         name="name"

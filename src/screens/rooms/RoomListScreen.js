@@ -2,35 +2,27 @@ import { View } from "react-native";
 
 import { FixtureRow } from "../../components/Cards/FixtureRow.js";
 import { Button, ButtonRow, SquareButton } from "../../components/Common/Buttons.js";
-import { EmptyState, Notice } from "../../components/Common/Surfaces.js";
+import { EmptyState, StatusNotice } from "../../components/Common/Surfaces.js";
 import { TabPage } from "../../components/Common/TabPage.js";
 import { Heading, QuietText } from "../../components/Common/Texts.js";
 import { useDialogs } from "../../components/Common/useDialogs.js";
 import { useAppearance } from "../../context/AppearanceContext.js";
-import { useDatabase } from "../../context/DatabaseContext.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { groupBy } from "../../rules/collections.js";
-import { fixtureSummary, pathReasonText } from "../../rules/evidence/statusText.js";
-import { breakerName } from "../../rules/panel/circuitText.js";
-import { fixturesIn } from "../../rules/rooms/fixtures.js";
-import { countOf, dotted } from "../../rules/text/text.js";
-import { deleteRoom } from "../../services/rooms.js";
-import { useAskRoomName } from "./useAskRoomName.js";
+import { pathReasonText } from "../../rules/evidence/statusText.js";
+import { shortName } from "../../rules/panel/circuitText.js";
+import { fixturesIn, NO_ROOM } from "../../rules/rooms/fixtures.js";
+import { countOf, dotted, listOf } from "../../rules/text/text.js";
+import { useAskRoomName, useDeleteRoom } from "./useRoomActions.js";
 
 function RoomHeading({ room, conflicts }) {
   const { sheet } = useAppearance();
-  const db = useDatabase();
   const house = useHouse();
   const openDetail = useOpenDetail();
   const askRoomName = useAskRoomName();
-  const { chooseFrom, confirmDelete } = useDialogs();
-
-  const deletion = {
-    title: `Delete ${room.name}?`,
-    message: `Its ${countOf(room.fixtures.length, "fixture")} and all observations are kept, without the room.`,
-    remove: () => deleteRoom(db, room.id),
-  };
+  const { chooseFrom } = useDialogs();
+  const deleteRoomAfterAsking = useDeleteRoom();
   const options = [
     {
       label: "Add fixture here",
@@ -38,7 +30,7 @@ function RoomHeading({ room, conflicts }) {
       onPress: () => openDetail("FixtureEditor", { roomId: room.id }),
     },
     { label: "Rename room", icon: "edit-2", onPress: () => askRoomName(room) },
-    { label: "Delete room", icon: "trash-2", onPress: () => confirmDelete(deletion) },
+    { label: "Delete room", icon: "trash-2", onPress: () => deleteRoomAfterAsking(room) },
   ];
 
   return (
@@ -56,15 +48,19 @@ function RoomHeading({ room, conflicts }) {
           />
         )}
       </View>
-      {conflicts.map(({ circuit, path }) => (
-        <Notice
-          key={circuit.id}
-          tone="bad"
+      {[...groupBy(conflicts, ({ path }) => path.reason)].map(([reason, alike]) => (
+        <StatusNotice
+          key={reason}
+          of={alike[0].path}
           title="Conflict"
-          onPress={() => openDetail("CircuitDetail", { circuitId: circuit.id })}
+          onPress={() =>
+            alike.length > 1
+              ? openDetail("Review")
+              : openDetail("CircuitDetail", { circuitId: alike[0].circuit.id })
+          }
         >
-          {`on ${breakerName(house, circuit)}: ${pathReasonText(path)}`}
-        </Notice>
+          {`on ${alike.length > 1 ? "breakers" : "breaker"} ${listOf(alike.map(({ circuit }) => shortName(house, circuit)))}: ${pathReasonText({ reason })}`}
+        </StatusNotice>
       ))}
     </View>
   );
@@ -79,7 +75,7 @@ function roomRows(house) {
   const rooms =
     roomless.length > 0 ? [...house.rooms, { name: "No room", fixtures: roomless }] : house.rooms;
   return rooms.flatMap((room) => [
-    { key: `room:${room.id}`, heading: { room, conflicts: byRoom.get(room.id) ?? [] } },
+    { key: `room:${room.id}`, heading: { room, conflicts: byRoom.get(room.id ?? NO_ROOM) ?? [] } },
     ...room.fixtures,
   ]);
 }
@@ -92,11 +88,7 @@ export function RoomListScreen() {
     item.heading ? (
       <RoomHeading {...item.heading} />
     ) : (
-      <FixtureRow
-        fixture={item}
-        detail={fixtureSummary(house, item)}
-        conflicted={item.circuit?.status === "conflict"}
-      />
+      <FixtureRow fixture={item} withRoom={false} />
     );
 
   return (

@@ -1,7 +1,8 @@
-import { memo } from "react";
+import { memo, useRef } from "react";
 import { View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
+import { AnswerCard, BreakerCard } from "../../components/Cards/AnswerCard.js";
 import { CircuitRow } from "../../components/Cards/CircuitRow.js";
 import { FixtureRow } from "../../components/Cards/FixtureRow.js";
 import { sectionList } from "../../components/Common/sectionList.js";
@@ -10,71 +11,107 @@ import { TabPage } from "../../components/Common/TabPage.js";
 import { BodyText } from "../../components/Common/Texts.js";
 import { SearchBox } from "../../components/Forms/Inputs.js";
 import { useAppearance } from "../../context/AppearanceContext.js";
+import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { sumOf } from "../../rules/collections.js";
-import { fixtureSummary } from "../../rules/evidence/statusText.js";
-import { matchLines, searchProperty } from "../../rules/search/propertySearch.js";
-import { countOf, dotted } from "../../rules/text/text.js";
+import { matchLines } from "../../rules/search/circuitSearch.js";
+import { searchProperty } from "../../rules/search/propertySearch.js";
+import { countOf } from "../../rules/text/text.js";
 import { searchTyped, selectSearchText } from "../../store/listsSlice.js";
+import { BreakerGroup } from "./BreakerGroup.js";
 
 // Most keystrokes leave most rows as they were.
-const Hit = memo(function Hit({ circuit, matched }) {
+const CircuitHit = memo(function CircuitHit({ circuit, matched }) {
   return (
     <CircuitRow circuit={circuit}>
-      <BodyText kind="detail">{matched}</BodyText>
+      {matched ? <BodyText kind="detail">{matched}</BodyText> : null}
     </CircuitRow>
   );
 });
 
-const renderHit = (hit) => <Hit circuit={hit.circuit} matched={matchLines(hit).join("\n")} />;
+const FixtureHit = memo(FixtureRow);
+
+function sectionsOf(house, found, openDetail) {
+  const { words, numbered, rooms, fixtures, panels, stayedOn } = found;
+  const matched = (circuit) => matchLines(house, circuit, words).join("\n");
+  const breakerCard = (circuit, grounds) => (
+    <BreakerCard
+      circuit={circuit}
+      grounds={grounds}
+      onPress={() => openDetail("CircuitDetail", { circuitId: circuit.id })}
+    />
+  );
+  const circuitRow = (circuit) => <CircuitHit circuit={circuit} matched={matched(circuit)} />;
+
+  // Whatever comes first is the answer, and is set large.
+  const lead = numbered[0] ?? rooms[0] ?? fixtures[0] ?? panels[0]?.circuits[0];
+  return [
+    { items: numbered, render: (circuit) => breakerCard(circuit) },
+    ...rooms.map(({ room, groups }) => ({
+      title: room.name,
+      items: groups.map((group) => ({ id: group.circuit?.id ?? "unknown", ...group })),
+      render: ({ circuit, fixtures: own }) => <BreakerGroup circuit={circuit} fixtures={own} />,
+    })),
+    {
+      title: lead !== fixtures[0] && (rooms.length > 0 ? "In other rooms" : "Fixtures"),
+      items: fixtures,
+      render: (fixture) =>
+        fixture === lead ? (
+          <AnswerCard
+            fixture={fixture}
+            onPress={() => openDetail("FixtureEditor", { fixtureId: fixture.id })}
+          />
+        ) : (
+          <FixtureHit fixture={fixture} />
+        ),
+    },
+    ...panels.map(({ panel, circuits }) => ({
+      title: panel.name,
+      items: circuits,
+      render: (circuit) =>
+        circuit === lead ? breakerCard(circuit, matched(circuit)) : circuitRow(circuit),
+    })),
+    { title: "Stayed on with these off", items: stayedOn, render: circuitRow },
+  ];
+}
 
 export function SearchScreen() {
   const { sheet } = useAppearance();
   const house = useHouse();
   const dispatch = useDispatch();
+  const openDetail = useOpenDetail();
+  const results = useRef(null);
   const text = useSelector((state) => selectSearchText(state, house.id));
-  const { query, panels, unlinked } = searchProperty(house, text);
-  const count = sumOf(panels, ({ hits }) => hits.length) + unlinked.length;
+  const found = searchProperty(house, text);
+  const query = found.words.length > 0;
 
-  const list = sectionList([
-    ...panels.map(({ panel, hits }) => ({ title: panel.name, items: hits, render: renderHit })),
-    {
-      title: "Breaker unknown",
-      items: unlinked,
-      render: (fixture) => (
-        <FixtureRow
-          fixture={fixture}
-          detail={dotted(fixture.room?.name, fixtureSummary(house, fixture))}
-        />
-      ),
-    },
-  ]);
+  function search(typed) {
+    results.current?.scrollToOffset({ offset: 0, animated: false });
+    dispatch(searchTyped({ propertyId: house.id, text: typed }));
+  }
+
   const nothing = (
     <EmptyState
       icon="search"
       title={query ? "Nothing recorded matches" : "Find a breaker"}
       text={
         query
-          ? "Try fewer letters, or another name for it."
-          : "Type a label, room, fixture, slot number or words from a note."
+          ? "Try fewer words, or another name for it."
+          : "Ask as you would aloud: “hall light”, “kitchen” or “breaker 7”."
       }
     />
   );
 
   return (
     <TabPage
-      subtitle={query ? countOf(count, "result") : "Search"}
+      subtitle={query ? countOf(found.count, "result") : "Search"}
       pinned={
         <View style={sheet.underHeader}>
-          <SearchBox
-            label="Search this property"
-            value={text}
-            onChangeText={(typed) => dispatch(searchTyped({ propertyId: house.id, text: typed }))}
-          />
+          <SearchBox label="Search this property" value={text} onChangeText={search} />
         </View>
       }
       list={{
-        ...list,
+        ...sectionList(sectionsOf(house, found, openDetail)),
+        ref: results,
         ListEmptyComponent: nothing,
         // A keystroke may redraw every row that is mounted.
         initialNumToRender: 6,

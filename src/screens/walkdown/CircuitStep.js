@@ -10,7 +10,7 @@ import { SearchBox } from "../../components/Forms/Inputs.js";
 import { OffReminders } from "../../components/Walkdown/OffReminders.js";
 import { StepPage } from "../../components/Walkdown/StepPage.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
-import { isTested } from "../../rules/evidence/status.js";
+import { isTested } from "../../rules/evidence/progress.js";
 import { filterCircuits } from "../../rules/search/circuitSearch.js";
 import { nextToTest, withoutPower } from "../../rules/walkdown/plan.js";
 import { chooseBreaker } from "../../store/walkdownThunks.js";
@@ -50,7 +50,7 @@ export function CircuitStep({ walk: { house, draft }, menu }) {
       title="Which breaker?"
       menu={menu}
       list={{
-        data: filterCircuits(ordered, query),
+        data: filterCircuits(house, ordered, query),
         renderItem: ({ item }) => (
           <CircuitRow
             circuit={item}

@@ -8,8 +8,7 @@ import { RoomChips } from "../../components/Walkdown/RoomChips.js";
 import { SaveNotice } from "../../components/Walkdown/SaveNotice.js";
 import { StepPage } from "../../components/Walkdown/StepPage.js";
 import { SubjectRow } from "../../components/Walkdown/SubjectRow.js";
-import { UnknownImportantLine } from "../../components/Walkdown/UnknownImportantLine.js";
-import { subjectKey } from "../../rules/evidence/status.js";
+import { subjectKey } from "../../rules/evidence/observations.js";
 import { fixturesIn } from "../../rules/rooms/fixtures.js";
 import { ALREADY_OFF, nextBreakerText } from "../../rules/walkdown/walkdownText.js";
 import { walkdown } from "../../store/walkdownSlice.js";
@@ -73,7 +72,6 @@ export function FixtureStep({ walk, menu }) {
       }
     >
       <SaveNotice />
-      <UnknownImportantLine />
       <RoomChips circuit={circuit} draft={draft} />
       {linked.length > 1 && (
         <TickRow

@@ -6,8 +6,9 @@ import { BodyText } from "../../components/Common/Texts.js";
 import { useDialogs } from "../../components/Common/useDialogs.js";
 import { SaveNotice } from "../../components/Walkdown/SaveNotice.js";
 import { StepPage } from "../../components/Walkdown/StepPage.js";
-import { breakerName } from "../../rules/panel/circuitText.js";
+import { breakerName, shortName } from "../../rules/panel/circuitText.js";
 import { fixtureAndRoom } from "../../rules/rooms/fixtures.js";
+import { mayBeSplit } from "../../rules/walkdown/result.js";
 import { answerRelink } from "../../store/walkdownThunks.js";
 
 /** Keep or Move, for a fixture that lost power while linked to another breaker. */
@@ -19,23 +20,40 @@ export function RelinkPrompt({ walk: { house, draft } }) {
   const here = house.circuitById.get(receipt.circuitId);
   const there = house.circuitById.get(from);
 
-  const answer = (moved) => attempt(() => dispatch(answerRelink(moved)));
+  const fixture = house.fixtureById.get(id);
+  const isSplit = mayBeSplit(fixture, here);
+  const nameOf = (circuit) =>
+    here.panel === there.panel ? circuit.slotName : shortName(house, circuit);
+  const answer = (choice) => () => attempt(() => dispatch(answerRelink(choice)));
 
   return (
     <StepPage
       title="Keep or move?"
       footer={
-        <ButtonRow>
-          <Button label={`Keep on ${there.slotName}`} onPress={() => answer(false)} />
-          <Button label={`Move to ${here.slotName}`} kind="main" onPress={() => answer(true)} />
-        </ButtonRow>
+        <>
+          {isSplit && <Button label="Both: a split outlet" kind="main" onPress={answer("both")} />}
+          <ButtonRow>
+            <Button label={`Keep on ${nameOf(there)}`} onPress={answer("keep")} />
+            <Button
+              label={`Move to ${nameOf(here)}`}
+              kind={isSplit ? "plain" : "main"}
+              onPress={answer("move")}
+            />
+          </ButtonRow>
+        </>
       }
     >
-      <SaveNotice />
-      <Card title={fixtureAndRoom(house.fixtureById.get(id))}>
+      <Card title={fixtureAndRoom(fixture)}>
         <BodyText>{`It lost power with ${breakerName(house, here)} off, but it is linked to ${breakerName(house, there)}.`}</BodyText>
+        {isSplit && (
+          <BodyText>
+            It lost power there too. The two halves of an outlet can be on different breakers.
+            Whichever you choose, it names both until you delete one of those observations.
+          </BodyText>
+        )}
         <BodyText tone="quiet">Your observation stays on record either way.</BodyText>
       </Card>
+      <SaveNotice />
     </StepPage>
   );
 }

@@ -12,10 +12,9 @@ import { BodyText } from "../../components/Common/Texts.js";
 import { TextBox } from "../../components/Forms/Inputs.js";
 import { announceSave } from "../../components/Walkdown/SaveNotice.js";
 import { StepPage } from "../../components/Walkdown/StepPage.js";
-import { UnknownImportantLine } from "../../components/Walkdown/UnknownImportantLine.js";
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { hapticTick } from "../../device/haptics";
-import { RESULTS } from "../../rules/evidence/status.js";
+import { RESULTS } from "../../rules/evidence/observations.js";
 import { RESULT_NAMES } from "../../rules/evidence/statusText.js";
 import { tellApart } from "../../rules/rooms/fixtures.js";
 import { listOf } from "../../rules/text/text.js";
@@ -111,7 +110,6 @@ export function ResultStep({ walk, menu }) {
         error={failure?.fields?.note}
         onChangeText={(note) => dispatch(walkdown.noteTyped(note))}
       />
-      <UnknownImportantLine />
     </StepPage>
   );
 }

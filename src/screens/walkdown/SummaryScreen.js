@@ -8,7 +8,7 @@ import { sectionList } from "../../components/Common/sectionList.js";
 import { LabelOffer } from "../../components/Walkdown/LabelOffer.js";
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { leftToDo } from "../../rules/evidence/status.js";
+import { leftToDo } from "../../rules/evidence/progress.js";
 import { unresolvedText } from "../../rules/evidence/statusText.js";
 import { circuitsWalked, learnedText } from "../../rules/walkdown/summary.js";
 

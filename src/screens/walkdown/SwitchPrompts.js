@@ -4,10 +4,11 @@ import { Button, ButtonRow } from "../../components/Common/Buttons.js";
 import { ListRow } from "../../components/Common/Rows.js";
 import { Banner, Card, Notice } from "../../components/Common/Surfaces.js";
 import { BodyText, QuietText } from "../../components/Common/Texts.js";
+import { ImportantNames } from "../../components/Walkdown/ImportantNames.js";
 import { SaveNotice } from "../../components/Walkdown/SaveNotice.js";
 import { StepPage, whereText } from "../../components/Walkdown/StepPage.js";
-import { UnknownImportantLine } from "../../components/Walkdown/UnknownImportantLine.js";
 import { useHouse } from "../../context/HouseContext.js";
+import { useIsCramped } from "../../context/PaneContext.js";
 import { breakerName } from "../../rules/panel/circuitText.js";
 import { capitalise, countOf, dotted, listOf } from "../../rules/text/text.js";
 import { circuitAt, isUnsure } from "../../rules/walkdown/breakersOff.js";
@@ -17,7 +18,9 @@ import {
   backOnText,
   switchText,
   unsureText,
+  withoutPowerText,
 } from "../../rules/walkdown/walkdownText.js";
+import { importantNamesOn } from "../../rules/walkdown/warnings.js";
 import {
   confirmBackOn,
   confirmOff,
@@ -57,10 +60,24 @@ function Handles({ off, next }) {
   );
 }
 
+function LeftWithoutPower({ off }) {
+  const text = withoutPowerText(importantNamesOn(useHouse(), off));
+  return (
+    text && (
+      <Notice
+        tone="warn"
+        icon="heart"
+        title={text}
+      >{`That lasts until ${backOnText(off)}.`}</Notice>
+    )
+  );
+}
+
 function Instruction({ off, next }) {
   return (
     <>
       <Banner title={switchText(off, next)} text={unsureText(off)} />
+      <LeftWithoutPower off={off} />
       <SaveNotice />
       <Handles off={off} next={next} />
     </>
@@ -70,9 +87,12 @@ function Instruction({ off, next }) {
 export function SwitchOffPrompt({ walk }) {
   const dispatch = useDispatch();
   const { slotName } = walk.circuit;
+  // With large text the names fill the page, and the instruction below them must not be missed.
+  const isLong = useIsCramped();
   return (
     <StepPage
       title="At the panel"
+      readFirst={isLong}
       footer={
         <>
           <Button label={ALREADY_OFF} onPress={() => dispatch(findAlreadyOff())} />
@@ -87,8 +107,8 @@ export function SwitchOffPrompt({ walk }) {
         </>
       }
     >
+      <ImportantNames circuit={walk.circuit} />
       <Instruction off={toSwitchOn(walk)} next={walk.draft.next.breaker} />
-      <UnknownImportantLine />
       <QuietText>{`If ${slotName} is already off, tripped or tagged, someone may have had a reason. Leave it as it is.`}</QuietText>
     </StepPage>
   );
@@ -121,6 +141,7 @@ export function DidYouSwitchPrompt({ walk }) {
             : "You were asked to earlier."
         }
       />
+      <LeftWithoutPower off={walk.off} />
       <Handles off={others} next={breaker} />
     </StepPage>
   );

@@ -3,31 +3,21 @@ import { useDispatch } from "react-redux";
 import { Button } from "../../components/Common/Buttons.js";
 import { Card, Notice } from "../../components/Common/Surfaces.js";
 import { BodyText, QuietText } from "../../components/Common/Texts.js";
+import { ImportantNames } from "../../components/Walkdown/ImportantNames.js";
 import { SaveNotice } from "../../components/Walkdown/SaveNotice.js";
 import { StepPage } from "../../components/Walkdown/StepPage.js";
 import { circuitTitle } from "../../rules/panel/circuitText.js";
-import { fixtureAndRoom } from "../../rules/rooms/fixtures.js";
-import { warningsFor } from "../../rules/walkdown/plan.js";
-import { maybeOffText } from "../../rules/walkdown/walkdownText.js";
+import { maybeOffText, withoutPowerText } from "../../rules/walkdown/walkdownText.js";
+import { importantNamesOn, warningsFor } from "../../rules/walkdown/warnings.js";
 import { goAhead, moveOn } from "../../store/walkdownThunks.js";
 
-function Names({ lead, fixtures }) {
-  return fixtures.length > 0 ? (
-    <>
-      <BodyText>{lead}</BodyText>
-      {fixtures.map((fixture) => (
-        <Notice key={fixture.id} tone="bad" icon="heart" title={fixtureAndRoom(fixture)} />
-      ))}
-    </>
-  ) : null;
-}
-
-export function WarningPrompt({ walk: { house, draft, circuit, off } }) {
+export function WarningPrompt({ walk: { house, circuit, off } }) {
   const dispatch = useDispatch();
-  const { atRisk, unknown } = warningsFor(house, draft, circuit);
+  const verb = warningsFor(house, circuit).cut.length > 0 ? "cuts" : "may cut";
   return (
     <StepPage
       title="Check first"
+      readFirst
       footer={
         <>
           <Button label="Skip this breaker" onPress={() => dispatch(moveOn())} />
@@ -35,15 +25,18 @@ export function WarningPrompt({ walk: { house, draft, circuit, off } }) {
         </>
       }
     >
-      <Card title={`Breaker ${circuit.slotName} may cut something important`}>
+      <Card title={`Breaker ${circuit.slotName} ${verb} something important`}>
         <QuietText>{circuitTitle(circuit)}</QuietText>
-        <Names lead="Recorded on this breaker, or on a panel that it feeds:" fixtures={atRisk} />
-        <Names lead="Breaker not known yet, so it could be this one:" fixtures={unknown} />
+        <ImportantNames circuit={circuit} />
         <BodyText>
           Go ahead only if losing power for a while is all right, and anyone affected knows.
         </BodyText>
       </Card>
-      {off.length > 0 && <Notice tone="warn" icon="power" title={maybeOffText(off)} />}
+      {off.length > 0 && (
+        <Notice tone="warn" icon="power" title={maybeOffText(off)}>
+          {withoutPowerText(importantNamesOn(house, off))}
+        </Notice>
+      )}
       <SaveNotice />
     </StepPage>
   );

@@ -41,6 +41,6 @@ export const writtenPaths = (rows) =>
   rows
     .flatMap((row) => {
       const [, slot, ends] = /^Slot (\w+).* → (.*)$/.exec(row);
-      return ends.split("; ").map((end) => `${slot} → ${end}`);
+      return ends.split("; ").map((end) => `${slot} → ${end.replace(" (shared room)", "")}`);
     })
     .sort();

@@ -52,7 +52,7 @@ async function firstRun({ app, at }) {
 
 async function panels({ app, at, open, back }) {
   await at("Breaker Mapper");
-  await open("2 conflicts", "Review");
+  await open(/^2 conflicts/, "Review");
   await back();
   await at(/^Maple Street/);
   await open(/^Main/, /^Main/);

@@ -16,3 +16,11 @@ export async function report(app, fixture, result) {
   await app.tap("Continue with 1");
   await app.pick(result);
 }
+
+export const instruction = (app) => app.named("heading", /^Switch /);
+
+export async function restart(app) {
+  // The draft is written just after each tap; a person takes longer than this to close an app.
+  await app.page.waitForTimeout(500);
+  await app.page.reload();
+}

@@ -1,7 +1,7 @@
 import { isReminder } from "../../../src/rules/walkdown/breakersOff.js";
-import { warningsFor } from "../../../src/rules/walkdown/plan.js";
 import { stageOf, toSwitchOn } from "../../../src/rules/walkdown/stage.js";
 import { maybeOffText, switchText } from "../../../src/rules/walkdown/walkdownText.js";
+import { warningsFor } from "../../../src/rules/walkdown/warnings.js";
 import { createAppStore } from "../../../src/store/appStore.js";
 import { selectBreakersOff } from "../../../src/store/breakersOffSlice.js";
 import { selectDraft, walkdown } from "../../../src/store/walkdownSlice.js";
@@ -48,7 +48,7 @@ export function createWalker({ db, propertyId }) {
     reminded,
     house: () => walk().house,
     circuit: () => walk().circuit,
-    warnings: () => warningsFor(walk().house, draft(), walk().circuit),
+    warnings: () => Object.values(warningsFor(walk().house, walk().circuit)).flat(),
     instruction: () => switchText(toSwitchOn(walk()), draft().next?.breaker),
     reminder: () => maybeOffText(reminded()),
 

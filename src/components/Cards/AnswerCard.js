@@ -1,0 +1,70 @@
+import { View } from "react-native";
+
+import { useAppearance } from "../../context/AppearanceContext.js";
+import { useHouse } from "../../context/HouseContext.js";
+import { answerGrounds, answerHeadline, answerPlaces } from "../../rules/evidence/answerText.js";
+import { notOnText } from "../../rules/evidence/statusText.js";
+import { panelPlace, ratingText } from "../../rules/panel/circuitText.js";
+import { dotted, listOf } from "../../rules/text/text.js";
+import { AnswerPill, ConflictPill, ImportantPill, StatusPill } from "../Common/Pills.js";
+import { Tappable } from "../Common/Tappable.js";
+import { BodyText, QuietText } from "../Common/Texts.js";
+import { useIsNarrow } from "../Common/useIsNarrow.js";
+
+/** A breaker in type that can be read at arm's length, with where to find it. */
+function BigAnswer({ about, headline, places, pills, grounds, children, ...card }) {
+  const { sheet } = useAppearance();
+  const Frame = card.onPress ? Tappable : View;
+  return (
+    <Frame testID="answer" style={sheet.card} {...card}>
+      <View style={sheet.tightStack}>
+        {about ? <BodyText kind="strong">{about}</BodyText> : null}
+        <BodyText kind={useIsNarrow() || headline.length > 13 ? "display" : "answer"} tone="brand">
+          {headline}
+        </BodyText>
+        {places.map((place) => (
+          <BodyText key={place}>{place}</BodyText>
+        ))}
+      </View>
+      <View style={sheet.wrap}>{pills}</View>
+      <QuietText>{grounds}</QuietText>
+      {children}
+    </Frame>
+  );
+}
+
+/** A fixture's answer. With `onPress` it stands among others, and so names the fixture. */
+export function AnswerCard({ fixture, ...card }) {
+  return (
+    <BigAnswer
+      about={card.onPress && dotted(fixture.name, fixture.room?.name)}
+      headline={answerHeadline(fixture)}
+      places={answerPlaces(fixture)}
+      grounds={answerGrounds(useHouse(), fixture)}
+      pills={
+        <>
+          <AnswerPill fixture={fixture} />
+          <ConflictPill reason={fixture.conflict} />
+          {fixture.important && <ImportantPill />}
+        </>
+      }
+      {...card}
+    />
+  );
+}
+
+/** A breaker that was asked for by its number, or that is all a search found. */
+export function BreakerCard({ circuit, grounds, ...card }) {
+  const house = useHouse();
+  const rooms = circuit.paths.filter(({ reason }) => reason !== "still_on").map(({ name }) => name);
+  return (
+    <BigAnswer
+      about={circuit.label}
+      headline={`Breaker ${circuit.slotName}`}
+      places={[panelPlace(circuit.panel)]}
+      grounds={grounds || dotted(ratingText(circuit), listOf(rooms, 4), notOnText(house, circuit))}
+      pills={<StatusPill of={circuit} />}
+      {...card}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import { nameKey } from "../text/text.js";
+
+export const RESULTS = ["lost_power", "still_on", "not_sure"];
+
+export const lostPower = ({ result }) => result === "lost_power";
+
+export const stayedOn = ({ result }) => result === "still_on";
+
+export const isDefinite = (observation) => lostPower(observation) || stayedOn(observation);
+
+export const hasBothResults = (observations) =>
+  observations.some(lostPower) && observations.some(stayedOn);
+
+/** What an observation or a walkdown tick is about: a fixture, or an area by its name. */
+export const subjectKey = ({ fixtureId, areaText }) => fixtureId ?? `area:${nameKey(areaText)}`;
+
+export const placeKey = (observation) => observation.roomId ?? subjectKey(observation);
+
+/** Its circuit has changed slot since, so it speaks of another handle. */
+export const isOld = (observation, circuit) => observation.slotName !== circuit.slotName;
+
+export const newestFirst = (observations) =>
+  [...observations].sort((a, b) => b.observedAt - a.observedAt || (a.id < b.id ? -1 : 1));
+
+/** One word for some observations: disagree, lost_power, still_on, not_sure or never_tested. */
+export function findingOf(observations) {
+  if (hasBothResults(observations)) return "disagree";
+  return RESULTS.find((result) => observations.some((o) => o.result === result)) ?? "never_tested";
+}

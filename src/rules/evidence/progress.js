@@ -1,0 +1,55 @@
+import { sortBy, sumOf } from "../collections.js";
+import { isFeeder } from "../panel/feeders.js";
+import { isConfirmed } from "./answers.js";
+import { isOld, lostPower } from "./observations.js";
+
+// What is done and what is left. These take described circuits.
+
+export const isTested = (circuit) => circuit.observations.some((o) => !isOld(o, circuit));
+
+const disagrees = ({ conflicts }) => conflicts.some(({ reason }) => reason === "disagree");
+
+/** What sets a status's tone: disagree, shared_room, still_on where that is all, or null. */
+export function statusReason(circuit) {
+  const { status, paths, looks } = circuit;
+  if (status === "conflict") return disagrees(circuit) ? "disagree" : "shared_room";
+  const onlyStayedOn =
+    status === "unverified" &&
+    paths.length > 0 &&
+    looks.length === 0 &&
+    paths.every((path) => path.status === "observed" || path.reason === "still_on");
+  return onlyStayedOn ? "still_on" : null;
+}
+
+/** Still on and Not sure alone leave it unknown what a breaker is for. */
+export const isAccountedFor = (circuit) =>
+  isFeeder(circuit) || circuit.observations.some(lostPower);
+
+/** Whether more testing could teach nothing, whatever the status. */
+export const hasNothingLeft = (circuit) =>
+  isTested(circuit) &&
+  isAccountedFor(circuit) &&
+  circuit.fixtures.every(isConfirmed) &&
+  !disagrees(circuit) &&
+  circuit.looks.length === 0;
+
+export const isUnresolved = ({ status, fixtures }) =>
+  status !== "observed" || fixtures.length === 0;
+
+/** Those with something left to do: disagreements first, and those that only stayed on last. */
+export const leftToDo = (circuits) =>
+  sortBy(
+    circuits.filter((circuit) => !hasNothingLeft(circuit)),
+    ({ reason }) => ({ disagree: 0, still_on: 2 })[reason] ?? 1,
+  );
+
+export function tallyOf(circuits) {
+  const count = (test) => circuits.filter(test).length;
+  return {
+    circuits: circuits.length,
+    tested: count(isTested),
+    conflicts: count(({ status }) => status === "conflict"),
+    sharedRooms: count(({ reason }) => reason === "shared_room"),
+    observations: sumOf(circuits, ({ observations }) => observations.length),
+  };
+}

@@ -1,0 +1,37 @@
+import { unique } from "../collections.js";
+import { atStake } from "../evidence/answers.js";
+import { isFeeder } from "../panel/feeders.js";
+import { fixtureAndRoom } from "../rooms/fixtures.js";
+import { breakerOf, circuitAt } from "./breakersOff.js";
+
+/** The important fixtures that a breaker has `cut`, and those for which it is still `possible`. */
+export const warningsFor = (house, circuit) => atStake(house.important, [circuit]);
+
+/**
+ * Whether the warning page is due. Going ahead once covers the fixtures that are merely not ruled
+ * out, except at a feeder, which takes a whole panel with it.
+ */
+export function mustWarn({ house, draft, circuit }) {
+  const { cut, possible } = warningsFor(house, circuit);
+  const agreedHere = ({ id }) => draft.next.warnedIds.includes(id);
+  const agreedEarlier = ({ id }) => !isFeeder(circuit) && draft.warnedIds.includes(id);
+  return (
+    !cut.every(agreedHere) ||
+    !possible.every((fixture) => agreedHere(fixture) || agreedEarlier(fixture))
+  );
+}
+
+/** The important fixtures that these breakers cut, by name: as recorded now, or else as it was then. */
+export const importantNamesOn = (house, breakers) =>
+  unique(
+    breakers.flatMap((breaker) => {
+      const circuit = circuitAt(house, breaker);
+      return circuit ? warningsFor(house, circuit).cut.map(fixtureAndRoom) : breaker.importantNames;
+    }),
+  );
+
+/** An entry for the record of breakers that may be off. */
+export function offEntry(house, circuit, state) {
+  const breaker = breakerOf(house, circuit);
+  return { ...breaker, state, importantNames: importantNamesOn(house, [breaker]) };
+}
