@@ -11,10 +11,6 @@ export const AboveTabsContext = createContext(false);
 export function useOpenDetail() {
   const navigation = useNavigation();
   const fillPane = useContext(FillPaneContext);
-  const push = useCallback(
-    // The second tap of a double tap finds this screen covered.
-    (screen, params) => navigation.isFocused() && navigation.push(screen, params),
-    [navigation],
-  );
+  const push = useCallback((screen, params) => navigation.push(screen, params), [navigation]);
   return fillPane ?? push;
 }

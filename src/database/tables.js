@@ -37,6 +37,7 @@ export const RECORD_TABLES = {
     "important",
     "circuitId",
     "fedByBoth",
+    "note",
   ],
   observations: [
     "id",
@@ -51,6 +52,7 @@ export const RECORD_TABLES = {
     "roomName",
     "slotName",
   ],
+  emptyTests: ["id", "circuitId", "observedAt", "slotName"],
 };
 
 /** The first column of each is its primary key. */

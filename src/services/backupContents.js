@@ -52,6 +52,7 @@ const contentsShape = v.object({
       roomName: optionalText,
       slotName: text,
     }),
+    emptyTests: table({ circuitId: text, observedAt: time, slotName: text }),
     settings: v.array(v.object({ key: text, value: v.string() })),
   }),
 });
@@ -64,6 +65,7 @@ const FIELDS = {
   deletedRooms: roomFields,
   fixtures: fixtureFields,
   observations: resultFields,
+  emptyTests: v.object({}),
 };
 
 function check(holds, cause) {
@@ -83,7 +85,8 @@ function checkUnique(rows, keyOf, what) {
   check(new Set(rows.map(keyOf)).size === rows.length, `Two ${what} are the same.`);
 }
 
-function checkLinks({ properties, panels, circuits, rooms, deletedRooms, fixtures, observations }) {
+function checkLinks(records) {
+  const { properties, panels, circuits, rooms, deletedRooms, fixtures, observations } = records;
   for (const rows of [panels, rooms, deletedRooms, fixtures]) {
     for (const row of rows.values()) {
       check(properties.has(row.propertyId), `${row.name} belongs to no property.`);
@@ -99,6 +102,9 @@ function checkLinks({ properties, panels, circuits, rooms, deletedRooms, fixture
         isAtHome(circuitId, panels.get(circuits.get(circuitId)?.panelId)),
       `The room or circuit of ${name} is not in its property.`,
     );
+  }
+  for (const { circuitId } of records.emptyTests.values()) {
+    check(circuits.has(circuitId), "A test belongs to no circuit.");
   }
   for (const { circuitId, fixtureId, areaText } of observations.values()) {
     check(circuits.has(circuitId), "An observation belongs to no circuit.");

@@ -1,7 +1,7 @@
 import { canFeed, editorProblem } from "../rules/panel/fit.js";
 import { planSwap } from "../rules/panel/slots.js";
 import { circuitFields, readFields } from "../rules/records/fields.js";
-import { houseOfPanel, mustFind, putRow, refuse } from "./guards.js";
+import { houseOfPanel, putRow, refuse } from "./guards.js";
 
 function fedPanelProblem(circuit, feeds) {
   const starved = feeds.find((panel) => !canFeed(circuit, panel));
@@ -33,13 +33,6 @@ export const saveCircuit = (db, { id, panelId, ...input }, { swap = false } = {}
       swapped.map((other) => ({ ...other, updatedAt: tx.now })),
     );
     return putRow(tx, "circuits", circuit);
-  });
-
-export const relabelCircuit = (db, id, newLabel) =>
-  db.write((tx) => {
-    const circuit = mustFind(tx.records.circuits, id, "circuit");
-    const { label } = readFields(circuitFields, { ...circuit, label: newLabel });
-    return putRow(tx, "circuits", { id, label, updatedAt: tx.now });
   });
 
 export const deleteCircuit = (db, id) => db.write((tx) => tx.remove("circuits", [id]));

@@ -1,9 +1,9 @@
-import { subjectKey } from "../rules/evidence/observations.js";
+import { handleOf, subjectKey } from "../rules/evidence/observations.js";
 import { areaFields, readFields, resultFields } from "../rules/records/fields.js";
 import { InputError } from "../rules/records/inputError.js";
 import { findByName } from "../rules/text/text.js";
 import { describeSave } from "../rules/walkdown/result.js";
-import { houseOfCircuit, mustFind } from "./guards.js";
+import { houseOfCircuit, mustFind, putRow } from "./guards.js";
 import { DRAFT_SETTING, putSetting } from "./settings.js";
 
 /** What an observation remembers of its subject, and the place that it is filed under. */
@@ -28,7 +28,7 @@ export const recordObservations = (db, { circuitId, subjects, link, ...input }, 
   db.write(async (tx) => {
     const house = houseOfCircuit(tx, circuitId);
     const circuit = house.circuitById.get(circuitId);
-    const seen = { ...readFields(resultFields, input), circuitId, slotName: circuit.slotName };
+    const seen = { ...readFields(resultFields, input), circuitId, ...handleOf(circuit) };
     if (subjects.length === 0)
       throw new InputError({ root: "Tick a fixture or name an area first." });
 
@@ -63,3 +63,18 @@ export const undoObservations = (db, { circuitId, observationIds, relinked, mark
   });
 
 export const deleteObservation = (db, id) => db.write((tx) => tx.remove("observations", [id]));
+
+/** Records that nothing was seen losing power. `draftAfter(id)` is as for recordObservations. */
+export const recordEmptyTest = (db, circuitId, draftAfter) =>
+  db.write(async (tx) => {
+    const circuit = houseOfCircuit(tx, circuitId).circuitById.get(circuitId);
+    const id = await putRow(tx, "emptyTests", {
+      circuitId,
+      ...handleOf(circuit),
+      observedAt: tx.now,
+    });
+    if (draftAfter) await putSetting(tx, DRAFT_SETTING, JSON.stringify(draftAfter(id)));
+    return id;
+  });
+
+export const deleteEmptyTest = (db, id) => db.write((tx) => tx.remove("emptyTests", [id]));

@@ -52,14 +52,14 @@ export const TONES = ["brand", "good", "warn", "bad"];
 const STATUS_TONES = { observed: "good", unverified: "warn", conflict: "bad" };
 
 // What a faultless walkdown leaves behind must not look like a failure.
-const CALM_REASONS = ["shared_room", "still_on"];
+const CALM_REASONS = ["shared_room", "still_on", "nothing_lost"];
 
 /** Takes a circuit or a path. */
 export const statusTone = ({ status, reason }) =>
   CALM_REASONS.includes(reason) ? "brand" : STATUS_TONES[status];
 
 export const statusIcon = ({ status, reason }) =>
-  reason === "shared_room" ? "columns" : { observed: "check", conflict: "alert-triangle" }[status];
+  reason === "shared_room" ? "layers" : { observed: "check", conflict: "alert-triangle" }[status];
 
 /** A count of conflicts is red only where results disagree. */
 export const tallyStatus = ({ conflicts, sharedRooms }) => ({

@@ -94,7 +94,7 @@ for (const [state, record] of Object.entries({
     await startWalkdown(app);
     await app.tap("Start with 9");
     await expect(app.part("important-names")).toHaveText(
-      /Not ruled out for 9: Oxygen concentrator \(Bedroom\)/,
+      /Not ruled out for 9:\s+Oxygen concentrator \(Bedroom\)/,
     );
   });
 }

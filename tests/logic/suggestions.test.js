@@ -1,8 +1,8 @@
 import { deviceNames, devicesFor, roomNames } from "../../src/rules/rooms/suggestions.js";
 import { filterCircuits } from "../../src/rules/search/circuitSearch.js";
 import { labelFromEvidence, startingRoom } from "../../src/rules/walkdown/plan.js";
-import { relabelCircuit } from "../../src/services/circuits.js";
 import { addNamedFixture, markImportant } from "../../src/services/fixtures.js";
+import { relabelCircuits } from "../../src/services/labels.js";
 import { LOST, STILL } from "./support/helpers.js";
 import { openKitchen } from "./support/kitchen.js";
 
@@ -81,7 +81,7 @@ describe("suggestions", () => {
     ["Unlabelled", undefined],
   ])("the label %s opens the room %s", async (label, roomName) => {
     await home.room("Bedroom");
-    await relabelCircuit(db, home.seven, label);
+    await relabelCircuits(db, [{ id: home.seven, label }]);
     expect(startingRoom(home.house(), home.read())?.name).toBe(roomName);
   });
 
@@ -125,7 +125,7 @@ describe("a label from evidence", () => {
   test("can be accepted whatever the rooms are called, and is then offered no more", async () => {
     await seeDark("Outlet", "A".repeat(60));
     await seeDark("Outlet", "B".repeat(60));
-    await relabelCircuit(db, home.seven, offered());
+    await relabelCircuits(db, [{ id: home.seven, label: offered() }]);
     expect(home.read().label).toMatch(/^(A+|B+)$/);
     expect(offered()).toBeNull();
   });

@@ -5,6 +5,7 @@ import { reportLine } from "../../src/formats/worksheetPlan.js";
 import { readWorksheet } from "../../src/formats/worksheetReader.js";
 import { describeHouse } from "../../src/rules/records/house.js";
 import { backupFile, openBackup, restoreBackup } from "../../src/services/backups.js";
+import { recordEmptyTest } from "../../src/services/observations.js";
 import { deleteRoom } from "../../src/services/rooms.js";
 import { importWorksheet } from "../../src/services/worksheets.js";
 import { openTestDatabase, startProperty } from "./records.js";
@@ -65,6 +66,7 @@ export async function seedConflictHouse(db, name) {
   await home.fixture("Doorbell", null, { watts: 7.5 });
   await home.observe(counters, toaster, "lost_power");
   await home.observe(counters, toaster, "still_on", { note: "Café test" });
+  await recordEmptyTest(db, feeder);
   const attic = await home.room("Attic");
   await home.observe(freezer, { areaText: "Attic" }, "lost_power");
   await deleteRoom(db, attic);

@@ -37,14 +37,14 @@ function BigAnswer({ about, headline, places, pills, grounds, children, ...card 
 export function AnswerCard({ fixture, ...card }) {
   return (
     <BigAnswer
-      about={card.onPress && dotted(fixture.name, fixture.room?.name)}
+      about={card.onPress && dotted(fixture.name, fixture.room?.name, fixture.note)}
       headline={answerHeadline(fixture)}
       places={answerPlaces(fixture)}
       grounds={answerGrounds(useHouse(), fixture)}
       pills={
         <>
           <AnswerPill fixture={fixture} />
-          <ConflictPill reason={fixture.conflict} />
+          {fixture.conflict === "disagree" && <ConflictPill reason="disagree" />}
           {fixture.important && <ImportantPill />}
         </>
       }

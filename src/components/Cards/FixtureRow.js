@@ -6,19 +6,21 @@ import { powerText } from "../../rules/load/loadText.js";
 import { dotted } from "../../rules/text/text.js";
 import { AnswerPill, ConflictPill, ImportantPill } from "../Common/Pills.js";
 import { ListRow } from "../Common/Rows.js";
-import { BodyText } from "../Common/Texts.js";
+import { BodyText, QuietText } from "../Common/Texts.js";
 
 /** A fixture in a list, with its answer; it opens the fixture's own page. */
-export function FixtureRow({ fixture, withRoom = true }) {
+export function FixtureRow({ fixture, underRoom }) {
   const house = useHouse();
   const openDetail = useOpenDetail();
   const units = useUnits();
-  const { id, name, room, watts, important, conflict } = fixture;
+  const { id, name, room, watts, important } = fixture;
+  // That its room is shared is news about the room, and casts no doubt on its answer.
+  const conflict = (underRoom || fixture.conflict === "disagree") && fixture.conflict;
   const needsNotice = ["in_doubt", "two_breakers"].includes(fixture.answer.kind);
   return (
     <ListRow
       title={name}
-      detail={dotted(withRoom && room?.name, answerText(house, fixture))}
+      detail={dotted(!underRoom && room?.name, answerText(house, fixture))}
       corner={watts !== null && <BodyText kind="strong">{powerText(watts, units)}</BodyText>}
       pills={
         (important || conflict || needsNotice) && (
@@ -30,6 +32,8 @@ export function FixtureRow({ fixture, withRoom = true }) {
         )
       }
       onPress={() => openDetail("FixtureEditor", { fixtureId: id })}
-    />
+    >
+      <QuietText>{fixture.note}</QuietText>
+    </ListRow>
   );
 }

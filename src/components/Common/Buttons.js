@@ -20,7 +20,7 @@ export function Button({ label, kind = "plain", icon, ...props }) {
   const { style, tone } = BUTTON_KINDS[kind];
   const inRow = useContext(InRowContext);
   return (
-    <Tappable style={[sheet.button, sheet[style], inRow && sheet.buttonInRow]} {...props}>
+    <Tappable exclusive style={[sheet.button, sheet[style], inRow && sheet.buttonInRow]} {...props}>
       {icon && <Icon name={icon} tone={tone} size={20} />}
       <BodyText kind="strong" tone={tone} style={sheet.centredText}>
         {label}

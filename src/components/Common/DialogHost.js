@@ -2,9 +2,9 @@ import { useCallback, useRef, useState } from "react";
 import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { DialogContext } from "../../context/DialogContext.js";
 import { useAppearance } from "../../context/AppearanceContext.js";
-import { TapShield } from "./TapShield.js";
+import { DialogContext } from "../../context/DialogContext.js";
+import { useSinglePress } from "./useSinglePress.js";
 
 /** The app's one Modal, since iOS cannot present a second while the first is showing or leaving. */
 export function DialogHost({ children }) {
@@ -29,6 +29,7 @@ export function DialogHost({ children }) {
 
   const [dialog] = dialogs;
   const dismiss = () => dialog?.close(undefined);
+  const tapBeside = useSinglePress(dismiss);
   // A stray tap beside a dialog must not throw away what was typed in it.
   const dismissesOnTap = !dialog?.holdsTyping;
 
@@ -49,7 +50,7 @@ export function DialogHost({ children }) {
             <View
               style={sheet.overlay}
               onStartShouldSetResponder={() => dismissesOnTap}
-              onResponderRelease={dismiss}
+              onResponderRelease={tapBeside}
             />
             <View style={[sheet.dialog, { paddingBottom: insets.bottom }]}>
               <ScrollView
@@ -59,7 +60,6 @@ export function DialogHost({ children }) {
                 {dialog.element}
               </ScrollView>
             </View>
-            <TapShield />
           </KeyboardAvoidingView>
         )}
       </Modal>

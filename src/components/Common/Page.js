@@ -13,7 +13,6 @@ import { useAppearance } from "../../context/AppearanceContext.js";
 import { AboveTabsContext } from "../../context/DetailContext.js";
 import { useTextScale } from "../../device/textSize";
 import { PageHeader } from "./PageHeader.js";
-import { TapShield } from "./TapShield.js";
 
 // To leave room for the work, the header scrolls away on a screen shorter than this (counted in
 // normal-sized text). So does a header or footer that long names or large text make too tall.
@@ -105,7 +104,6 @@ export function Page({
       onLayout={measureFooter}
     >
       <View style={sheet.footerBody}>{footer}</View>
-      <TapShield />
     </View>
   ) : null;
   const scrolling = {

@@ -3,9 +3,11 @@ import { TextInput, View } from "react-native";
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { matchingNames } from "../../rules/rooms/suggestions.js";
 import { Chip } from "../Common/Buttons.js";
+import { useSinglePress } from "../Common/useSinglePress.js";
 import { FieldFrame } from "./FieldFrame.js";
 
-function Input({ label, invalid, ...props }) {
+function Input({ label, invalid, onSubmitEditing, ...props }) {
+  const submit = useSinglePress(onSubmitEditing, { exclusive: true });
   const { sheet, palette } = useAppearance();
   // Without a line height: iOS sets single-line text off centre when it has one.
   const { fontFamily, fontSize } = sheet.body;
@@ -14,6 +16,7 @@ function Input({ label, invalid, ...props }) {
       aria-label={label}
       aria-invalid={invalid}
       autoComplete="off"
+      onSubmitEditing={onSubmitEditing && submit}
       placeholderTextColor={palette.quiet}
       style={[
         { fontFamily, fontSize },

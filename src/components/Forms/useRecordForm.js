@@ -32,7 +32,6 @@ export function useRecordForm(defaultValues, { isStored } = {}) {
   }
 
   async function submit(save) {
-    if (saving.current) return;
     saving.current = true;
     await form.handleSubmit(save)().catch(showFailure);
     saving.current = false;

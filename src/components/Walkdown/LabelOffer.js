@@ -1,7 +1,7 @@
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { labelFromEvidence } from "../../rules/walkdown/plan.js";
-import { relabelCircuit } from "../../services/circuits.js";
+import { relabelCircuits } from "../../services/labels.js";
 import { Button } from "../Common/Buttons.js";
 import { useDialogs } from "../Common/useDialogs.js";
 
@@ -14,7 +14,7 @@ export function LabelOffer({ circuit }) {
     <Button
       icon="tag"
       label={`Label ${circuit.slotName} “${label}”`}
-      onPress={() => attempt(() => relabelCircuit(db, circuit.id, label))}
+      onPress={() => attempt(() => relabelCircuits(db, [{ id: circuit.id, label }]))}
     />
   ) : null;
 }

@@ -52,18 +52,11 @@ export function RoomChips({ circuit, draft }) {
   const { attempt } = useDialogs();
   const [query, setQuery] = useState("");
   const strip = useRef(null);
-  const creating = useRef(false);
   useEffect(() => strip.current?.scrollToOffset({ offset: 0, animated: false }), [draft.roomId]);
 
   const open = (roomId) => dispatch(walkdown.entered({ roomId }));
   const openNamed = async (name) =>
     open(findByName(house.rooms, name)?.id ?? (await saveRoom(db, { propertyId: house.id, name })));
-  async function create(name) {
-    if (creating.current) return;
-    creating.current = true;
-    await attempt(() => openNamed(name));
-    creating.current = false;
-  }
 
   const chipFor = ({ id, name, ticks }) =>
     id ? (
@@ -74,7 +67,7 @@ export function RoomChips({ circuit, draft }) {
         onPress={() => open(id)}
       />
     ) : (
-      <Chip key={name} label={name} adds onPress={() => create(name)} />
+      <Chip key={name} label={name} adds onPress={() => attempt(() => openNamed(name))} />
     );
   const otherRoom = (
     <Chip

@@ -4,6 +4,7 @@ import { useSelector } from "react-redux";
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { progressText } from "../../rules/evidence/statusText.js";
+import { whereText } from "../../rules/panel/circuitText.js";
 import { fixtureAndRoom } from "../../rules/rooms/fixtures.js";
 import { dotted } from "../../rules/text/text.js";
 import { withoutPowerText } from "../../rules/walkdown/walkdownText.js";
@@ -16,8 +17,6 @@ import { BodyText } from "../Common/Texts.js";
 import { useIsNarrow } from "../Common/useIsNarrow.js";
 
 const STEPS = ["Circuit", "Fixture", "Result"];
-
-export const whereText = ({ panel, amps }) => dotted(panel.name, panel.location, `${amps} A`);
 
 function OffBar({ circuit }) {
   const { sheet } = useAppearance();

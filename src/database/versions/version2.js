@@ -26,15 +26,28 @@ CREATE INDEX circuitsByPanel ON circuits (panelId);
 
 const NEW_COLUMNS = `
 ALTER TABLE fixtures ADD COLUMN fedByBoth INTEGER NOT NULL DEFAULT 0 CHECK (fedByBoth IN (0, 1));
+ALTER TABLE fixtures ADD COLUMN note TEXT NOT NULL DEFAULT '' CHECK (length(note) <= 2000);
+`;
+
+// A test in which nothing lost power has no subject, and so is no observation.
+const EMPTY_TESTS = `
+CREATE TABLE emptyTests (
+  id TEXT PRIMARY KEY NOT NULL,
+  circuitId TEXT NOT NULL REFERENCES circuits ON DELETE CASCADE,
+  observedAt INTEGER NOT NULL,
+  slotName TEXT NOT NULL
+) STRICT;
+CREATE INDEX emptyTestsByCircuit ON emptyTests (circuitId);
 `;
 
 export const VERSION_2 = {
   async upgradeDatabase(connection) {
-    await connection.execAsync(AMPS_MAY_BE_UNKNOWN + NEW_COLUMNS);
+    await connection.execAsync(AMPS_MAY_BE_UNKNOWN + NEW_COLUMNS + EMPTY_TESTS);
     await upgradeWalkdown(connection);
   },
   upgradeBackup: (tables) => ({
     ...tables,
-    fixtures: tables.fixtures?.map((row) => ({ ...row, fedByBoth: false })),
+    fixtures: tables.fixtures?.map((row) => ({ ...row, fedByBoth: false, note: "" })),
+    emptyTests: [],
   }),
 };

@@ -16,6 +16,9 @@ export const subjectKey = ({ fixtureId, areaText }) => fixtureId ?? `area:${name
 
 export const placeKey = (observation) => observation.roomId ?? subjectKey(observation);
 
+/** What a test remembers of the handle that was off. */
+export const handleOf = ({ slotName }) => ({ slotName });
+
 /** Its circuit has changed slot since, so it speaks of another handle. */
 export const isOld = (observation, circuit) => observation.slotName !== circuit.slotName;
 

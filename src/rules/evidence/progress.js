@@ -5,14 +5,22 @@ import { isOld, lostPower } from "./observations.js";
 
 // What is done and what is left. These take described circuits.
 
-export const isTested = (circuit) => circuit.observations.some((o) => !isOld(o, circuit));
+const hasCurrent = (circuit, tests) => tests.some((test) => !isOld(test, circuit));
+
+export const isTested = (circuit) =>
+  hasCurrent(circuit, circuit.observations) || hasCurrent(circuit, circuit.emptyTests);
+
+/** Whether it was tested with nothing losing power, and nothing has been seen to since or before. */
+export const cutNothing = (circuit) =>
+  hasCurrent(circuit, circuit.emptyTests) && !circuit.observations.some(lostPower);
 
 const disagrees = ({ conflicts }) => conflicts.some(({ reason }) => reason === "disagree");
 
-/** What sets a status's tone: disagree, shared_room, still_on where that is all, or null. */
+/** What sets a status's tone: disagree, shared_room, nothing_lost, still_on where that is all, or null. */
 export function statusReason(circuit) {
   const { status, paths, looks } = circuit;
   if (status === "conflict") return disagrees(circuit) ? "disagree" : "shared_room";
+  if (cutNothing(circuit) && circuit.fixtures.length === 0) return "nothing_lost";
   const onlyStayedOn =
     status === "unverified" &&
     paths.length > 0 &&
@@ -23,7 +31,7 @@ export function statusReason(circuit) {
 
 /** Still on and Not sure alone leave it unknown what a breaker is for. */
 export const isAccountedFor = (circuit) =>
-  isFeeder(circuit) || circuit.observations.some(lostPower);
+  isFeeder(circuit) || cutNothing(circuit) || circuit.observations.some(lostPower);
 
 /** Whether more testing could teach nothing, whatever the status. */
 export const hasNothingLeft = (circuit) =>

@@ -22,6 +22,8 @@ export const RESULT_NAMES = {
 
 export const CONFLICT_NAMES = { disagree: "Results disagree", shared_room: "Shared room" };
 
+export const NOTHING_LOST = "Nothing lost power";
+
 const FINDING_WORDS = {
   disagree: "results disagree",
   shared_room: "shared room",
@@ -51,8 +53,10 @@ export function conflictCountText({ conflicts, sharedRooms }) {
   return `${count}, ${sharedRooms} of them ${sharedRooms === 1 ? "a shared room" : "shared rooms"}`;
 }
 
-/** "Not on it: Lamp (Den)", for a circuit that is Unverified only because that stayed on. */
+/** "Not on it: Lamp (Den)" or "Nothing lost power Jan 6", where that is all that keeps it Unverified. */
 export function notOnText(house, circuit, limit = 3) {
+  if (circuit.reason === "nothing_lost")
+    return `${NOTHING_LOST} ${dayText(circuit.emptyTests[0].observedAt)}`;
   if (circuit.reason !== "still_on") return null;
   const names = circuit.observations
     .filter((observation) => stayedOn(observation) && !isOld(observation, circuit))
@@ -76,8 +80,10 @@ function whatIsLeft(circuit) {
   return [
     ...reasons,
     reasons.length === 0 && unconfirmed.length > 0 && `not confirmed: ${listOf(unconfirmed, 3)}`,
-    paths.length === 0 && "never tested",
-    observations.length > 0 && !isTested(circuit) && "not tested in this slot",
+    paths.length === 0 && circuit.emptyTests.length === 0 && "never tested",
+    observations.length + circuit.emptyTests.length > 0 &&
+      !isTested(circuit) &&
+      "not tested in this slot",
     isTested(circuit) && !isAccountedFor(circuit) && "nothing seen losing power yet",
     looks.length > 0 && "needs a look",
   ];

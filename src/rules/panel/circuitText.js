@@ -28,3 +28,6 @@ export const panelPlace = (panel) => dotted(panelTitle(panel), panel.location);
 /** "Main 9 · Kitchen counters", for lists that span panels. */
 export const circuitTitle = ({ panel, slotName, label }) =>
   dotted(`${panel.name} ${slotName}`, label);
+
+/** Where the walkdown sends the user: "Main · Basement · 20 A". */
+export const whereText = ({ panel, amps }) => dotted(panel.name, panel.location, `${amps} A`);

@@ -91,6 +91,7 @@ export const fixtureFields = v.object({
   important: v.optional(v.boolean(), false),
   circuitId: link,
   fedByBoth: v.optional(v.boolean(), false),
+  note: paragraph,
 });
 
 export const areaFields = v.object({ name: name(LIMITS.name, "Enter a name for the area.") });

@@ -23,6 +23,7 @@ function indexOf(records) {
       deletedRoomsOf: children("deletedRooms", "propertyId"),
       fixturesOf: children("fixtures", "propertyId"),
       observationsOf: children("observations", "circuitId"),
+      emptyTestsOf: children("emptyTests", "circuitId"),
       houses: new Map(),
     });
   }

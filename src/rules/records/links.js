@@ -43,6 +43,7 @@ export function linkRows(index, property) {
       panel,
       slotName: slotName(circuit),
       observations: newestFirst(index.observationsOf(circuit.id).map(refiled)),
+      emptyTests: newestFirst(index.emptyTestsOf(circuit.id)),
       fixtures: [],
       feeds: [],
       looks: [],

@@ -115,12 +115,16 @@ export function filterCircuits(house, circuits, text) {
 
 /** What matched in a circuit, a line for each kind: "Fixture: Freezer (Basement)". */
 export function matchLines(house, circuit, words) {
-  const matches = indexOf(house)
-    .get(circuit)
-    .terms.flatMap((one) => {
-      const word = words.find((candidate) => isIn(one.key, candidate));
-      return word ? { kind: one.kind, text: one.say(word) } : [];
-    });
+  const { terms } = indexOf(house).get(circuit);
+  const worth = ({ key, weak }) => (weak ? 0 : words.filter((word) => isIn(key, word)).length);
+  // Each word is shown where it matches best.
+  const wordOf = new Map();
+  for (const word of words) {
+    const matching = terms.filter(({ key }) => isIn(key, word));
+    const best = Math.max(...matching.map(worth));
+    for (const one of matching) if (worth(one) === best && !wordOf.has(one)) wordOf.set(one, word);
+  }
+  const matches = [...wordOf].map(([{ kind, say }, word]) => ({ kind, text: say(word) }));
   return [...groupBy(matches, ({ kind }) => kind)].map(
     ([kind, alike]) => `${kind}: ${listOf(unique(alike.map(({ text }) => text)), 3)}`,
   );

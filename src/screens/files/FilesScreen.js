@@ -56,7 +56,7 @@ function ExportCard({ task, propertyId }) {
 export function FilesScreen({ navigation, route }) {
   const propertyId = route.params?.propertyId;
   const task = useFileTask({});
-  const open = (screen, params) => () => task.busy || navigation.navigate(screen, params);
+  const open = (screen, params) => () => navigation.navigate(screen, params);
 
   return (
     <TaskPage task={task} title="Files">

@@ -68,6 +68,7 @@ export function ImportPreview({ task, worksheet, onChooseAnother, onImported }) 
         icon="file"
         title={worksheet.name}
         detail="Choose another file"
+        exclusive
         onPress={onChooseAnother}
       />
       <Card title={added ? "Will be added" : "Nothing new to add"}>

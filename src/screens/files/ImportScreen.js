@@ -4,7 +4,6 @@ import { Button } from "../../components/Common/Buttons.js";
 import { Page } from "../../components/Common/Page.js";
 import { sectionList } from "../../components/Common/sectionList.js";
 import { Card } from "../../components/Common/Surfaces.js";
-import { TapShield } from "../../components/Common/TapShield.js";
 import { BodyText, QuietText } from "../../components/Common/Texts.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { WORKSHEET_COLUMNS } from "../../formats/worksheetHeader.js";
@@ -27,24 +26,21 @@ function ImportReport({ navigation, propertyId, plan }) {
     });
 
   return (
-    <>
-      <Page
-        title="Import report"
-        subtitle={name}
-        list={sectionList(reportSections(plan))}
-        footer={<Button label="Open property" kind="main" onPress={openProperty} />}
-      >
-        <Card title="Added">
-          <BodyText kind="strong">{addedText(plan)}</BodyText>
-          <BodyText>{leftOutText(plan)}</BodyText>
-          <QuietText>
-            {plan.skipped.length > 0 &&
-              "Correct the skipped rows and import the file into this property again. Nothing is added twice."}
-          </QuietText>
-        </Card>
-      </Page>
-      <TapShield />
-    </>
+    <Page
+      title="Import report"
+      subtitle={name}
+      list={sectionList(reportSections(plan))}
+      footer={<Button label="Open property" kind="main" onPress={openProperty} />}
+    >
+      <Card title="Added">
+        <BodyText kind="strong">{addedText(plan)}</BodyText>
+        <BodyText>{leftOutText(plan)}</BodyText>
+        <QuietText>
+          {plan.skipped.length > 0 &&
+            "Correct the skipped rows and import the file into this property again. Nothing is added twice."}
+        </QuietText>
+      </Card>
+    </Page>
   );
 }
 

@@ -3,7 +3,6 @@ import { useState } from "react";
 import { Button } from "../../components/Common/Buttons.js";
 import { ListRow } from "../../components/Common/Rows.js";
 import { Card, EmptyState, Notice } from "../../components/Common/Surfaces.js";
-import { TapShield } from "../../components/Common/TapShield.js";
 import { BodyText, QuietText } from "../../components/Common/Texts.js";
 import { useDialogs } from "../../components/Common/useDialogs.js";
 import { useDatabase, useRecords } from "../../context/DatabaseContext.js";
@@ -91,14 +90,7 @@ export function RestoreScreen({ navigation }) {
       setBackup(await openBackup(await loadCipher(), password, file)),
     );
 
-  if (backup) {
-    return (
-      <>
-        <Confirmation task={task} backup={backup} navigation={navigation} />
-        <TapShield />
-      </>
-    );
-  }
+  if (backup) return <Confirmation task={task} backup={backup} navigation={navigation} />;
   return (
     <TaskPage
       task={task}
@@ -113,7 +105,13 @@ export function RestoreScreen({ navigation }) {
     >
       {file ? (
         <>
-          <ListRow icon="file" title={file.name} detail="Choose another file" onPress={choose} />
+          <ListRow
+            icon="file"
+            title={file.name}
+            detail="Choose another file"
+            exclusive
+            onPress={choose}
+          />
           <PasswordField
             form={task.form}
             name="password"

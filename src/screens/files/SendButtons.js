@@ -33,6 +33,7 @@ export function SendButtons({ task, what, make, stamp, disabled, ...button }) {
         <SquareButton
           label={`Share the ${what}`}
           icon="share-2"
+          exclusive
           disabled={disabled}
           onPress={through(shareFile)}
         />

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
+import { useSinglePress } from "../../components/Common/useSinglePress.js";
 import { pickFile } from "../../device/pickFile.js";
 
 /**
@@ -18,7 +19,7 @@ export function useChosenFile(task, kind, read) {
       setFile({ name: picked.name, ...read(picked) });
     });
 
-  const chooseFirst = useEffectEvent(choose);
+  const chooseFirst = useEffectEvent(useSinglePress(choose));
   useEffect(() => void chooseFirst(), []);
 
   return { file, choose };

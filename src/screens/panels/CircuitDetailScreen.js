@@ -1,4 +1,5 @@
 import { ConflictCard } from "../../components/Cards/ConflictCard.js";
+import { EmptyTestRow } from "../../components/Cards/EmptyTestRow.js";
 import { FixtureRow } from "../../components/Cards/FixtureRow.js";
 import { CircuitLoadCard } from "../../components/Cards/LoadCards.js";
 import { LookRow } from "../../components/Cards/LookRow.js";
@@ -16,11 +17,13 @@ import { useOffReminder } from "../../components/Walkdown/useOffReminder.js";
 import { useStartWalkdown } from "../../components/Walkdown/useStartWalkdown.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { hasNothingLeft } from "../../rules/evidence/progress.js";
+import { newestFirst } from "../../rules/evidence/observations.js";
+import { hasNothingLeft, isTested } from "../../rules/evidence/progress.js";
 import { notOnText, pathReasonText, STATUS_NAMES } from "../../rules/evidence/statusText.js";
 import { legsText, ratingText } from "../../rules/panel/circuitText.js";
 import { isFeeder } from "../../rules/panel/feeders.js";
 import { countOf, dotted } from "../../rules/text/text.js";
+import { labelFromEvidence } from "../../rules/walkdown/plan.js";
 import { useDeleteCircuit } from "./useDeleteCircuit.js";
 
 function StatusCard({ circuit }) {
@@ -34,7 +37,9 @@ function StatusCard({ circuit }) {
         >{`${path.name}: ${STATUS_NAMES[path.status].toLowerCase()}${path.reason ? ` (${pathReasonText(path)})` : ""}`}</BodyText>
       ))}
       <QuietText>
-        {paths.length === 0 && "Nothing recorded yet. A walkdown shows what this breaker controls."}
+        {paths.length === 0 &&
+          !isTested(circuit) &&
+          "Nothing recorded yet. A walkdown shows what this breaker controls."}
       </QuietText>
       <QuietText>
         {dotted(
@@ -61,16 +66,27 @@ function SubPanelLink({ panel }) {
   );
 }
 
+function WalkJustDone({ walk }) {
+  const openDetail = useOpenDetail();
+  return (
+    <WalkdownSummaryCard walk={walk}>
+      <Button label="See summary" onPress={() => openDetail("WalkdownSummary", { walk })} />
+    </WalkdownSummaryCard>
+  );
+}
+
 const renderFixture = (fixture) => <FixtureRow fixture={fixture} />;
 
 /** What must be put right, then what the breaker feeds, and only then its evidence and figures. */
-function sectionsOf(circuit) {
-  const one = (render) => ({ items: [circuit], render });
+function sectionsOf(house, circuit, walk) {
+  const one = (render, isShown = true) => ({ items: isShown ? [circuit] : [], render });
   const conflicts = (reason) => ({
     items: circuit.conflicts.filter((conflict) => conflict.reason === reason),
     render: (conflict) => <ConflictCard circuit={circuit} conflict={conflict} />,
   });
   return [
+    one(() => <WalkJustDone walk={walk} />, Boolean(walk)),
+    one(() => <LabelOffer circuit={circuit} />, Boolean(labelFromEvidence(house, circuit))),
     conflicts("disagree"),
     { items: circuit.looks, render: (look) => <LookRow look={look} /> },
     one(() => <StatusCard circuit={circuit} />),
@@ -84,26 +100,32 @@ function sectionsOf(circuit) {
     { title: "Also seen losing power", items: circuit.alsoCuts, render: renderFixture },
     conflicts("shared_room"),
     one(() => <CircuitLoadCard circuit={circuit} />),
-    {
-      items: circuit.notes ? [circuit] : [],
-      render: () => (
+    one(
+      () => (
         <Card title="Notes">
           <BodyText selectable>{circuit.notes}</BodyText>
         </Card>
       ),
-    },
+      Boolean(circuit.notes),
+    ),
     {
       title: "History",
-      items: circuit.observations,
+      items: newestFirst([...circuit.observations, ...circuit.emptyTests]),
       empty: "No observations yet.",
-      render: (observation) => <ObservationRow observation={observation} />,
+      render: (entry) =>
+        entry.result ? (
+          <ObservationRow observation={entry} />
+        ) : (
+          <EmptyTestRow circuit={circuit} test={entry} />
+        ),
     },
   ];
 }
 
 export function CircuitDetailScreen({ route }) {
   const { circuitId, walk } = route.params;
-  const circuit = useHouse().circuitById.get(circuitId);
+  const house = useHouse();
+  const circuit = house.circuitById.get(circuitId);
   const openDetail = useOpenDetail();
   const startWalkdown = useStartWalkdown();
   const offReminder = useOffReminder();
@@ -128,7 +150,7 @@ export function CircuitDetailScreen({ route }) {
         },
         { label: "Delete circuit", icon: "trash-2", onPress: () => deleteCircuit(circuit) },
       ]}
-      list={sectionList(sectionsOf(circuit))}
+      list={sectionList(sectionsOf(house, circuit, walk))}
       footer={
         <ButtonRow>
           <Button label="Link fixture" onPress={() => openDetail("LinkFixture", { circuitId })} />
@@ -137,12 +159,6 @@ export function CircuitDetailScreen({ route }) {
       }
     >
       {offReminder}
-      {walk && (
-        <WalkdownSummaryCard walk={walk}>
-          <Button label="See summary" onPress={() => openDetail("WalkdownSummary", { walk })} />
-        </WalkdownSummaryCard>
-      )}
-      <LabelOffer circuit={circuit} />
     </Page>
   );
 }

@@ -59,11 +59,13 @@ function DrawnMap({ panel, onLeave }) {
           <SquareButton
             label="Zoom out"
             icon="zoom-out"
+            repeats
             onPress={() => canvas.current?.zoomBy(1 / ZOOM_STEP)}
           />
           <SquareButton
             label="Zoom in"
             icon="zoom-in"
+            repeats
             onPress={() => canvas.current?.zoomBy(ZOOM_STEP)}
           />
           <SquareButton

@@ -55,6 +55,7 @@ function FixtureForm({ navigation, house, fixture, preset }) {
       watts: asTyped(start.watts),
       important: start.important,
       circuitId: start.circuitId ?? "",
+      note: start.note ?? "",
       fedByBoth: Boolean(start.fedByBoth),
     },
     { isStored: Boolean(fixture) },
@@ -124,6 +125,7 @@ function FixtureForm({ navigation, house, fixture, preset }) {
         ]}
         onEdit={chooseRoom}
       />
+      <TextField form={form} name="note" label="Note (optional)" placeholder="Behind the sofa" />
       <ChoiceField
         form={form}
         name="kind"

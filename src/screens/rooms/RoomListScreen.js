@@ -85,11 +85,7 @@ export function RoomListScreen() {
   const openDetail = useOpenDetail();
   const askRoomName = useAskRoomName();
   const renderItem = ({ item }) =>
-    item.heading ? (
-      <RoomHeading {...item.heading} />
-    ) : (
-      <FixtureRow fixture={item} withRoom={false} />
-    );
+    item.heading ? <RoomHeading {...item.heading} /> : <FixtureRow fixture={item} underRoom />;
 
   return (
     <TabPage

@@ -8,6 +8,7 @@ import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { answerText } from "../../rules/evidence/answerText.js";
 import { panelPlace } from "../../rules/panel/circuitText.js";
+import { dotted } from "../../rules/text/text.js";
 
 function FixtureLine({ fixture }) {
   const { sheet } = useAppearance();
@@ -25,7 +26,7 @@ function FixtureLine({ fixture }) {
           <BodyText>{fixture.name}</BodyText>
           <AnswerPill fixture={fixture} />
         </View>
-        <QuietText>{!isPlain && answerText(house, fixture)}</QuietText>
+        <QuietText>{dotted(fixture.note, !isPlain && answerText(house, fixture))}</QuietText>
       </View>
     </Tappable>
   );

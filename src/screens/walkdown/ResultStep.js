@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
@@ -47,25 +47,20 @@ export function ResultStep({ walk, menu }) {
   const { sheet } = useAppearance();
   const dispatch = useDispatch();
   const [failure, setFailure] = useState(null);
-  const saving = useRef(false);
 
   const names = subjectNames(house, draft.ticks);
   const unlinked = tellApart(linkable(fixturesAmong(house, draft.ticks)));
 
   function enter(fields) {
-    if (saving.current) return;
     setFailure(null);
     dispatch(walkdown.entered(fields));
   }
 
   async function save(then) {
-    if (saving.current) return;
-    saving.current = true;
     try {
       announceSave(await dispatch(saveResult(then)));
       hapticTick();
     } catch (error) {
-      saving.current = false;
       setFailure(error);
     }
   }

@@ -2,7 +2,6 @@ import { useFocusEffect, usePreventRemove } from "@react-navigation/native";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
-import { TapShield } from "../../components/Common/TapShield.js";
 import { useSetting } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { keepScreenAwake } from "../../device/keepAwake";
@@ -91,11 +90,5 @@ export function WalkdownScreen({ navigation }) {
   if (briefing) return <BriefingCard onRead={() => setRereading(false)} />;
 
   const menu = [{ label: "Before you start", icon: "info", onPress: () => setRereading(true) }];
-  const isStep = ["circuit", "fixture", "result"].includes(stage);
-  return (
-    <>
-      <Stage key={page} walk={walk} menu={menu} onPause={leaveForNow} />
-      {(!isStep || (stage === "fixture" && draft.receipt)) && <TapShield key={`shield:${page}`} />}
-    </>
-  );
+  return <Stage key={page} walk={walk} menu={menu} onPause={leaveForNow} />;
 }

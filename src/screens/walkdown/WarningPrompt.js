@@ -27,7 +27,7 @@ export function WarningPrompt({ walk: { house, circuit, off } }) {
     >
       <Card title={`Breaker ${circuit.slotName} ${verb} something important`}>
         <QuietText>{circuitTitle(circuit)}</QuietText>
-        <ImportantNames circuit={circuit} />
+        <ImportantNames circuit={circuit} onePerLine />
         <BodyText>
           Go ahead only if losing power for a while is all right, and anyone affected knows.
         </BodyText>

@@ -2,24 +2,38 @@ import { saveSetting } from "../../../src/services/settings.js";
 import { openTestDatabase } from "../../support/records.js";
 import { writeStoredBytes } from "./storedDatabase.js";
 
-/** Runs in the page: waits while a guard against double taps lies over the control. */
-async function untilUnshielded(control) {
-  const isOver = (shield) => shield.parentElement.contains(control);
-  while ([...document.querySelectorAll("[data-testid=tap-shield]")].some(isOver)) {
-    await new Promise((resolve) => setTimeout(resolve, 10));
+// Two taps this close, in time and in px, are one double tap to the app.
+const DOUBLE_TAP = { time: 400, distance: 40 };
+
+/** Runs in the page: whether the last tap was on or near the control, or may be once it is in view. */
+function isNearLastTap(control, distance) {
+  if (!window.taps) {
+    window.taps = [];
+    addEventListener("click", (tap) => window.taps.push(tap), true);
   }
+  const last = window.taps.at(-1);
+  const { left, top, width, height } = control.getBoundingClientRect();
+  const isInView =
+    top >= 0 &&
+    top + height <= innerHeight &&
+    control.contains(document.elementFromPoint(left + width / 2, top + height / 2));
+  return (
+    Boolean(last) &&
+    (!isInView ||
+      control.contains(last.target) ||
+      Math.hypot(left + width / 2 - last.x, top + height / 2 - last.y) < distance)
+  );
 }
 
 /** The app as a user meets it: controls by role and name, and only what is showing. */
 export function appOn(page, address) {
   const named = (role, name) => page.getByRole(role, { name, exact: typeof name === "string" });
 
-  /** Waits for the guard against double taps to drop. */
-  const settle = () =>
-    page.waitForFunction(() => !document.querySelector("[data-testid=tap-shield]"));
+  /** Lets the time pass in which another tap would make a double tap. */
+  const settle = () => page.waitForTimeout(DOUBLE_TAP.time);
 
   async function press(control) {
-    await control.evaluate(untilUnshielded);
+    if (await control.evaluate(isNearLastTap, DOUBLE_TAP.distance)) await settle();
     await control.click();
   }
 

@@ -131,7 +131,6 @@ export const TOURS = { firstRun, panels, otherTabs, walkdown, files };
 export async function takeTour(app, tour, visit, named = asTyped) {
   const at = async (heading) => {
     await (await app.scrollTo(app.named("heading", heading))).last().waitFor();
-    await app.settle();
     await visit(String(heading));
   };
   const open = async (button, heading) => {
