@@ -56,6 +56,16 @@ export const linkFixtures = (db, fixtureIds, circuitId) =>
     );
   });
 
+/** Changes a fixture's `name` and `note`, and nothing else. */
+export const describeFixture = (db, id, changes) =>
+  db.write((tx) => {
+    const { name, note } = readFields(fixtureFields, {
+      ...mustFind(tx.records.fixtures, id, "fixture"),
+      ...changes,
+    });
+    return putRow(tx, "fixtures", { id, name, note });
+  });
+
 export const markFedByBoth = (db, id) =>
   db.write((tx) => putRow(tx, "fixtures", { id, fedByBoth: true }));
 

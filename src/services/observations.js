@@ -1,8 +1,9 @@
 import { handleOf, subjectKey } from "../rules/evidence/observations.js";
 import { areaFields, readFields, resultFields } from "../rules/records/fields.js";
 import { InputError } from "../rules/records/inputError.js";
+import { namesByRoom } from "../rules/rooms/fixtures.js";
 import { findByName } from "../rules/text/text.js";
-import { describeSave } from "../rules/walkdown/result.js";
+import { describeEmptyTest, describeSave, subjectsOf } from "../rules/walkdown/result.js";
 import { houseOfCircuit, mustFind, putRow } from "./guards.js";
 import { DRAFT_SETTING, putSetting } from "./settings.js";
 
@@ -17,24 +18,43 @@ function filing(house, { fixtureId, areaText }) {
   return { areaText: name, subjectName: name, roomId: room?.id, roomName: room?.name };
 }
 
+async function withDraft(tx, receipt, draftAfter) {
+  if (draftAfter) await putSetting(tx, DRAFT_SETTING, JSON.stringify(draftAfter(receipt)));
+  return receipt;
+}
+
 /**
- * Saves one observation per subject (`{ fixtureId }` or `{ areaText }`), and with `link` links the
+ * Saves one observation per subject (`{ fixtureId }` or `{ areaText }`, with its `result`), and with `link` links the
  * unlinked fixtures that lost power. Resolves to the receipt of describeSave.
  *
  * `draftAfter(receipt)` gives the walkdown's next draft. It is stored in the same transaction, or
  * an app killed in between would offer the same save again.
  */
-export const recordObservations = (db, { circuitId, subjects, link, ...input }, draftAfter) =>
+export const recordObservations = (db, { circuitId, subjects, link, note }, draftAfter) =>
   db.write(async (tx) => {
     const house = houseOfCircuit(tx, circuitId);
     const circuit = house.circuitById.get(circuitId);
-    const seen = { ...readFields(resultFields, input), circuitId, ...handleOf(circuit) };
     if (subjects.length === 0)
       throw new InputError({ root: "Tick a fixture or name an area first." });
+    const open = subjects.filter(({ result }) => !result);
+    if (open.length > 0) {
+      throw new InputError({
+        result: `Choose what you saw for ${namesByRoom(subjectsOf(house, open))}.`,
+      });
+    }
 
-    const filings = subjects.map((subject) => filing(house, subject));
+    const filings = subjects.map((subject) => ({
+      ...filing(house, subject),
+      ...readFields(resultFields, { result: subject.result, note }),
+    }));
     const observations = [...new Map(filings.map((f) => [subjectKey(f), f])).values()].map(
-      (filed) => ({ ...filed, ...seen, id: tx.newId(), observedAt: tx.now }),
+      (filed) => ({
+        ...filed,
+        circuitId,
+        ...handleOf(circuit),
+        id: tx.newId(),
+        observedAt: tx.now,
+      }),
     );
     const receipt = describeSave(house, circuit, observations, link);
 
@@ -43,18 +63,21 @@ export const recordObservations = (db, { circuitId, subjects, link, ...input }, 
       "fixtures",
       receipt.relinked.map(({ id }) => ({ id, circuitId })),
     );
-    if (draftAfter) await putSetting(tx, DRAFT_SETTING, JSON.stringify(draftAfter(receipt)));
-    return receipt;
+    return withDraft(tx, receipt, draftAfter);
   });
 
 /** Takes back a save: its observations, and the links that it made unless they changed since. */
-export const undoObservations = (db, { circuitId, observationIds, relinked, markedBoth }) =>
+export const undoObservations = (
+  db,
+  { circuitId, observationIds, emptyTestIds, relinked, markedBoth },
+) =>
   db.write(async (tx) => {
     const { fixtures, circuits } = tx.records;
     const restored = relinked
       .filter(({ id }) => fixtures.get(id)?.circuitId === circuitId)
       .map(({ id, from }) => ({ id, circuitId: circuits.has(from) ? from : null }));
     await tx.remove("observations", observationIds);
+    await tx.remove("emptyTests", emptyTestIds);
     await tx.update("fixtures", restored);
     await tx.update(
       "fixtures",
@@ -64,7 +87,7 @@ export const undoObservations = (db, { circuitId, observationIds, relinked, mark
 
 export const deleteObservation = (db, id) => db.write((tx) => tx.remove("observations", [id]));
 
-/** Records that nothing was seen losing power. `draftAfter(id)` is as for recordObservations. */
+/** Records that nothing was seen losing power. The rest is as for recordObservations. */
 export const recordEmptyTest = (db, circuitId, draftAfter) =>
   db.write(async (tx) => {
     const circuit = houseOfCircuit(tx, circuitId).circuitById.get(circuitId);
@@ -73,8 +96,7 @@ export const recordEmptyTest = (db, circuitId, draftAfter) =>
       ...handleOf(circuit),
       observedAt: tx.now,
     });
-    if (draftAfter) await putSetting(tx, DRAFT_SETTING, JSON.stringify(draftAfter(id)));
-    return id;
+    return withDraft(tx, describeEmptyTest(circuitId, id), draftAfter);
   });
 
 export const deleteEmptyTest = (db, id) => db.write((tx) => tx.remove("emptyTests", [id]));

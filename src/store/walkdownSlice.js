@@ -3,12 +3,20 @@ import { createSlice } from "@reduxjs/toolkit";
 import { subjectKey } from "../rules/evidence/observations.js";
 import { NOTHING_ENTERED, promptFor } from "../rules/walkdown/draft.js";
 
-const isTicked = (draft, subject) =>
-  draft.ticks.some((tick) => subjectKey(tick) === subjectKey(subject));
+const tickOf = (draft, subject) =>
+  draft.ticks.find((tick) => subjectKey(tick) === subjectKey(subject));
 
+/** A subject that comes with a `result` gets it; one without keeps what it has. */
 function tick(draft, subjects) {
-  draft.ticks.push(...subjects.filter((subject) => !isTicked(draft, subject)));
+  for (const { result = null, ...subject } of subjects) {
+    const earlier = tickOf(draft, subject);
+    if (!earlier) draft.ticks.push({ ...subject, result, withRest: false });
+    else if (result) Object.assign(earlier, { result, withRest: false });
+  }
 }
+
+/** Whether a tick has no result of its own. */
+export const isAmongRest = ({ result, withRest }) => !result || withRest;
 
 function untick(draft, subjects) {
   const keys = new Set(subjects.map(subjectKey));
@@ -41,6 +49,7 @@ export function draftAfterSave(draft, { receipt, then, following }) {
     ...NOTHING_ENTERED,
     step: 2,
     passed: [...draft.passed],
+    savedIds: [...draft.savedIds, ...receipt.observationIds, ...receipt.emptyTestIds],
     receipt: { ...receipt, entered: { ticks, note, link } },
   };
   if (then === "done") saved.exit = "detail";
@@ -92,11 +101,15 @@ const draftChanges = {
     draft.exit = null;
   },
 
-  tickToggled: (draft, subject) => (isTicked(draft, subject) ? untick : tick)(draft, [subject]),
+  tickToggled: (draft, subject) => (tickOf(draft, subject) ? untick : tick)(draft, [subject]),
   ticked: tick,
-  fixtureAdded(draft, fixtureId) {
-    draft.addedIds.push(fixtureId);
-    tick(draft, [{ fixtureId }]);
+  fixtureAdded(draft, subject) {
+    draft.addedIds.push(subject.fixtureId);
+    tick(draft, [subject]);
+  },
+  restChosen(draft, result) {
+    for (const one of draft.ticks.filter(isAmongRest))
+      Object.assign(one, { result, withRest: true });
   },
   unticked: untick,
   entered: (draft, fields) => void Object.assign(draft, fields),
@@ -114,13 +127,13 @@ const draftChanges = {
   },
   undone(draft) {
     const { ticks, note, link } = draft.receipt.entered;
-    tick(draft, ticks);
     draft.passed = draft.passed.filter((id) => id !== draft.circuitId);
     Object.assign(draft, {
+      // A result given to all at once is the likeliest slip, so it is asked for again.
+      ticks: ticks.map((one) => (one.withRest ? { ...one, result: null } : one)),
       note,
       link,
-      result: null,
-      step: 3,
+      step: ticks.length > 0 ? 3 : 2,
       receipt: null,
       next: null,
       exit: null,
@@ -149,3 +162,6 @@ export const walkdownSlice = createSlice({
 export const walkdown = walkdownSlice.actions;
 
 export const selectDraft = (state) => state.walkdown.draft;
+
+export const selectTick = (state, subject) =>
+  state.walkdown.draft && tickOf(state.walkdown.draft, subject);

@@ -1,14 +1,12 @@
 import { describeHouse } from "../rules/records/house.js";
-import { NO_ROOM } from "../rules/rooms/fixtures.js";
 import { breakerOf } from "../rules/walkdown/breakersOff.js";
 import { newDraft } from "../rules/walkdown/draft.js";
-import { breakerAfter, startingRoom } from "../rules/walkdown/plan.js";
-import { fixturesAmong } from "../rules/walkdown/result.js";
+import { breakerAfter, roomToOpen } from "../rules/walkdown/plan.js";
 import { aimedAt, resumed } from "../rules/walkdown/resume.js";
 import { foundOffAbove, walkOf } from "../rules/walkdown/stage.js";
 import { offEntry, warningsFor } from "../rules/walkdown/warnings.js";
-import { linkFixtures, markFedByBoth } from "../services/fixtures.js";
-import { recordObservations, undoObservations } from "../services/observations.js";
+import { addNamedFixture, linkFixtures, markFedByBoth } from "../services/fixtures.js";
+import { recordEmptyTest, recordObservations, undoObservations } from "../services/observations.js";
 import { breakersOff, selectBreakersOff } from "./breakersOffSlice.js";
 import { draftAfterSave, selectDraft, walkdown } from "./walkdownSlice.js";
 
@@ -35,7 +33,7 @@ export const draftOnOpening =
     const draft =
       earlier?.propertyId === propertyId
         ? resumed(earlier, house, selectWalk(getState(), db).off)
-        : newDraft(propertyId, Date.now());
+        : newDraft(propertyId);
     const circuit = house.circuitById.get(circuitId);
     return {
       ...(circuit ? aimedAt(draft, house, circuit, ticks) : draft),
@@ -63,11 +61,9 @@ export const showInstruction = onWalk(({ house, circuit, dispatch }) => {
 
 /** The user has done what the prompt asked: the others are back on, and this one is off. */
 export const confirmOff = onWalk(({ house, draft, circuit, off, dispatch }) => {
-  const [ticked] = fixturesAmong(house, draft.next.ticks);
-  const roomId = ticked ? (ticked.roomId ?? NO_ROOM) : (startingRoom(house, circuit)?.id ?? null);
   dispatch(breakersOff.backOn(off));
   dispatch(breakersOff.noted(offEntry(house, circuit, "off")));
-  dispatch(walkdown.switchedOff(roomId));
+  dispatch(walkdown.switchedOff(roomToOpen(house, circuit, draft.next.ticks)));
 });
 
 export const denyOff = onWalk(({ draft, dispatch }) =>
@@ -108,19 +104,42 @@ export const confirmPowered = onWalk((walk) => {
   walk.dispatch(breakersOff.backOn(found));
 });
 
-/** `then` is "more", "done" or "nextBreaker". Resolves to the save's receipt. */
-export const saveResult = onWalk(async ({ house, draft, circuit, dispatch, db }, then) => {
-  const { circuitId, ticks: subjects, result, note, link } = draft;
+/** `write(draftAfter)` is the service call. Resolves to its receipt. */
+async function save({ house, draft, circuit, dispatch }, then, write) {
   const following = breakerAfter(house, draft, circuit);
   const draftAfter = (receipt) => draftAfterSave(draft, { receipt, then, following });
   let receipt;
   dispatch(walkdown.saveStarted());
   try {
-    receipt = await recordObservations(db, { circuitId, subjects, result, note, link }, draftAfter);
+    receipt = await write(draftAfter);
     return receipt;
   } finally {
     dispatch(walkdown.saveEnded(receipt ? draftAfter(receipt) : draft));
   }
+}
+
+/** `then` is "more", "done" or "nextBreaker". */
+export const saveResult = onWalk((walk, then) => {
+  const { circuitId, ticks: subjects, note, link } = walk.draft;
+  return save(walk, then, (after) =>
+    recordObservations(walk.db, { circuitId, subjects, note, link }, after),
+  );
+});
+
+export const saveNothingLost = onWalk((walk) =>
+  save(walk, "nextBreaker", (after) => recordEmptyTest(walk.db, walk.circuit.id, after)),
+);
+
+/** Adds a fixture by name to the open room, ticked and with any `result`. Resolves to its id. */
+export const addTicked = onWalk(async ({ house, draft, dispatch, db }, { name, result }) => {
+  const roomId = house.roomById.get(draft.roomId)?.id;
+  const fixtureId = await addNamedFixture(db, { propertyId: house.id, roomId, name });
+  // One that was only moved into the room is the user's earlier entry, and not removable here.
+  const subject = { fixtureId, result };
+  dispatch(
+    house.fixtureById.has(fixtureId) ? walkdown.ticked([subject]) : walkdown.fixtureAdded(subject),
+  );
+  return fixtureId;
 });
 
 export const undoSave = onWalk(async ({ draft: { receipt }, dispatch, getState, db }) => {

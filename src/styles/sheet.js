@@ -6,6 +6,7 @@ import { layoutStyles } from "./layout.js";
 import { TONES } from "./palettes.js";
 import { typography } from "./typography.js";
 import { viewStyles } from "./views.js";
+import { walkdownStyles } from "./walkdown.js";
 
 const colourStyles = (palette) =>
   Object.fromEntries([
@@ -26,5 +27,6 @@ export const buildSheet = (palette, textUnit) =>
     ...layoutStyles(palette),
     ...controlStyles(palette),
     ...drawingStyles(palette),
+    ...walkdownStyles(palette),
     ...viewStyles(palette),
   });

@@ -7,24 +7,13 @@ import { searchProperty } from "../../src/rules/search/propertySearch.js";
 import { seedSampleHouse } from "../support/sampleHouse.js";
 import { fixtureNamed, smallHome } from "../support/smallHome.js";
 import { enterWiring, wirings } from "../support/wirings.js";
+import { redTexts } from "./support/redTexts.js";
 import { expect, test } from "./support/test.js";
 import { report, switchNineOff } from "./support/walkdown.js";
 
 const ARMS_LENGTH_PX = 30;
 
 const searchFor = (app, text) => app.named("searchbox", "Search this property").fill(text);
-
-const BAD = "rgb(185, 28, 28)";
-
-/** The texts on show that are drawn in red. */
-const redTexts = (app) =>
-  app.page.evaluate(
-    (red) =>
-      [...document.querySelectorAll("[dir=auto]")]
-        .filter((text) => text.checkVisibility() && getComputedStyle(text).color === red)
-        .map((text) => text.textContent),
-    BAD,
-  );
 
 test("search leads with the breaker, large, with its panel, place and certainty", async ({
   app,

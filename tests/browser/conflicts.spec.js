@@ -108,7 +108,7 @@ test("a conflict shows wherever its circuit does", async ({ app }) => {
   await expect(app.button(/^7 · Counters/)).toContainText("Conflict");
   await app.tap(/^9 · Den outlets/);
   await app.tap("I switched 9 off");
-  await expect(app.named("checkbox", /^Lamp/)).toContainText("Conflict");
+  await expect(app.named("checkbox", /^Lamp/)).toContainText("Lost power here");
 });
 
 test("deleting a circuit or a property says what goes with it", async ({ app }) => {

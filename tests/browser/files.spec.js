@@ -143,6 +143,7 @@ test("a restore keeps the reminder of a breaker that may be off", async ({ app }
   await app.openCircuit("9");
   await app.tap("Start walkdown");
   await app.tap("I’m ready");
+  await app.tap("Go ahead");
   await app.tap("I switched 9 off");
   await app.launch();
   const reminder = app.button(/Breaker 9.* may still be off/);

@@ -90,7 +90,7 @@ test("acceptance 12: deleting a panel removes circuits and observations, not fix
   await app.tapInDialog("Delete");
   await expect(app.text("Add your first panel")).toBeVisible();
   await app.tab("Rooms");
-  await expect(app.button(/^Toaster/)).toContainText("Breaker unknown · never tested");
+  await expect(app.button(/^Toaster/)).toContainText("Breaker unknown");
   const { records } = await readStoredDatabase(app.page);
   expect([records.circuits.size, records.observations.size, records.fixtures.size]).toEqual([
     0, 0, 1,

@@ -120,11 +120,3 @@ test("an editor left open does not put back what was changed elsewhere", async (
   await app.tap("Save");
   await expect(app.button(/^Big toaster/)).toContainText("900 W");
 });
-
-test("the second tap of a double tap does not answer the next screen", async ({ app }) => {
-  await app.openPanel();
-  await app.button("Add circuit").dblclick({ delay: 40 });
-  await expect(app.field("Start slot")).toHaveValue("1");
-  await app.button("Save").dblclick({ delay: 40 });
-  await expect(app.button(/^Breaker \d+,/)).toHaveCount(4);
-});

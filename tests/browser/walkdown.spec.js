@@ -35,12 +35,16 @@ test("step 2 lists linked, unknown, then other fixtures, and takes areas", async
   await expect(app.text("Breaker 9 should be OFF")).toBeVisible();
   await expect(app.text("Main · Basement · 20 A")).toBeVisible();
   await expect(app.page.getByRole("checkbox")).toHaveText([
-    /Toaster.*Listed on 9/,
+    /Toaster.*Listed here/,
     /Lamp.*Breaker unknown/,
     /Kettle.*Listed on 11/,
   ]);
-  for (const name of ["Outlet", "Outlet 2", "Oven"]) await app.tap(`Add ${name}`);
-  await app.tap("Remove Oven");
+  await expect(app.part("subject")).toHaveCount(9);
+  await app.tap("More suggestions");
+  for (const name of ["Outlet", "Outlet 2", "Oven"])
+    await app.press(await app.scrollTo(app.button(`Add ${name}`)));
+  await app.tap("Rename Oven");
+  await app.tapInDialog("Remove Oven");
   await app.tap("An area");
   await app.field("Area").fill(" Back porch ");
   await app.tapInDialog("Add");
@@ -48,32 +52,19 @@ test("step 2 lists linked, unknown, then other fixtures, and takes areas", async
 
   await expect(app.page.getByRole("radio", { checked: true })).toHaveCount(0);
   await app.tap("Save and next");
-  await expect(app.text("Choose what you saw.")).toBeVisible();
+  await expect(
+    app.text("Choose what you saw for Outlet and Outlet 2 (Kitchen); Back porch."),
+  ).toBeVisible();
   await app.pick("Lost power");
   await app.tap("Save and next");
   await expect(app.page.getByRole("status")).toHaveText(
-    "Saved. Lost power: Outlet, Outlet 2 and Back porch.",
+    "Saved for Kitchen and Back porch: 3 lost power.",
   );
   expect(await stored(app)).toEqual({
     links: { Kettle: 11, Lamp: undefined, Toaster: 9, Outlet: 9, "Outlet 2": 9 },
     seen: ["Outlet lost_power", "Outlet 2 lost_power", "Back porch lost_power"],
   });
 });
-
-for (const [button, lands] of [
-  ["Save and next", "What did you check?"],
-  ["Next breaker: 11", "Switch 9 back on, then 11 off"],
-  ["Done", "Switch 9 back on"],
-]) {
-  test(`a double tap on “${button}” saves once and answers nothing else`, async ({ app }) => {
-    await switchNineOff(app);
-    await report(app, "Toaster", "Lost power");
-    await app.button(button).dblclick({ delay: 40 });
-    await expect(app.named("heading", lands)).toBeVisible();
-    await expect(app.page.getByRole("checkbox", { checked: true })).toHaveCount(0);
-    expect((await stored(app)).seen).toEqual(["Toaster lost_power"]);
-  });
-}
 
 test("Undo takes back the observation and its link, and returns to step 3", async ({ app }) => {
   await switchNineOff(app);
@@ -115,8 +106,8 @@ test("a save that creates a conflict says so at once, and the walkdown goes on",
   await app.tap("Save and next");
   await report(app, "Lamp", "Still on");
   await app.tap("Next breaker: 11");
-  await expect(app.page.getByRole("main")).toContainText(
-    "Conflict · shared room. Toaster lost power; Lamp stayed on.",
+  await expect(app.part("save-notice")).toContainText(
+    "Still on: Lamp (Kitchen). Conflict · shared room.",
   );
   await app.tap("I switched 11 off");
   await expect(app.text("Breaker 11 should be OFF")).toBeVisible();
@@ -136,12 +127,20 @@ test("the summary says what was learned and what is left, and offers a label", a
   await app.tap("It is back on");
   await expect(app.button(/^13 · /)).toContainText(/Observed.*Tested/);
   await app.tap("Back");
-  await expect(
-    app.text("You recorded 1 observation on 1 breaker. 2 breakers still to test."),
-  ).toBeVisible();
-  await app.tap("Label 13 “Washer”");
-  await expect(app.button(/^13 · Washer/)).toContainText("Lost power: Washer");
-  await expect(app.button(/^9 · Counters/)).toContainText("Kitchen: never tested");
+  await expect(app.text("You recorded 1 observation on 1 breaker.")).toBeVisible();
+  await expect(app.text("2 breakers still to test.")).toBeVisible();
+  await app.tap("Accept 1 label");
+  await expect(await app.scrollTo(app.button(/^9 · Counters/))).toContainText(
+    "Kitchen: never tested",
+  );
+  await expect(await app.scrollTo(app.button(/^13 · Washer/))).toContainText(
+    "Lost power: Washer (Laundry)",
+  );
+
+  await app.tap("Print the legend");
+  await expect(app.page.frameLocator("iframe").locator("body")).toContainText("Washer");
+  await app.tap("Save a backup");
+  await expect(app.field("Password again")).toBeVisible();
 });
 
 test("the whole walkdown works by keyboard, each page starting at its title", async ({

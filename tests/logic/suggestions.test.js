@@ -1,9 +1,11 @@
 import { deviceNames, devicesFor, roomNames } from "../../src/rules/rooms/suggestions.js";
 import { filterCircuits } from "../../src/rules/search/circuitSearch.js";
-import { labelFromEvidence, startingRoom } from "../../src/rules/walkdown/plan.js";
+import { labelFromEvidence } from "../../src/rules/walkdown/labels.js";
+import { startingRoom } from "../../src/rules/walkdown/plan.js";
 import { addNamedFixture, markImportant } from "../../src/services/fixtures.js";
 import { relabelCircuits } from "../../src/services/labels.js";
-import { LOST, STILL } from "./support/helpers.js";
+import { editCircuit } from "./support/edits.js";
+import { LOST, refusalOf, STILL } from "./support/helpers.js";
 import { openKitchen } from "./support/kitchen.js";
 
 let home, db, propertyId;
@@ -116,10 +118,40 @@ describe("a label from evidence", () => {
     expect(offered()).toBe("Den and Kitchen");
   });
 
-  test("is never drawn from Still on or a conflict", async () => {
+  test("is never drawn from Still on or results that disagree", async () => {
     await home.see(home.lamp, STILL);
     await home.see(home.toaster, LOST, STILL);
     expect(offered()).toBeNull();
+  });
+
+  test.each([
+    ["Dining", "Living room outlets"],
+    ["Dining lights", "Living room outlets"],
+    ["Dishwasher", "Living room outlets"],
+    ["Spare", "Living room outlets"],
+    ["Lights", "Living room outlets"],
+    ["Living", null],
+    ["Liv. rm + dining", null],
+    ["TV", null],
+    ["Outlets", null],
+    ["East wall", null],
+  ])("in place of %j, for a shared living room’s outlet, is %j", async (label, better) => {
+    await editCircuit(db, home.seven, { label });
+    await seeDark("Outlet", "Living room");
+    await home.see((await add("Lamp", "Living room")).id, STILL);
+    expect(offered()).toBe(better);
+  });
+
+  test("keeps the old label in the notes, or refuses if they are full", async () => {
+    await editCircuit(db, home.seven, { label: "Dining", notes: "Trips in winter" });
+    await relabelCircuits(db, [{ id: home.seven, label: "Den" }]);
+    expect(home.read()).toMatchObject({
+      label: "Den",
+      notes: "Trips in winter\nFormerly labelled “Dining”.",
+    });
+    await editCircuit(db, home.seven, { notes: "x".repeat(1990) });
+    const refusal = await refusalOf(relabelCircuits(db, [{ id: home.seven, label: "Hall" }]));
+    expect(refusal.root).toMatch(/too long to take its old label/);
   });
 
   test("can be accepted whatever the rooms are called, and is then offered no more", async () => {

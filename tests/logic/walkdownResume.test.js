@@ -23,7 +23,7 @@ async function resumeAfter(change, target) {
 }
 
 test("a restart reminds, and resumes at the same step with the same entries", async () => {
-  await walker.press(walkdown.entered({ result: LOST, note: 'Said "click"\0 🔌' }));
+  await walker.press(walkdown.restChosen(LOST), walkdown.entered({ note: 'Said "click"\0 🔌' }));
   const before = walker.draft();
   await walker.restart();
   expect(walker.reminder()).toBe("Breaker 7 may still be off.");
@@ -131,8 +131,12 @@ test("Keep or Move is not asked about a link that has changed since", async () =
 });
 
 test("“Test again” on the breaker that is off starts from that subject alone", async () => {
-  await walker.press(walkdown.entered({ result: LOST, note: "About the toaster" }));
+  await walker.press(walkdown.restChosen(LOST), walkdown.entered({ note: "About the toaster" }));
   const ticks = [{ fixtureId: home.light }];
   await walker.open({ circuitId: seven, ticks });
-  expect(walker.draft()).toMatchObject({ step: 2, ticks, result: null, note: "" });
+  expect(walker.draft()).toMatchObject({
+    step: 2,
+    ticks: [{ ...ticks[0], result: null }],
+    note: "",
+  });
 });

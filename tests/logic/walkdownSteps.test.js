@@ -1,8 +1,11 @@
+import { effectOn, NOT_RULED_OUT } from "../../src/rules/evidence/answers.js";
 import { answerText } from "../../src/rules/evidence/answerText.js";
+import { hasNothingLeft, isTested } from "../../src/rules/evidence/progress.js";
 import { nextToTest } from "../../src/rules/walkdown/plan.js";
-import { mayBeSplit } from "../../src/rules/walkdown/result.js";
-import { summaryLines } from "../../src/rules/walkdown/summary.js";
+import { mayBeSplit, resultLines } from "../../src/rules/walkdown/result.js";
+import { achievedLines, leftLines } from "../../src/rules/walkdown/summary.js";
 import { walkdown } from "../../src/store/walkdownSlice.js";
+import { saveResult } from "../../src/store/walkdownThunks.js";
 import { LOST, refusalOf, STILL, tickTheClock } from "./support/helpers.js";
 import { addSubPanel } from "./support/kitchen.js";
 import { openKitchenWalk } from "./support/kitchenWalk.js";
@@ -15,15 +18,23 @@ beforeEach(async () => {
   ({ walker, seven, nine, toaster } = home);
 });
 
+const summary = () =>
+  [achievedLines, leftLines].flatMap((lines) => lines(home.house(), walker.draft()));
+
 const linkOf = (fixtureId) => home.db.records.fixtures.get(fixtureId).circuitId;
 
 describe("saving a result", () => {
   beforeEach(() => home.switchOff(seven, toaster, home.lamp));
 
   test("no result is preselected, and a save without one keeps what was entered", async () => {
-    expect(walker.draft()).toMatchObject({ step: 3, result: null, link: true });
+    expect(walker.draft()).toMatchObject({
+      step: 3,
+      ticks: [{ result: null }, { result: null }],
+      link: true,
+    });
     await walker.press(walkdown.entered({ note: "Flickered" }));
-    expect((await refusalOf(walker.save(null))).result).toMatch(/Choose/);
+    await walker.press(walkdown.ticked([{ fixtureId: toaster, result: LOST }]));
+    expect((await refusalOf(walker.save(null))).result).toBe("Choose what you saw for Lamp (Den).");
     expect(walker.draft()).toMatchObject({ step: 3, note: "Flickered", ticks: { length: 2 } });
   });
 
@@ -31,7 +42,36 @@ describe("saving a result", () => {
     await walker.save(LOST);
     expect(home.read()).toMatchObject({ status: "observed", observations: { length: 2 } });
     expect([linkOf(toaster), linkOf(home.light)]).toEqual([seven, null]);
-    expect(walker.draft()).toMatchObject({ step: 2, circuitId: seven, ticks: [], result: null });
+    expect(walker.draft()).toMatchObject({ step: 2, circuitId: seven, ticks: [] });
+  });
+
+  test("each row keeps its own result, and the rest follow the last choice made for them", async () => {
+    await walker.press(
+      walkdown.ticked([{ fixtureId: toaster, result: LOST }]),
+      walkdown.restChosen(LOST),
+    );
+    await walker.save(STILL);
+    expect(resultLines(home.house(), home.read().observations)).toEqual([
+      "Lost power: Toaster (Kitchen)",
+      "Still on: Lamp (Den)",
+    ]);
+    expect([linkOf(toaster), linkOf(home.lamp)]).toEqual([seven, null]);
+  });
+
+  test("what is ticked after a choice for the rest does not inherit it", async () => {
+    await walker.press(walkdown.restChosen(LOST), walkdown.ticked([{ fixtureId: home.light }]));
+    expect((await refusalOf(walker.press(saveResult("more")))).result).toMatch(/Ceiling light/);
+  });
+
+  test("Undo brings back its own save, without newer ticks", async () => {
+    await walker.press(walkdown.ticked([{ fixtureId: toaster, result: LOST }]));
+    await walker.save(STILL);
+    await walker.press(walkdown.ticked([{ fixtureId: home.light, result: STILL }]));
+    await walker.undo();
+    expect(walker.draft().ticks).toMatchObject([
+      { fixtureId: toaster, result: LOST },
+      { fixtureId: home.lamp, result: null },
+    ]);
   });
 
   test("“Done” saves, reminds, and then ends the walkdown", async () => {
@@ -56,7 +96,10 @@ describe("saving a result", () => {
     await walker.undo();
     expect(home.db.records).toEqual(before);
     expect(walker.stage()).toBe("result");
-    expect(walker.draft()).toMatchObject({ circuitId: seven, ticks: { length: 2 }, result: null });
+    expect(walker.draft()).toMatchObject({
+      circuitId: seven,
+      ticks: [{ result: null }, { result: null }],
+    });
   });
 
   test("a conflict is reported at once, and the user can go on", async () => {
@@ -164,9 +207,7 @@ describe("reminders", () => {
     await reach();
     await walker.alreadyOff();
     expect(walker.instruction()).toBe("Switch 9 off");
-    expect(summaryLines(home.house(), walker.draft())).toContain(
-      "Found already off and left that way: breaker 7.",
-    );
+    expect(summary()).toContain("Found already off and left that way: breaker 7.");
   });
 
   test("one found off, then tested after all, is no longer said to be left off", async () => {
@@ -175,7 +216,7 @@ describe("reminders", () => {
     await walker.open({ circuitId: seven });
     await walker.powered();
     await walker.switchedOff();
-    expect(summaryLines(home.house(), walker.draft()).join()).not.toContain("already off");
+    expect(summary().join()).not.toContain("already off");
   });
 
   test.each(["back", "skip"])(
@@ -199,13 +240,27 @@ describe("reminders", () => {
   });
 });
 
-test("the summary says what was learned and what is left", async () => {
+test("“Nothing lost power” counts as tested, rules nothing out, and can be undone", async () => {
+  await home.switchOff(seven);
+  await walker.nothingLost();
+  expect(walker.instruction()).toBe("Switch 7 back on, then 9 off");
+  expect(home.read()).toMatchObject({ status: "unverified", observations: [] });
+  expect([home.house().tally.tested, hasNothingLeft(home.read())]).toEqual([1, true]);
+  expect(effectOn(home.house().fixtureById.get(toaster), home.read())).toBe(NOT_RULED_OUT);
+  await walker.undo();
+  expect([walker.stage(), isTested(home.read())]).toEqual(["fixture", false]);
+});
+
+test("the summary says what was achieved and what is left, even with the clock set back", async () => {
   await home.observe(home.eleven, home.lamp, STILL);
   await walker.press(walkdown.closed());
   await walker.open();
+  jest.spyOn(Date, "now").mockReturnValue(1000);
   await home.switchOff(seven, toaster, home.light);
   await walker.save(LOST);
-  expect(summaryLines(home.house(), walker.draft())).toEqual([
+  Date.now.mockRestore();
+  expect(summary()).toEqual([
+    "2 fixtures now have their breaker confirmed.",
     "You recorded 2 observations on 1 breaker.",
     "1 breaker still to test.",
     "1 tested breaker has something left to do.",

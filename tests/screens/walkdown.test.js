@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { impactAsync } from "expo-haptics";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { AccessibilityInfo, BackHandler } from "react-native";
@@ -29,7 +29,7 @@ test("a save ticks, is announced, and keeps a conflict; the screen stays awake m
   await record("Lost power", "Save and next");
   expect(impactAsync).toHaveBeenCalledTimes(1);
   expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
-    "Saved. Lost power: Toaster.",
+    "Saved. Lost power: Toaster (Kitchen).",
     { queue: true },
   );
 
@@ -41,6 +41,18 @@ test("a save ticks, is announced, and keeps a conflict; the screen stays awake m
   await findText("Lost power: Toaster");
   expect(screen.getAllByTestId("observation")).toHaveLength(2);
   expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+});
+
+test("the second tap of a double tap is ignored, by the touches’ own place and time", async () => {
+  await switchNineOff();
+  const touch = async (name, pageY, timestamp) => {
+    fireEvent.press(await find("checkbox", name), { nativeEvent: { pageX: 90, pageY, timestamp } });
+    await settle();
+  };
+  await touch(/Toaster/, 300, 5000);
+  await touch(/Toaster/, 305, 5140);
+  await touch(/Lamp/, 364, 5200);
+  expect(await find("button", "Continue with 2")).toBeOnTheScreen();
 });
 
 test("a killed app says which breaker may be off, and resumes with the same ticks", async () => {

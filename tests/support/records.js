@@ -53,8 +53,7 @@ export async function startProperty(db, name = "Maple Street") {
     observe: (circuitId, subject, result, fields) =>
       recordObservations(db, {
         circuitId,
-        subjects: [typeof subject === "string" ? { fixtureId: subject } : subject],
-        result,
+        subjects: [{ ...(typeof subject === "string" ? { fixtureId: subject } : subject), result }],
         ...fields,
       }),
   };

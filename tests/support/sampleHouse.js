@@ -19,7 +19,7 @@ export const SAMPLE_ROWS = lines.map((cells) =>
  * Enters the invented house of 2 panels, 30 circuits and 100 fixtures through the services.
  * `circuitIds` is keyed like "Main 23A".
  */
-export async function seedSampleHouse(db, { withFixtures = true } = {}) {
+export async function seedSampleHouse(db, { withFixtures = true, withLabels = true } = {}) {
   const home = await startProperty(db);
   const circuitIds = {};
   const panels = {
@@ -35,7 +35,7 @@ export async function seedSampleHouse(db, { withFixtures = true } = {}) {
     circuitIds[key] ??= await home.circuit(panelIds[panel], slot, {
       poles: Number(poles),
       amps,
-      label,
+      label: withLabels ? label : "",
     });
     if (!withFixtures || !fixture) continue;
     await home.fixture(fixture, room, {

@@ -24,17 +24,17 @@ function repeatsLastTap({ control, x, y, at }) {
   );
 }
 
-// The controls whose work has not ended, each with its screen. A dialog has none.
+// The controls whose work has not ended, each with the screen that it holds up, if it is exclusive.
 const working = new Map();
 
 /**
  * The app's one guard against doing a thing twice. The handler that it returns ignores:
  * - the second tap of a double tap, whatever lies under the thumb by then, unless it `repeats`;
  * - a press while the promise of its last one is pending;
- * - if it is `exclusive`, a press while any other on its screen is.
+ * - if it is `exclusive`, a press while that of another exclusive control on its screen is.
  */
 export function useSinglePress(onPress, { exclusive, repeats } = {}) {
-  const screen = useContext(NavigationContext);
+  const screen = useContext(NavigationContext) ?? "dialog";
   const control = useRef();
 
   return async (event) => {
@@ -45,7 +45,7 @@ export function useSinglePress(onPress, { exclusive, repeats } = {}) {
 
     const work = onPress();
     if (!work?.then) return;
-    working.set(control, screen);
+    working.set(control, exclusive && screen);
     try {
       await work;
     } finally {

@@ -2,41 +2,50 @@ import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
-import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { areaFields, readFields } from "../../rules/records/fields.js";
-import { deviceNames, walkdownSuggestions } from "../../rules/rooms/suggestions.js";
-import { addNamedFixture } from "../../services/fixtures.js";
+import { answerText } from "../../rules/evidence/answerText.js";
+import { areaFields, fixtureFields, readFields } from "../../rules/records/fields.js";
+import { fixtureAndRoom, fixturesIn } from "../../rules/rooms/fixtures.js";
+import { deviceNames, freeName } from "../../rules/rooms/suggestions.js";
+import { findByName } from "../../rules/text/text.js";
 import { walkdown } from "../../store/walkdownSlice.js";
 import { Chip } from "../Common/Buttons.js";
 import { useDialogs } from "../Common/useDialogs.js";
 import { useAskName } from "../Forms/useAskName.js";
 
-/** One tap creates a fixture that suits the open room, already ticked. Any name or area can be typed. */
-export function AddSubjectChips({ circuit, draft: { roomId, addedIds } }) {
+/** What follows step 2's rows: the other suggestions, and typing any fixture or area. */
+export function AddSubjectChips({ roomId, onMore, onTyped, children }) {
   const { sheet } = useAppearance();
-  const db = useDatabase();
   const house = useHouse();
   const dispatch = useDispatch();
   const askName = useAskName();
-  const { attempt } = useDialogs();
-  const room = house.roomById.get(roomId);
-  const offered = room ? walkdownSuggestions(house, room, circuit.label, addedIds) : [];
+  const { ask, attempt } = useDialogs();
 
-  async function add(name) {
-    const fixtureId = await addNamedFixture(db, { propertyId: house.id, roomId: room?.id, name });
-    // One that was only moved into the room is the user's earlier entry, and not removable here.
-    const isNew = !house.fixtureById.has(fixtureId);
-    dispatch(isNew ? walkdown.fixtureAdded(fixtureId) : walkdown.ticked([{ fixtureId }]));
+  async function addOrOffer(typed) {
+    const { name } = readFields(fixtureFields, { name: typed });
+    const namesake = findByName(fixturesIn(house, roomId), name);
+    return namesake ? { namesake } : onTyped(name);
   }
-  const typeFixture = () =>
-    askName({
-      title: "Add fixture",
-      field: "Fixture name",
-      suggestions: deviceNames(house, room),
-      confirm: "Add",
-      save: add,
+  async function typeFixture() {
+    const { namesake } =
+      (await askName({
+        title: "Add fixture",
+        field: "Fixture name",
+        suggestions: deviceNames(house, house.roomById.get(roomId)),
+        confirm: "Add",
+        save: addOrOffer,
+      })) ?? {};
+    if (!namesake) return;
+    const isSame = await ask({
+      title: `${fixtureAndRoom(namesake)} is already listed`,
+      message: `${answerText(house, namesake)}.`,
+      confirm: "Tick that one",
+      cancel: `Add ${freeName(fixturesIn(house, roomId), namesake.name)}`,
     });
+    if (isSame) dispatch(walkdown.ticked([{ fixtureId: namesake.id }]));
+    // Dismissing the question is neither answer.
+    else if (isSame === false) await attempt(() => onTyped(namesake.name));
+  }
   const typeArea = () =>
     askName({
       title: "Name an area",
@@ -49,21 +58,12 @@ export function AddSubjectChips({ circuit, draft: { roomId, addedIds } }) {
 
   return (
     <View role="group" aria-label="Add what you checked" style={sheet.wrap}>
-      {offered.map(({ name, label, added }) =>
-        added ? (
-          <Chip
-            key={name}
-            label={label}
-            icon="check"
-            aria-label={`${label}, added`}
-            onPress={() => dispatch(walkdown.ticked([{ fixtureId: added.id }]))}
-          />
-        ) : (
-          <Chip key={name} label={label} adds onPress={() => attempt(() => add(name))} />
-        ),
+      {onMore && (
+        <Chip label="More" aria-label="More suggestions" icon="chevron-down" onPress={onMore} />
       )}
       {roomId && <Chip label="Other fixture" icon="edit-2" onPress={typeFixture} />}
       <Chip label="An area" icon="edit-2" onPress={typeArea} />
+      {children}
     </View>
   );
 }

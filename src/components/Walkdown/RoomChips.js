@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
 import { FlatList, View } from "react-native";
 import { useDispatch } from "react-redux";
 
@@ -43,7 +43,7 @@ function roomChoices(house, circuit, { roomId, ticks }) {
 }
 
 /** A strip of rooms while one is open, and all of them laid out while none is. */
-export function RoomChips({ circuit, draft }) {
+export function RoomChips({ circuit, draft, besideHeading }) {
   const { sheet } = useAppearance();
   const db = useDatabase();
   const house = useHouse();
@@ -51,8 +51,6 @@ export function RoomChips({ circuit, draft }) {
   const askName = useAskName();
   const { attempt } = useDialogs();
   const [query, setQuery] = useState("");
-  const strip = useRef(null);
-  useEffect(() => strip.current?.scrollToOffset({ offset: 0, animated: false }), [draft.roomId]);
 
   const open = (roomId) => dispatch(walkdown.entered({ roomId }));
   const openNamed = async (name) =>
@@ -81,7 +79,6 @@ export function RoomChips({ circuit, draft }) {
   if (draft.roomId) {
     return (
       <FlatList
-        ref={strip}
         horizontal
         data={choices}
         keyExtractor={({ id, name }) => id ?? name}
@@ -99,7 +96,10 @@ export function RoomChips({ circuit, draft }) {
   }
   return (
     <>
-      <Heading>Which room?</Heading>
+      <View style={sheet.spread}>
+        <Heading>Which room?</Heading>
+        {besideHeading}
+      </View>
       {choices.length > MOST_IN_GRID && (
         <SearchBox label="Find a room" value={query} onChangeText={setQuery} />
       )}

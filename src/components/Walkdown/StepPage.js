@@ -3,12 +3,14 @@ import { useSelector } from "react-redux";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { useHouse } from "../../context/HouseContext.js";
+import { useIsCramped } from "../../context/PaneContext.js";
 import { progressText } from "../../rules/evidence/statusText.js";
 import { whereText } from "../../rules/panel/circuitText.js";
 import { fixtureAndRoom } from "../../rules/rooms/fixtures.js";
 import { dotted } from "../../rules/text/text.js";
-import { withoutPowerText } from "../../rules/walkdown/walkdownText.js";
+import { unsureText, withoutPowerText } from "../../rules/walkdown/walkdownText.js";
 import { warningsFor } from "../../rules/walkdown/warnings.js";
+import { selectBreakersOff } from "../../store/breakersOffSlice.js";
 import { selectDraft } from "../../store/walkdownSlice.js";
 import { Icon } from "../Common/Icon.js";
 import { Page } from "../Common/Page.js";
@@ -20,7 +22,14 @@ const STEPS = ["Circuit", "Fixture", "Result"];
 
 function OffBar({ circuit }) {
   const { sheet } = useAppearance();
-  const important = withoutPowerText(warningsFor(useHouse(), circuit).cut.map(fixtureAndRoom));
+  const house = useHouse();
+  const others = useSelector(selectBreakersOff).filter(({ propertyId }) => propertyId === house.id);
+  const important = [
+    withoutPowerText(warningsFor(house, circuit).cut.map(fixtureAndRoom)),
+    unsureText(others),
+  ]
+    .filter(Boolean)
+    .join(" ");
   return (
     <View accessible testID="off-bar" style={sheet.offBar}>
       <Icon name="power" tone="onFill" size={26} />
@@ -32,7 +41,7 @@ function OffBar({ circuit }) {
         <BodyText kind="detail" tone="onFill">
           {whereText(circuit)}
         </BodyText>
-        {important && (
+        {important !== "" && (
           <BodyText kind="label" tone="onFill">
             {important}
           </BodyText>
@@ -63,29 +72,48 @@ function Stepper({ step }) {
   );
 }
 
-/** The frame of each walkdown page. The three steps pass `step`; the prompts between them do not. */
-export function StepPage({ step, children, ...page }) {
-  const house = useHouse();
-  const { circuitId, droppedSomething } = useSelector(selectDraft);
+function useTrouble() {
+  const droppedSomething = useSelector((state) => selectDraft(state)?.droppedSomething);
   const keepFailed = useSelector((state) => state.walkdown.keepFailed);
+  if (keepFailed) {
+    return (
+      <ErrorNotice message="Your place in this walkdown could not be stored, so there will be no reminder if the app closes. Check that the device has free space." />
+    );
+  }
+  return (
+    droppedSomething && (
+      <Notice>
+        Something in this walkdown has since been deleted or moved, so it was left out.
+      </Notice>
+    )
+  );
+}
+
+/**
+ * The frame of each walkdown page. The three steps pass `step`; the prompts between them do not.
+ * One notice shows at a time, above the footer's buttons, where it moves none of the work.
+ */
+export function StepPage({ step, notice, footer, children, ...page }) {
+  const house = useHouse();
+  const circuitId = useSelector((state) => selectDraft(state)?.circuitId);
+  const shown = useTrouble() || notice;
+  const isCramped = useIsCramped() || !footer;
   return (
     <Page
       subtitle={dotted(!useIsNarrow() && "Walkdown", progressText(house.tally))}
       pinned={step > 1 && <OffBar circuit={house.circuitById.get(circuitId)} />}
+      footer={
+        footer && (
+          <>
+            {!isCramped && shown}
+            {footer}
+          </>
+        )
+      }
       {...page}
     >
       {step && <Stepper step={step} />}
-      <ErrorNotice
-        message={
-          keepFailed &&
-          "Your place in this walkdown could not be stored, so there will be no reminder if the app closes. Check that the device has free space."
-        }
-      />
-      {droppedSomething && (
-        <Notice>
-          Something in this walkdown has since been deleted or moved, so it was left out.
-        </Notice>
-      )}
+      {isCramped && shown}
       {children}
     </Page>
   );

@@ -1,47 +1,90 @@
 import { View } from "react-native";
-import { useDispatch } from "react-redux";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
-import { useDatabase } from "../../context/DatabaseContext.js";
-import { useHouse } from "../../context/HouseContext.js";
-import { answerText } from "../../rules/evidence/answerText.js";
-import { deleteFixture } from "../../services/fixtures.js";
-import { walkdown } from "../../store/walkdownSlice.js";
+import { RESULTS } from "../../rules/evidence/observations.js";
+import { RESULT_NAMES } from "../../rules/evidence/statusText.js";
 import { SquareButton } from "../Common/Buttons.js";
-import { ConflictPill, ImportantPill } from "../Common/Pills.js";
-import { TickRow } from "../Common/Rows.js";
-import { useDialogs } from "../Common/useDialogs.js";
+import { Icon } from "../Common/Icon.js";
+import { Tappable } from "../Common/Tappable.js";
+import { BodyText, QuietText } from "../Common/Texts.js";
+import { useIsNarrow } from "../Common/useIsNarrow.js";
 
-/** A fixture to tick. One added by a slip of the thumb can be removed until it has any record. */
-export function SubjectRow({ fixture, draft }) {
+function ResultButtons({ name, chosen, onChoose }) {
   const { sheet } = useAppearance();
-  const db = useDatabase();
-  const house = useHouse();
-  const dispatch = useDispatch();
-  const { attempt } = useDialogs();
-  const { id, name, important } = fixture;
-  const removable = draft.addedIds.includes(id) && fixture.observations.length === 0;
-
-  const remove = () => {
-    dispatch(walkdown.unticked([{ fixtureId: id }]));
-    attempt(() => deleteFixture(db, id));
-  };
-
+  const isStacked = useIsNarrow();
   return (
-    <View style={sheet.rowWithAction}>
-      <View style={sheet.grow}>
-        <TickRow
-          title={name}
-          detail={answerText(house, fixture)}
-          corner={important && <ImportantPill />}
-          pills={fixture.conflict && <ConflictPill reason={fixture.conflict} />}
-          ticked={draft.ticks.some(({ fixtureId }) => fixtureId === id)}
-          onPress={() => dispatch(walkdown.tickToggled({ fixtureId: id }))}
-        />
-      </View>
-      {removable && (
-        <SquareButton bare label={`Remove ${name}`} icon="x" tone="quiet" onPress={remove} />
+    <View
+      role="radiogroup"
+      aria-label={`Result for ${name}`}
+      style={[sheet.results, isStacked && sheet.stackedResults]}
+    >
+      {RESULTS.map((result) => (
+        <Tappable
+          key={result}
+          role="radio"
+          aria-label={`${RESULT_NAMES[result]}: ${name}`}
+          aria-checked={result === chosen}
+          style={[sheet.resultButton, result === chosen && sheet.filled]}
+          onPress={() => onChoose(result)}
+        >
+          <BodyText
+            kind="tag"
+            tone={result === chosen ? "onFill" : "brand"}
+            style={sheet.centredText}
+          >
+            {RESULT_NAMES[result].replace(" ", "\n")}
+          </BodyText>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+/**
+ * Something to give a result. With `onToggle` its name is a tick box, or with `isOffer` a suggestion
+ * to add. The row keeps its size whatever is chosen.
+ */
+export function SubjectRow({ name, detail, tick, isOffer, onToggle, onResult, onEdit }) {
+  const { sheet } = useAppearance();
+  const isStacked = useIsNarrow();
+  const Name = onToggle ? Tappable : View;
+  const asControl = isOffer
+    ? { "aria-label": `Add ${name}` }
+    : { role: "checkbox", "aria-checked": Boolean(tick) };
+  return (
+    <View
+      testID="subject"
+      style={[
+        sheet.subjectRow,
+        isStacked && sheet.stackedSubjectRow,
+        isOffer && sheet.offeredRow,
+        onToggle && tick && sheet.chosen,
+      ]}
+    >
+      <Name style={sheet.subjectName} {...(onToggle && { ...asControl, onPress: onToggle })}>
+        {onToggle && (
+          <View
+            style={[
+              sheet.tickBox,
+              sheet.smallTickBox,
+              tick && sheet.filled,
+              isOffer && sheet.offerMark,
+            ]}
+          >
+            {tick && <Icon name="check" tone="onFill" size={14} />}
+            {isOffer && <Icon name="plus" size={18} />}
+          </View>
+        )}
+        <View style={sheet.grow}>
+          <BodyText kind="label">{name}</BodyText>
+          <QuietText kind="fine">{detail}</QuietText>
+        </View>
+      </Name>
+      {onEdit && (
+        <SquareButton bare label={`Rename ${name}`} icon="edit-2" tone="quiet" onPress={onEdit} />
       )}
+      {isOffer && <View style={sheet.noAction} />}
+      <ResultButtons name={name} chosen={tick?.result} onChoose={onResult} />
     </View>
   );
 }

@@ -9,6 +9,8 @@ const READ_PROPERTY = `
 SELECT id, name FROM properties WHERE id = coalesce(
   (SELECT propertyId FROM panels JOIN circuits ON panelId = panels.id WHERE circuits.id = ?), ?)`;
 
+const READ_SAVED = "SELECT json_group_array(id) AS ids FROM observations WHERE observedAt >= ?";
+
 const WRITE_BOTH = `
 INSERT OR REPLACE INTO settings VALUES ('walkdownDraft', ?), ('breakersOff', ?)`;
 
@@ -41,6 +43,16 @@ export async function upgradeWalkdown(connection) {
   for (const breaker of remindersIn(draft)) {
     breakersOff.push(await withProperty(connection, draft, breaker));
   }
-  const upgraded = { ...draft, version: 2, off: undefined };
+  const saved = await connection.getFirstAsync(READ_SAVED, [Number(draft.startedAt) || null]);
+  const { ticks, result, receipt } = draft;
+  const upgraded = {
+    ...draft,
+    version: 2,
+    off: undefined,
+    savedIds: JSON.parse(saved.ids),
+    // One result served all the ticks.
+    ticks: ticks?.map?.((tick) => ({ ...tick, result, withRest: true })),
+    receipt: receipt && { ...receipt, text: `Saved: ${receipt.names?.join?.(", ")}.` },
+  };
   await connection.runAsync(WRITE_BOTH, [JSON.stringify(upgraded), JSON.stringify(breakersOff)]);
 }

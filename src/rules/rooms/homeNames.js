@@ -59,18 +59,19 @@ export const DEVICES_BY_KIND = {
   other: ["Smoke alarm", "Carbon monoxide alarm", "Security alarm", "Doorbell"],
 };
 
-/** Offered before a property's first walkdown. */
-export const MUST_NOT_LOSE_POWER = ["Medical equipment", "Freezer", "Sump pump", "Security alarm"];
-
-/** These start out important wherever they are added. */
-export const IMPORTANT_DEVICES = [
-  ...MUST_NOT_LOSE_POWER,
+/** Offered before a property's first walkdown. These start out important wherever they are added. */
+export const MUST_NOT_LOSE_POWER = [
+  "Medical equipment",
   "Oxygen concentrator",
   "CPAP machine",
   "Refrigerator",
+  "Freezer",
+  "Sump pump",
+  "Security alarm",
   "Smoke alarm",
-  "Carbon monoxide alarm",
 ];
+
+export const IMPORTANT_DEVICES = [...MUST_NOT_LOSE_POWER, "Carbon monoxide alarm"];
 
 export const ROOM_NAMES = [
   "Kitchen",
@@ -196,4 +197,38 @@ export const CIRCUIT_LABELS = [
   "Bathroom outlets",
   "Smoke alarms",
   "Sump pump",
+];
+
+const ANY_ROOM_SPOTS = ["by the door", "under the window", "in the corner", "on the far wall"];
+
+/** Where an outlet may be. The first pattern that is in the room's name counts. */
+export const SPOTS_BY_ROOM = [
+  [
+    /kitchen|pantry/,
+    [
+      "left of the sink",
+      "right of the sink",
+      "by the stove",
+      "on the island",
+      "by the fridge",
+      "by the door",
+    ],
+  ],
+  [
+    /bath|powder|toilet|ensuite/,
+    ["left of the sink", "right of the sink", "by the mirror", "by the door"],
+  ],
+  [/bed|guest|nursery/, ["left of the bed", "right of the bed", ...ANY_ROOM_SPOTS]],
+  [/living|family|\bden\b|lounge/, ["behind the TV", "behind the sofa", ...ANY_ROOM_SPOTS]],
+  [/office|study/, ["under the desk", ...ANY_ROOM_SPOTS]],
+  [/laundry/, ["behind the washer", "by the sink", ...ANY_ROOM_SPOTS]],
+  [
+    /garage|shed|shop|barn|basement|cellar/,
+    ["at the workbench", "on the ceiling", ...ANY_ROOM_SPOTS],
+  ],
+  [
+    /outside|outdoor|porch|yard|patio|deck|garden/,
+    ["at the front", "at the back", "on the side wall", "by the door"],
+  ],
+  [/^/, ANY_ROOM_SPOTS],
 ];

@@ -1,6 +1,6 @@
 import { sortBy } from "../collections.js";
 import { LIMITS } from "../records/limits.js";
-import { cleanLine, findByName, nameKey, searchKey } from "../text/text.js";
+import { cleanLine, nameKey, searchKey } from "../text/text.js";
 import { fixturesIn } from "./fixtures.js";
 import {
   ANY_ROOM_DEVICES,
@@ -15,9 +15,9 @@ const KIND_BY_DEVICE = new Map(
 );
 const IMPORTANT_KEYS = new Set(IMPORTANT_DEVICES.map(nameKey));
 
-const withoutNumber = (name) => name.replace(/ \d+$/, "");
+export const withoutNumber = (name) => name.replace(/ \d+$/, "");
 
-const distinctNames = (names) => {
+export const distinctNames = (names) => {
   const byKey = new Map();
   for (const name of names) if (!byKey.has(nameKey(name))) byKey.set(nameKey(name), name);
   return [...byKey.values()];
@@ -41,15 +41,20 @@ export function freeName(fixtures, name) {
   return free;
 }
 
-const importantUnplaced = (house) =>
+export const importantUnplaced = (house) =>
   house.important.filter(({ room, circuit }) => !room && !circuit);
+
+export const waitingFixture = (house, name) =>
+  importantUnplaced(house).find(
+    (one) => nameKey(withoutNumber(one.name)) === nameKey(withoutNumber(name)),
+  );
 
 /**
  * The fixture that adding `name` to a room comes to. An important one that was named before the
  * walkdown, with no room or breaker yet, moves into the room in place of a twin.
  */
 export function fixtureToAdd(house, roomId, name) {
-  const waiting = roomId && findByName(importantUnplaced(house), name);
+  const waiting = roomId && waitingFixture(house, name);
   const free = freeName(fixturesIn(house, roomId), name);
   return { ...(waiting || deviceDefaults(name)), name: free, roomId };
 }
@@ -74,21 +79,6 @@ export function devicesFor(room, label) {
   const inLabel = (name) => labelNames(label, name);
   const named = Object.values(DEVICES_BY_KIND).flat().filter(inLabel);
   return distinctNames([...named, ...usual]);
-}
-
-/**
- * The walkdown's suggestions for a room, each `{ name, label, added }`: important fixtures that
- * still lack a room, then what suits it. A second appliance is more often a slip than a twin, so one
- * that the room has is left out; if it is among `addedIds` it stays as `added`, and no chip moves.
- */
-export function walkdownSuggestions(house, room, circuitLabel, addedIds) {
-  const unplaced = importantUnplaced(house).map(({ name }) => name);
-  return distinctNames([...unplaced, ...devicesFor(room, circuitLabel)]).flatMap((name) => {
-    const isSingle = deviceDefaults(name).kind === "appliance" && !unplaced.includes(name);
-    const present = isSingle && findByName(room.fixtures, name);
-    if (!present) return { name, label: freeName(room.fixtures, name) };
-    return addedIds.includes(present.id) ? { name, label: name, added: present } : [];
-  });
 }
 
 /** Every device name on offer: those that suit the room, those in use, then the whole list. */

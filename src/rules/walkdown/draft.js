@@ -4,7 +4,7 @@ import { RESULTS } from "../evidence/observations.js";
 import { readStoredJson } from "../records/storedJson.js";
 import { breakerShape } from "./breakersOff.js";
 
-export const NOTHING_ENTERED = { ticks: [], result: null, note: "", link: true };
+export const NOTHING_ENTERED = { ticks: [], note: "", link: true };
 
 const VERSION = 2;
 
@@ -13,7 +13,16 @@ const flag = v.optional(v.boolean(), false);
 const list = (item) => v.optional(v.array(item), () => []);
 const ids = list(v.string());
 
-const tick = v.union([v.object({ fixtureId: v.string() }), v.object({ areaText: v.string() })]);
+const seen = {
+  result: v.nullish(v.picklist(RESULTS), null),
+  // Whether the result came from step 3's choice for all the rest, and so follows that choice.
+  withRest: flag,
+};
+
+const tick = v.union([
+  v.object({ fixtureId: v.string(), ...seen }),
+  v.object({ areaText: v.string(), ...seen }),
+]);
 
 const entered = {
   ticks: list(tick),
@@ -25,9 +34,9 @@ const links = list(v.object({ id: v.string(), from: id }));
 
 const receiptShape = v.object({
   circuitId: v.string(),
-  result: v.picklist(RESULTS),
-  observationIds: v.array(v.string()),
-  names: ids,
+  text: v.string(),
+  observationIds: ids,
+  emptyTestIds: ids,
   relinked: links,
   linkedElsewhere: links,
   markedBoth: ids,
@@ -49,7 +58,6 @@ const promptShape = v.object({
 const draftShape = v.object({
   version: v.literal(VERSION),
   propertyId: v.string(),
-  startedAt: v.optional(v.number(), 0),
   step: v.optional(v.picklist([1, 2, 3]), 1),
   // The panel whose breakers step 1 offers first.
   panelId: id,
@@ -57,13 +65,14 @@ const draftShape = v.object({
   circuitId: id,
   roomId: id,
   ...entered,
-  result: v.nullish(v.picklist(RESULTS), null),
   // The breaker to switch off next.
   next: v.nullish(promptShape, null),
   // Where the user is leaving to.
   exit: v.nullish(v.picklist(["list", "detail", "summary"]), null),
   // The last save, while it can be undone.
   receipt: v.fallback(v.nullable(receiptShape), null),
+  // What this walkdown has saved, by id, since a clock can be set back.
+  savedIds: ids,
   passed: ids,
   foundOff: ids,
   // Important fixtures that the user has agreed to risk on any breaker.
@@ -72,8 +81,7 @@ const draftShape = v.object({
   droppedSomething: flag,
 });
 
-export const newDraft = (propertyId, startedAt) =>
-  v.parse(draftShape, { version: VERSION, propertyId, startedAt });
+export const newDraft = (propertyId) => v.parse(draftShape, { version: VERSION, propertyId });
 
 export const promptFor = (breaker, extras) => v.parse(promptShape, { breaker, ...extras });
 

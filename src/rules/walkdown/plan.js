@@ -1,13 +1,11 @@
-import { sortBy, unique } from "../collections.js";
-import { lostPower, placeKey } from "../evidence/observations.js";
-import { placeNameIn } from "../evidence/places.js";
+import { sortBy } from "../collections.js";
 import { isTested } from "../evidence/progress.js";
-import { UNLABELLED } from "../panel/circuitText.js";
 import { withCircuitsBelow } from "../panel/feeders.js";
-import { LIMITS } from "../records/limits.js";
+import { NO_ROOM } from "../rooms/fixtures.js";
 import { devicesFor, labelNames, roomNames } from "../rooms/suggestions.js";
-import { listOf, nameKey } from "../text/text.js";
+import { nameKey } from "../text/text.js";
 import { breakerOf } from "./breakersOff.js";
+import { fixturesAmong } from "./result.js";
 
 /** The circuits found already off, with all that they feed: testing those would prove nothing. */
 export const withoutPower = (house, { foundOff }) =>
@@ -48,24 +46,8 @@ export function startingRoom(house, { fixtures, label }) {
   return usual.length === 1 ? usual[0] : null;
 }
 
-const KIND_WORDS = { light: "lights", outlet: "outlets" };
-
-/** A label for an unlabelled circuit from what lost power on it, or null. Conflicts do not count. */
-export function labelFromEvidence(house, circuit) {
-  if (circuit.label !== UNLABELLED) return null;
-  const observed = new Set(circuit.paths.filter((p) => p.status === "observed").map((p) => p.key));
-  const losses = circuit.observations
-    .filter((o) => lostPower(o) && observed.has(placeKey(o)))
-    .reverse();
-  if (losses.length === 0) return null;
-
-  const fixtures = unique(losses.map(({ fixtureId }) => house.fixtureById.get(fixtureId)));
-  if (fixtures.length === 1 && fixtures[0]?.kind === "appliance") return fixtures[0].name;
-
-  const places = unique(losses.map((o) => placeNameIn(house, placeKey(o)) ?? o.subjectName));
-  const kinds = unique(fixtures.map((fixture) => fixture?.kind));
-  const kindWord =
-    kinds.length === 1 && losses.every(({ roomId }) => roomId) && KIND_WORDS[kinds[0]];
-  const label = [listOf([...places].sort(), 3), kindWord].filter(Boolean).join(" ");
-  return label.length <= LIMITS.name ? label : places[0];
+/** The room of what is to be retested, or else the circuit's starting room. */
+export function roomToOpen(house, circuit, ticks) {
+  const [ticked] = fixturesAmong(house, ticks);
+  return ticked ? (ticked.roomId ?? NO_ROOM) : (startingRoom(house, circuit)?.id ?? null);
 }

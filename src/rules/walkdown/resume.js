@@ -2,6 +2,7 @@ import { indexById } from "../collections.js";
 import { NO_ROOM } from "../rooms/fixtures.js";
 import { breakerOf, circuitAt } from "./breakersOff.js";
 import { newDraft, NOTHING_ENTERED, promptFor } from "./draft.js";
+import { roomToOpen } from "./plan.js";
 
 const stillThere = (house, ticks) =>
   ticks.filter(({ fixtureId }) => !fixtureId || house.fixtureById.has(fixtureId));
@@ -9,18 +10,20 @@ const stillThere = (house, ticks) =>
 /** The last save while all of it is still on record, without questions that no longer apply. */
 function currentReceipt(house, { receipt, circuitId }) {
   if (!receipt || receipt.circuitId !== circuitId) return null;
-  const { observationIds, entered, linkedElsewhere } = receipt;
-  const stored = indexById(house.circuitById.get(circuitId).observations);
+  const { observationIds, emptyTestIds, entered, linkedElsewhere } = receipt;
+  const { observations, emptyTests } = house.circuitById.get(circuitId);
+  const stored = indexById([...observations, ...emptyTests]);
   const isWhole =
-    observationIds.every((id) => stored.has(id)) &&
+    [...observationIds, ...emptyTestIds].every((id) => stored.has(id)) &&
     stillThere(house, entered.ticks).length === entered.ticks.length;
   const isOpen = ({ id, from }) => house.fixtureById.get(id)?.circuitId === from;
   return isWhole ? { ...receipt, linkedElsewhere: linkedElsewhere.filter(isOpen) } : null;
 }
 
 /** Back at step 1, with only what the walk as a whole has done. */
-const fromTheList = ({ propertyId, startedAt, passed, foundOff }) => ({
-  ...newDraft(propertyId, startedAt),
+const fromTheList = ({ propertyId, savedIds, passed, foundOff }) => ({
+  ...newDraft(propertyId),
+  savedIds,
   passed,
   foundOff,
 });
@@ -53,10 +56,15 @@ export function resumed(draft, house, off) {
 
 /** The draft turned to one circuit, with `ticks` in place of any that it has. */
 export function aimedAt(draft, house, circuit, ticks) {
+  const next = promptFor(breakerOf(house, circuit), { ticks, requested: true });
   if (draft.circuitId === circuit.id && !draft.next) {
-    const retest = ticks.length > 0 && { ...NOTHING_ENTERED, ticks, step: 2 };
+    const retest = ticks.length > 0 && {
+      ...NOTHING_ENTERED,
+      ticks: next.ticks,
+      step: 2,
+      roomId: roomToOpen(house, circuit, ticks),
+    };
     return { ...draft, exit: null, ...retest };
   }
-  const next = promptFor(breakerOf(house, circuit), { ticks, requested: true });
   return { ...fromTheList(draft), panelId: draft.panelId, next };
 }

@@ -1,42 +1,61 @@
 import { unique } from "../collections.js";
-import { RESULTS } from "../evidence/observations.js";
-import { isTested, leftToDo } from "../evidence/progress.js";
-import { RESULT_NAMES } from "../evidence/statusText.js";
+import { isConfirmed } from "../evidence/answers.js";
+import { lostPower } from "../evidence/observations.js";
+import { cutNothing, isTested, leftToDo } from "../evidence/progress.js";
 import { breakerName } from "../panel/circuitText.js";
-import { countOf, dotted, listOf } from "../text/text.js";
+import { fixtureAndRoom } from "../rooms/fixtures.js";
+import { countOf, listOf } from "../text/text.js";
+import { fixturesAmong } from "./result.js";
 
-const seenSince = (circuit, time) =>
-  circuit.observations.filter(({ observedAt }) => observedAt >= time);
+// A `walk` here is `{ savedIds, foundOff }`, from its draft.
 
-export const circuitsWalked = (house, { startedAt }) =>
-  house.circuits.filter((circuit) => seenSince(circuit, startedAt).length > 0);
-
-/** "Lost power: Toaster and Kettle · Still on: Lamp" */
-export function learnedText(circuit, { startedAt }) {
-  const seen = seenSince(circuit, startedAt);
-  return dotted(
-    ...RESULTS.map((result) => {
-      const names = unique(seen.filter((o) => o.result === result).map((o) => o.subjectName));
-      return names.length > 0 && `${RESULT_NAMES[result]}: ${listOf(names.sort(), 4)}`;
-    }),
-  );
+/** Each circuit on which the walk saved something, as `{ circuit, observations }`. */
+export function circuitsWalked(house, { savedIds }) {
+  const saved = new Set(savedIds);
+  const isSaved = ({ id }) => saved.has(id);
+  return house.circuits
+    .map((circuit) => ({
+      key: circuit.id,
+      circuit,
+      observations: circuit.observations.filter(isSaved),
+    }))
+    .filter(
+      ({ circuit, observations }) => observations.length > 0 || circuit.emptyTests.some(isSaved),
+    );
 }
 
-/** What a walkdown learned and what is left, a sentence each. */
-export function summaryLines(house, walk) {
+/** What the walk achieved, a sentence each. */
+export function achievedLines(house, walk) {
   const walked = circuitsWalked(house, walk);
-  const observations = walked.flatMap((circuit) => seenSince(circuit, walk.startedAt));
-  const untested = house.circuits.filter((circuit) => !isTested(circuit)).length;
-  const unsettled = leftToDo(house.circuits).filter(isTested).length;
-  const foundOff = walk.foundOff.map((id) => house.circuitById.get(id)).filter(Boolean);
+  const observations = walked.flatMap((one) => one.observations);
+  const confirmed = unique(fixturesAmong(house, observations.filter(lostPower))).filter(
+    isConfirmed,
+  ).length;
+  const spares = walked.filter(({ circuit }) => cutNothing(circuit)).length;
   return [
-    `You recorded ${countOf(observations.length, "observation")} on ${countOf(walked.length, "breaker")}.`,
-    untested > 0
-      ? `${countOf(untested, "breaker")} still to test.`
-      : "Every breaker has been tested.",
+    confirmed > 0 &&
+      `${countOf(confirmed, "fixture now has its", "fixtures now have their")} breaker confirmed.`,
+    observations.length > 0 &&
+      `You recorded ${countOf(observations.length, "observation")} on ${countOf(walked.filter((one) => one.observations.length > 0).length, "breaker")}.`,
+    spares > 0 && `Nothing lost power on ${countOf(spares, "breaker")}.`,
+  ].filter(Boolean);
+}
+
+/** What is left after it, a sentence each. */
+export function leftLines(house, walk) {
+  const left = leftToDo(house.circuits);
+  const untested = left.filter((circuit) => !isTested(circuit)).length;
+  const unsettled = left.length - untested;
+  const important = house.important.filter((fixture) => !isConfirmed(fixture));
+  const foundOff = walk.foundOff.map((id) => house.circuitById.get(id)).filter(Boolean);
+  const lines = [
+    untested > 0 && `${countOf(untested, "breaker")} still to test.`,
     unsettled > 0 &&
       `${countOf(unsettled, "tested breaker has", "tested breakers have")} something left to do.`,
+    important.length > 0 &&
+      `Important, breaker not confirmed: ${listOf(important.map(fixtureAndRoom))}.`,
     foundOff.length > 0 &&
       `Found already off and left that way: ${listOf(foundOff.map((circuit) => breakerName(house, circuit)))}.`,
   ].filter(Boolean);
+  return lines.length > 0 ? lines : ["Every breaker has been tested, and nothing is left to do."];
 }

@@ -1,5 +1,7 @@
 import { unique } from "../collections.js";
-import { RESULT_NAMES } from "../evidence/statusText.js";
+import { isConfirmed } from "../evidence/answers.js";
+import { answerHeadline } from "../evidence/answerText.js";
+import { shortName } from "../panel/circuitText.js";
 import { listOf } from "../text/text.js";
 import { isUnsure } from "./breakersOff.js";
 import { nextToTest } from "./plan.js";
@@ -50,9 +52,6 @@ export function nextBreakerText({ house, draft, circuit }) {
 
 export const ALREADY_OFF = "Already off: leave it and skip";
 
-export const savedText = ({ result, names }) =>
-  `Saved. ${RESULT_NAMES[result]}: ${listOf(names, 3)}.`;
-
 export const BEFORE_YOU_START = [
   "Take a flashlight.",
   "Turn the lights on, so you can see which go out.",
@@ -63,3 +62,29 @@ export const BEFORE_YOU_START = [
 
 export const WHEN_TO_STOP =
   "if you find water, heat, a burning smell, buzzing, exposed parts or a breaker that won’t stay on.";
+
+/** What a save did to the conflicts, in one notice's worth of words. A disagreement comes first. */
+export function conflictNews({ conflicts }) {
+  const disagreements = conflicts.filter(({ reason }) => reason === "disagree");
+  if (disagreements.length > 0) {
+    return {
+      reason: "disagree",
+      text: `${disagreements.map(({ text }) => text).join(". ")}. Both observations are kept, and you can carry on.`,
+    };
+  }
+  return conflicts.length > 0
+    ? { reason: "shared_room", text: "Treat everything in the room as live." }
+    : null;
+}
+
+/** "Listed here", "On 11": a fixture's answer beside the breaker under test. */
+export function briefAnswer(house, fixture, circuit) {
+  const { kind, breakers } = fixture.answer;
+  const names = listOf(
+    breakers.map((one) => (one.panel === circuit.panel ? one.slotName : shortName(house, one))),
+  );
+  if (isConfirmed(fixture)) return `On ${names}`;
+  if (kind === "not_tested")
+    return breakers.includes(circuit) ? "Listed here" : `Listed on ${names}`;
+  return answerHeadline(fixture);
+}

@@ -5,12 +5,11 @@ import { Card } from "../../components/Common/Surfaces.js";
 import { BodyText, QuietText } from "../../components/Common/Texts.js";
 import { ChoiceBox } from "../../components/Forms/ChoiceBox.js";
 import { useRecords } from "../../context/DatabaseContext.js";
-import { sendPdf } from "../../device/files";
-import { legendDocument } from "../../formats/legend.js";
 import { exportFile } from "../../formats/worksheetExport.js";
 import { describeHouse } from "../../rules/records/house.js";
 import { BackupCard } from "./BackupCard.js";
 import { ExampleButton } from "./ExampleButton.js";
+import { LegendButton } from "./LegendButton.js";
 import { propertyOptions } from "./propertyOptions.js";
 import { SendButtons } from "./SendButtons.js";
 import { TaskPage } from "./TaskPage.js";
@@ -31,13 +30,7 @@ function ExportCard({ task, propertyId }) {
       {shared.disabled && (
         <BodyText>Add a property with a panel to have something to export.</BodyText>
       )}
-      <SendButtons
-        {...shared}
-        label="Export PDF legend"
-        icon="printer"
-        what="legend"
-        make={(send, time) => sendPdf(legendDocument(house, time), send)}
-      />
+      <LegendButton {...shared} house={house} label="Export PDF legend" />
       <SendButtons
         {...shared}
         label="Export CSV"

@@ -23,7 +23,7 @@ import { notOnText, pathReasonText, STATUS_NAMES } from "../../rules/evidence/st
 import { legsText, ratingText } from "../../rules/panel/circuitText.js";
 import { isFeeder } from "../../rules/panel/feeders.js";
 import { countOf, dotted } from "../../rules/text/text.js";
-import { labelFromEvidence } from "../../rules/walkdown/plan.js";
+import { labelFromEvidence } from "../../rules/walkdown/labels.js";
 import { useDeleteCircuit } from "./useDeleteCircuit.js";
 
 function StatusCard({ circuit }) {

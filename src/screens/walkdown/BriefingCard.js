@@ -14,7 +14,7 @@ import { tellApart } from "../../rules/rooms/fixtures.js";
 import { MUST_NOT_LOSE_POWER } from "../../rules/rooms/homeNames.js";
 import { findByName, listOf } from "../../rules/text/text.js";
 import { BEFORE_YOU_START, WHEN_TO_STOP } from "../../rules/walkdown/walkdownText.js";
-import { markImportant } from "../../services/fixtures.js";
+import { deleteFixture, markImportant } from "../../services/fixtures.js";
 import { briefedSetting, saveSetting } from "../../services/settings.js";
 
 export function BriefingCard({ onRead }) {
@@ -26,6 +26,9 @@ export function BriefingCard({ onRead }) {
   const { important } = house;
 
   const add = (name) => markImportant(db, { propertyId: house.id, name });
+  // Only a name without any record is taken back here. The others are changed in Rooms.
+  const takeBack = ({ id, room, circuit, observations }) =>
+    !room && !circuit && observations.length === 0 && attempt(() => deleteFixture(db, id));
   const finish = async () =>
     (await attempt(() => saveSetting(db, briefedSetting(house.id), Date.now()))) && onRead();
 
@@ -44,9 +47,21 @@ export function BriefingCard({ onRead }) {
         <Heading kind="strong">Is there anything that must not lose power?</Heading>
         <QuietText>Add it, and you will be warned before a breaker may cut it.</QuietText>
         <View style={sheet.wrap}>
-          {MUST_NOT_LOSE_POWER.filter((name) => !findByName(important, name)).map((name) => (
-            <Chip key={name} label={name} adds onPress={() => attempt(() => add(name))} />
-          ))}
+          {MUST_NOT_LOSE_POWER.map((name) => {
+            const declared = findByName(important, name);
+            return declared ? (
+              <Chip
+                key={name}
+                label={name}
+                icon="check"
+                role="checkbox"
+                chosen
+                onPress={() => takeBack(declared)}
+              />
+            ) : (
+              <Chip key={name} label={name} adds onPress={() => attempt(() => add(name))} />
+            );
+          })}
           <Chip
             label="Something else"
             icon="edit-2"

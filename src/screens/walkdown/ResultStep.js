@@ -8,60 +8,97 @@ import { Icon } from "../../components/Common/Icon.js";
 import { TickRow } from "../../components/Common/Rows.js";
 import { ErrorNotice } from "../../components/Common/Surfaces.js";
 import { Tappable } from "../../components/Common/Tappable.js";
-import { BodyText } from "../../components/Common/Texts.js";
+import { BodyText, Heading } from "../../components/Common/Texts.js";
+import { useIsNarrow } from "../../components/Common/useIsNarrow.js";
 import { TextBox } from "../../components/Forms/Inputs.js";
 import { announceSave } from "../../components/Walkdown/SaveNotice.js";
 import { StepPage } from "../../components/Walkdown/StepPage.js";
+import { SubjectRow } from "../../components/Walkdown/SubjectRow.js";
 import { useAppearance } from "../../context/AppearanceContext.js";
-import { hapticTick } from "../../device/haptics";
-import { RESULTS } from "../../rules/evidence/observations.js";
+import { sortBy } from "../../rules/collections.js";
+import { lostPower, RESULTS, subjectKey } from "../../rules/evidence/observations.js";
 import { RESULT_NAMES } from "../../rules/evidence/statusText.js";
-import { tellApart } from "../../rules/rooms/fixtures.js";
-import { listOf } from "../../rules/text/text.js";
-import { fixturesAmong, linkable, subjectNames } from "../../rules/walkdown/result.js";
+import { fixtureAndRoom, placesText, tellApart } from "../../rules/rooms/fixtures.js";
+import { countOf, dotted, listOf } from "../../rules/text/text.js";
+import { fixturesAmong, linkable, subjectsOf } from "../../rules/walkdown/result.js";
 import { nextBreakerText } from "../../rules/walkdown/walkdownText.js";
-import { walkdown } from "../../store/walkdownSlice.js";
+import { isAmongRest, walkdown } from "../../store/walkdownSlice.js";
 import { saveResult } from "../../store/walkdownThunks.js";
 import { RESULT_ICONS } from "../../styles/palettes.js";
 
-function ResultChoice({ result, chosen, onPress }) {
+function ResultChoice({ result, chosen, isCompact, ...control }) {
   const { sheet } = useAppearance();
   return (
     <Tappable
       role="radio"
       aria-checked={chosen}
-      style={[sheet.listRow, sheet.bigChoice, chosen && sheet.chosen]}
-      onPress={onPress}
+      style={[
+        sheet.listRow,
+        sheet.bigChoice,
+        isCompact && sheet.compactChoice,
+        chosen && sheet.chosen,
+      ]}
+      {...control}
     >
-      <Icon name={RESULT_ICONS[result]} size={26} />
-      <BodyText kind="heading" style={sheet.grow}>
+      <Icon name={isCompact && chosen ? "check" : RESULT_ICONS[result]} size={26} />
+      <BodyText kind={isCompact ? "strong" : "heading"} style={!isCompact && sheet.grow}>
         {RESULT_NAMES[result]}
       </BodyText>
-      {chosen && <Icon name="check" size={26} />}
+      {chosen && !isCompact && <Icon name="check" size={26} />}
     </Tappable>
+  );
+}
+
+/** One result for every tick that has none of its own. */
+function RestChoice({ ticks }) {
+  const { sheet } = useAppearance();
+  const dispatch = useDispatch();
+  const rest = ticks.filter(isAmongRest);
+  // Side by side, they leave the page to the rows.
+  const isCompact = !useIsNarrow() && ticks.length > 1;
+  const lead =
+    rest.length === ticks.length ? `For all ${rest.length}` : `For the other ${rest.length}`;
+  return (
+    <View role="radiogroup" aria-label="Result" style={sheet.stack}>
+      {ticks.length > 1 && (
+        <Heading kind="strong">{rest.length > 0 ? lead : "Each has its own result"}</Heading>
+      )}
+      <View style={isCompact ? sheet.sideBySide : sheet.stack}>
+        {RESULTS.map((result) => (
+          <ResultChoice
+            isCompact={isCompact}
+            key={result}
+            result={result}
+            chosen={rest.length > 0 && rest.every((tick) => tick.result === result)}
+            disabled={rest.length === 0}
+            onPress={() => dispatch(walkdown.restChosen(result))}
+          />
+        ))}
+      </View>
+    </View>
   );
 }
 
 export function ResultStep({ walk, menu }) {
   const { house, draft, circuit } = walk;
-  const { sheet } = useAppearance();
+  const { ticks } = draft;
   const dispatch = useDispatch();
-  const [failure, setFailure] = useState(null);
+  const [refusal, setRefusal] = useState(null);
+  // Decided once, so that the rows stay where they are as they get their results.
+  const [restKeys] = useState(() => new Set(ticks.filter(isAmongRest).map(subjectKey)));
+  const hasRest = restKeys.size > 0;
 
-  const names = subjectNames(house, draft.ticks);
-  const unlinked = tellApart(linkable(fixturesAmong(house, draft.ticks)));
-
-  function enter(fields) {
-    setFailure(null);
-    dispatch(walkdown.entered(fields));
-  }
+  const rows = sortBy(ticks, (tick) => Number(!restKeys.has(subjectKey(tick))));
+  const subjects = subjectsOf(house, rows);
+  const unlinked = tellApart(linkable(fixturesAmong(house, ticks.filter(lostPower))));
+  // A refusal speaks of what was entered then.
+  const failure = refusal?.ticks === ticks && refusal.note === draft.note ? refusal.error : null;
 
   async function save(then) {
     try {
       announceSave(await dispatch(saveResult(then)));
-      hapticTick();
     } catch (error) {
-      setFailure(error);
+      setRefusal({ error, ticks, note: draft.note });
     }
   }
 
@@ -69,7 +106,11 @@ export function ResultStep({ walk, menu }) {
     <StepPage
       step={3}
       title="What did you see?"
-      subtitle={listOf(names, 4)}
+      subtitle={
+        ticks.length > 1
+          ? dotted(countOf(ticks.length, "thing"), placesText(subjects))
+          : fixtureAndRoom(subjects[0])
+      }
       menu={menu}
       footer={
         <>
@@ -82,21 +123,22 @@ export function ResultStep({ walk, menu }) {
         </>
       }
     >
-      <View role="radiogroup" aria-label="Result" style={sheet.stack}>
-        {RESULTS.map((result) => (
-          <ResultChoice
-            key={result}
-            result={result}
-            chosen={result === draft.result}
-            onPress={() => enter({ result })}
+      {hasRest && <RestChoice ticks={ticks} />}
+      {(ticks.length > 1 || !hasRest) &&
+        rows.map((tick, index) => (
+          <SubjectRow
+            key={subjectKey(tick)}
+            name={subjects[index].name}
+            detail={tick.areaText ? "Area" : subjects[index].room?.name}
+            tick={tick}
+            onResult={(result) => dispatch(walkdown.ticked([{ ...tick, result }]))}
           />
         ))}
-      </View>
-      {draft.result === "lost_power" && unlinked.length > 0 && (
+      {unlinked.length > 0 && (
         <TickRow
           title={`Link ${listOf(unlinked, 2)} to breaker ${circuit.slotName}`}
           ticked={draft.link}
-          onPress={() => enter({ link: !draft.link })}
+          onPress={() => dispatch(walkdown.entered({ link: !draft.link }))}
         />
       )}
       <TextBox

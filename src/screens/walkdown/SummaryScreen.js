@@ -1,45 +1,59 @@
-import { View } from "react-native";
-
 import { CircuitRow } from "../../components/Cards/CircuitRow.js";
 import { WalkdownSummaryCard } from "../../components/Cards/WalkdownSummaryCard.js";
 import { Button } from "../../components/Common/Buttons.js";
-import { Page } from "../../components/Common/Page.js";
 import { sectionList } from "../../components/Common/sectionList.js";
-import { LabelOffer } from "../../components/Walkdown/LabelOffer.js";
-import { useAppearance } from "../../context/AppearanceContext.js";
+import { QuietText } from "../../components/Common/Texts.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { leftToDo } from "../../rules/evidence/progress.js";
 import { unresolvedText } from "../../rules/evidence/statusText.js";
-import { circuitsWalked, learnedText } from "../../rules/walkdown/summary.js";
+import { dotted } from "../../rules/text/text.js";
+import { labelFromEvidence } from "../../rules/walkdown/labels.js";
+import { resultLines } from "../../rules/walkdown/result.js";
+import { circuitsWalked } from "../../rules/walkdown/summary.js";
+import { LegendButton } from "../files/LegendButton.js";
+import { TaskPage } from "../files/TaskPage.js";
+import { useFileTask } from "../files/useFileTask.js";
+import { BetterLabels } from "./BetterLabels.js";
 
 export function SummaryScreen({ navigation, route }) {
-  const { sheet } = useAppearance();
   const house = useHouse();
+  const task = useFileTask({});
   const { walk } = route.params;
+  const walked = circuitsWalked(house, walk);
+  const offers = walked
+    .map(({ circuit }) => ({ id: circuit.id, circuit, label: labelFromEvidence(house, circuit) }))
+    .filter(({ label }) => label);
+
   return (
-    <Page
+    <TaskPage
+      task={task}
       title="Walkdown summary"
       subtitle={house.name}
       footer={<Button label="Close" kind="main" onPress={() => navigation.goBack()} />}
       list={sectionList([
         {
-          title: "What you learned",
-          items: circuitsWalked(house, walk),
-          render: (circuit) => (
-            <View style={sheet.tightStack}>
-              <CircuitRow circuit={circuit} detail={learnedText(circuit, walk)} />
-              <LabelOffer circuit={circuit} />
-            </View>
-          ),
+          items: offers.length > 0 ? [{ key: "labels" }] : [],
+          render: () => <BetterLabels offers={offers} />,
         },
         {
           title: "What is left",
           items: leftToDo(house.circuits),
           render: (circuit) => <CircuitRow circuit={circuit} detail={unresolvedText(circuit)} />,
         },
+        {
+          title: "What you learned",
+          items: walked,
+          render: ({ circuit, observations }) => (
+            <CircuitRow circuit={circuit} detail={dotted(...resultLines(house, observations))} />
+          ),
+        },
       ])}
     >
-      <WalkdownSummaryCard walk={walk} />
-    </Page>
+      <WalkdownSummaryCard walk={walk}>
+        <LegendButton task={task} house={house} label="Print the legend" />
+        <Button label="Save a backup" icon="lock" onPress={() => navigation.navigate("Backup")} />
+        <QuietText>This device holds the only copy of your records.</QuietText>
+      </WalkdownSummaryCard>
+    </TaskPage>
   );
 }

@@ -5,8 +5,10 @@ import { ListRow } from "../../components/Common/Rows.js";
 import { Banner, Card, Notice } from "../../components/Common/Surfaces.js";
 import { BodyText, QuietText } from "../../components/Common/Texts.js";
 import { ImportantNames } from "../../components/Walkdown/ImportantNames.js";
+import { LabelOffer } from "../../components/Walkdown/LabelOffer.js";
 import { SaveNotice } from "../../components/Walkdown/SaveNotice.js";
 import { StepPage } from "../../components/Walkdown/StepPage.js";
+import { useMayDropTicks } from "../../components/Walkdown/useMayDropTicks.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { useIsCramped } from "../../context/PaneContext.js";
 import { breakerName, whereText } from "../../rules/panel/circuitText.js";
@@ -78,8 +80,8 @@ function Instruction({ off, next }) {
     <>
       <Banner title={switchText(off, next)} text={unsureText(off)} />
       <LeftWithoutPower off={off} />
-      <SaveNotice />
       <Handles off={off} next={next} />
+      <SaveNotice />
     </>
   );
 }
@@ -109,6 +111,7 @@ export function SwitchOffPrompt({ walk }) {
     >
       <ImportantNames circuit={walk.circuit} />
       <Instruction off={toSwitchOn(walk)} next={walk.draft.next.breaker} />
+      <LabelOffer circuit={walk.house.circuitById.get(walk.draft.circuitId)} />
       <QuietText>{`If ${slotName} is already off, tripped or tagged, someone may have had a reason. Leave it as it is.`}</QuietText>
     </StepPage>
   );
@@ -176,8 +179,12 @@ export function FoundOffPrompt({ walk }) {
   );
 }
 
-export function SwitchBackPrompt({ walk: { draft, off }, onPause }) {
+export function SwitchBackPrompt({ walk: { draft, off, circuit }, onPause }) {
   const dispatch = useDispatch();
+  const mayDropTicks = useMayDropTicks();
+  const backOn = async () =>
+    (await mayDropTicks(draft.ticks, "To keep that, go back and save it first.")) &&
+    dispatch(confirmBackOn());
   const onlyToCheck = off.every(isUnsure);
   return (
     <StepPage
@@ -191,17 +198,18 @@ export function SwitchBackPrompt({ walk: { draft, off }, onPause }) {
           <Button
             label={onlyToCheck ? "I have checked" : "It is back on"}
             kind="main"
-            onPress={() => dispatch(confirmBackOn())}
+            onPress={backOn}
           />
         </>
       }
     >
       <Instruction off={off} />
       {draft.ticks.length > 0 && (
-        <Notice tone="warn" title={`${countOf(draft.ticks.length, "tick")} without a result.`}>
-          Go back to save one first.
+        <Notice tone="warn" title={`${countOf(draft.ticks.length, "tick")} not saved.`}>
+          Go back to save first.
         </Notice>
       )}
+      <LabelOffer circuit={circuit} />
     </StepPage>
   );
 }

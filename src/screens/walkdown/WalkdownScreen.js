@@ -37,8 +37,8 @@ const PAGES = {
   switchBack: SwitchBackPrompt,
 };
 
-function leaveFinished(navigation, house, { exit, circuitId, startedAt, foundOff }) {
-  const walk = { startedAt, foundOff };
+function leaveFinished(navigation, house, { exit, circuitId, savedIds, foundOff }) {
+  const walk = { savedIds, foundOff };
   const hasNews = circuitsWalked(house, walk).length > 0 || foundOff.length > 0;
   if (exit === "detail")
     navigation.popTo("CircuitDetail", { circuitId, walk: hasNews ? walk : null });

@@ -9,7 +9,7 @@ const DOUBLE_TAP = { time: 400, distance: 40 };
 function isNearLastTap(control, distance) {
   if (!window.taps) {
     window.taps = [];
-    addEventListener("click", (tap) => window.taps.push(tap), true);
+    addEventListener("click", (tap) => tap.isTrusted && window.taps.push(tap), true);
   }
   const last = window.taps.at(-1);
   const { left, top, width, height } = control.getBoundingClientRect();
