@@ -57,7 +57,10 @@ describe("what an observation remembers", () => {
 
 describe("saving", () => {
   const save = (subjects, result = LOST) =>
-    recordObservations(db, { circuitId: seven, subjects, result });
+    recordObservations(db, {
+      circuitId: seven,
+      subjects: subjects.map((subject) => ({ ...subject, result })),
+    });
 
   test("there is one observation per subject, and none for the unticked", async () => {
     await save([{ fixtureId: toaster }, { areaText: "Porch" }, { areaText: " porch" }]);
