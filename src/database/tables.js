@@ -1,3 +1,6 @@
+// What a test remembers of the breaker that was off.
+const HANDLE = ["slotName", "panelId", "panelName", "revision"];
+
 /** The columns of each table of records, parents before children. */
 export const RECORD_TABLES = {
   properties: ["id", "name", "createdAt", "updatedAt"],
@@ -11,6 +14,8 @@ export const RECORD_TABLES = {
     "mainAmps",
     "sortIndex",
     "feederCircuitId",
+    "numbering",
+    "upsideDown",
   ],
   circuits: [
     "id",
@@ -24,6 +29,8 @@ export const RECORD_TABLES = {
     "multiWire",
     "notes",
     "updatedAt",
+    "protection",
+    "revision",
   ],
   rooms: ["id", "propertyId", "name"],
   deletedRooms: ["id", "propertyId", "name"],
@@ -50,12 +57,12 @@ export const RECORD_TABLES = {
     "subjectName",
     "roomId",
     "roomName",
-    "slotName",
+    ...HANDLE,
   ],
-  emptyTests: ["id", "circuitId", "observedAt", "slotName"],
+  emptyTests: ["id", "circuitId", "observedAt", ...HANDLE],
 };
 
 /** The first column of each is its primary key. */
 export const TABLES = { ...RECORD_TABLES, settings: ["key", "value"] };
 
-export const BOOLEAN_COLUMNS = ["multiWire", "important", "fedByBoth"];
+export const BOOLEAN_COLUMNS = ["upsideDown", "multiWire", "important", "fedByBoth"];

@@ -1,6 +1,11 @@
 import { statusLabel } from "../rules/evidence/statusText.js";
-import { circuitTitle, panelText } from "../rules/panel/circuitText.js";
-import { panelBands } from "../rules/panel/grid.js";
+import {
+  briefAmpsText,
+  circuitTitle,
+  panelText,
+  protectionText,
+} from "../rules/panel/circuitText.js";
+import { panelTiles } from "../rules/panel/grid.js";
 import { seatName } from "../rules/panel/slots.js";
 import { SAFETY_LINE } from "../rules/text/safety.js";
 import { dotted } from "../rules/text/text.js";
@@ -48,7 +53,7 @@ function tileBoxes({ seat, circuit, continued, left, top, span }, track) {
       height: span * track,
       ...box,
     });
-  const { slotName = seatName(seat), label = "", amps, status, reason } = circuit ?? {};
+  const { slotName = seatName(seat), label = "", status, reason } = circuit ?? {};
   const doubt = circuit && status !== "observed" && statusLabel(circuit);
   return [
     cell(slotName, 0, SLOT_WIDTH, { size: 13, bold: true, oneLine: true, className: "cell slot" }),
@@ -57,7 +62,11 @@ function tileBoxes({ seat, circuit, continued, left, top, span }, track) {
       className: "cell",
     }),
     cell(
-      circuit ? `${amps}\u00A0A ${doubt || ""}`.trim() : "",
+      circuit
+        ? [briefAmpsText(circuit).replace(" ", "\u00A0"), protectionText(circuit), doubt]
+            .filter(Boolean)
+            .join(" ")
+        : "",
       SLOT_WIDTH + LABEL_WIDTH,
       RATING_WIDTH,
       {
@@ -82,9 +91,14 @@ function panelPage(house, panel, date) {
     line(panel.name, 0, 30, 24, true),
     line(dotted(house.name, date), 30, 20, 15),
     line(dotted(panelText(panel), fedBy), 50, 27, 13),
-    ...panelBands(panel).flatMap(({ tiles }) => tiles.flatMap((tile) => tileBoxes(tile, track))),
+    ...panelTiles(panel).flatMap((tile) => tileBoxes(tile, track)),
     `<div class="frame" style="top:${HEAD_HEIGHT}px;height:${tableHeight + 1}px"></div>`,
-    line(KEY, footTop, 14, 11),
+    line(
+      panel.circuits.some(({ amps }) => amps === null) ? `? A: amps unknown. ${KEY}` : KEY,
+      footTop,
+      14,
+      11,
+    ),
     line(SAFETY_LINE, footTop + 14, 26, 10, true),
   ];
   return `<section><div class="sheet">${parts.join("\n")}</div></section>`;

@@ -1,4 +1,5 @@
-import { seatName, seatsOf } from "../rules/panel/slots.js";
+import { NUMBERINGS, ODD_EVEN } from "../rules/panel/numbering.js";
+import { seatName, seatsOf, slotName } from "../rules/panel/slots.js";
 import { typedNumber } from "../rules/records/fields.js";
 import { listOf } from "../rules/text/text.js";
 
@@ -28,7 +29,10 @@ export const inQuotes = (text) =>
 
 const DATE = /jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|^\d{4}-\d|^\d+[/.-]\d+[/.-]\d{4}/i;
 
-/** `{ startSlot, startHalf, poles }`, where `poles` is null unless several slots are named. */
+export const wrongSlotsCause = (text, panel, place) =>
+  `slot ${inQuotes(text)}: a ${place.poles}-pole circuit takes ${listOf(seatsOf(panel, place).map(seatName))}`;
+
+/** `{ startSlot, startHalf, poles, numbering }`. The last two are null unless several slots are named. */
 export function readSlot(text) {
   if (!text) skipRow("the slot is blank; every row needs one");
   if (DATE.test(text)) {
@@ -42,11 +46,15 @@ export function readSlot(text) {
   const seats = parts.map(([, slot, half]) => ({ slot: Number(slot), half: half.toUpperCase() }));
   const start = { startSlot: seats[0].slot, startHalf: seats[0].half || null };
   if (start.startSlot === 0) skipRow("slots start at 1");
-  const taken = seatsOf({ ...start, poles: seats.length }).map(seatName);
-  if (seats.some((seat, pole) => seatName(seat) !== taken[pole])) {
-    skipRow(`slot ${inQuotes(text)}: a ${seats.length}-pole circuit takes ${listOf(taken)}`);
-  }
-  return { ...start, poles: seats.length > 1 ? seats.length : null };
+  if (seats.length === 1) return { ...start, poles: null, numbering: null };
+
+  const place = { ...start, poles: seats.length };
+  const written = seats.map(seatName).join("/");
+  const numbering = Object.keys(NUMBERINGS).find(
+    (one) => slotName({ numbering: one }, place) === written,
+  );
+  if (!numbering) skipRow(wrongSlotsCause(text, { numbering: ODD_EVEN }, place));
+  return { ...place, numbering };
 }
 
 /** 1.200 is twelve hundred in much of the world. */

@@ -1,6 +1,8 @@
 import { utf8fromString } from "@exodus/bytes/utf8.js";
 
 import { STATUS_NAMES } from "../rules/evidence/statusText.js";
+import { countsDownColumns } from "../rules/panel/numbering.js";
+import { seatName, startSeat } from "../rules/panel/slots.js";
 import { csvText, guardFormula } from "./csv.js";
 import { fileName } from "./fileNames.js";
 import { mayBeThousands } from "./worksheetCells.js";
@@ -16,14 +18,18 @@ const fixtureCells = ({ room, name, watts, important }) => [
   important ? "yes" : "no",
 ];
 
+/**
+ * The start slot alone, since a spreadsheet turns 2/4 into a date. That would read back as odd and
+ * even, so poles that are numbered down a column are spelled out as 2+3.
+ */
+const slotCell = (circuit) =>
+  countsDownColumns(circuit.panel)
+    ? circuit.slotName.replaceAll("/", "+")
+    : seatName(startSeat(circuit));
+
 function circuitRows(circuit) {
-  const { panel, startSlot, startHalf, poles, amps, voltage, label, fixtures, status } = circuit;
-  const start = [
-    panel.name,
-    `${startSlot}${startHalf ?? ""}`,
-    ...[poles, amps, voltage].map(numberCell),
-    label,
-  ];
+  const { panel, poles, amps, voltage, label, fixtures, status } = circuit;
+  const start = [panel.name, slotCell(circuit), ...[poles, amps, voltage].map(numberCell), label];
   const linked = fixtures.length > 0 ? fixtures : [{ name: "" }];
   return linked.map((fixture) =>
     [...start, ...fixtureCells(fixture), STATUS_NAMES[status]].map(guardFormula),

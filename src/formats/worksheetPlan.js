@@ -1,4 +1,5 @@
-import { groupBy } from "../rules/collections.js";
+import { groupBy, sortBy } from "../rules/collections.js";
+import { countsDownColumns } from "../rules/panel/numbering.js";
 import { nameKey } from "../rules/text/text.js";
 import { inQuotes } from "./worksheetCells.js";
 import {
@@ -6,10 +7,11 @@ import {
   defineCircuit,
   disagreement,
   mergeWords,
+  misnumbering,
   seatCircuit,
+  startOf,
 } from "./worksheetCircuits.js";
-
-const NEW_PANEL = { slotCount: 42, serviceType: "split_120_240" };
+import { guessPanel } from "./worksheetPanel.js";
 
 /** Rows by name, whatever its letter case. A name that is not there yet gets `create(name)`. */
 function byName(rows, create) {
@@ -41,6 +43,33 @@ function savedFixtures(fixtures) {
 }
 
 /**
+ * Adds every circuit, and returns by row number why one could not be. They all come before any
+ * fixture, and rows with amps first: a row without may only continue another, above or below it.
+ */
+function defineCircuits(rows, panels) {
+  const causes = new Map();
+  const refused = new Map();
+  function define({ number, values }) {
+    const panel = panels.get(values.panel);
+    const wrongSlots = misnumbering(panel, values);
+    if (wrongSlots || circuitFor(panel, values)) return wrongSlots;
+    const place = `${nameKey(panel.name)}\n${startOf(values)}`;
+    // Or what continues a refused 2-pole breaker would become a 1-pole one.
+    if (values.amps === null && refused.has(place)) {
+      return `it continues row ${refused.get(place)}, which is skipped`;
+    }
+    const cause = defineCircuit(panel, { number, values });
+    if (cause && !refused.has(place)) refused.set(place, number);
+    return cause;
+  }
+  const saysLeast = ({ values }) => (values?.amps === null ? 1 + Number(values.poles === null) : 0);
+  for (const row of sortBy(rows, saysLeast)) {
+    causes.set(row.number, row.values ? define(row) : row.cause);
+  }
+  return causes;
+}
+
+/**
  * What importing a worksheet into a described house (null for a new one) would do. Nothing in the
  * house is changed. `panelChoices` maps a new panel's `key` to its `{ slotCount, serviceType }`.
  *
@@ -48,20 +77,18 @@ function savedFixtures(fixtures) {
  * rows as objects. `newPanels` also has those with no row that fits yet.
  */
 export function planImport({ rows }, house, panelChoices = new Map()) {
+  const rowsByPanel = groupBy(
+    rows.filter(({ values }) => values),
+    ({ values }) => nameKey(values.panel),
+  );
   const panels = byName((house?.panels ?? []).map(draftPanel), (name, key) =>
-    draftPanel({ name, key, ...NEW_PANEL, ...panelChoices.get(key) }),
+    draftPanel({ name, key, ...guessPanel(rowsByPanel.get(key)), ...panelChoices.get(key) }),
   );
   const rooms = byName(house?.rooms ?? [], (name) => ({ name }));
   const takeSaved = savedFixtures(house?.fixtures ?? []);
   const plan = { fixtures: [], skipped: [], adjusted: [], alreadyThere: 0 };
 
-  // Every circuit comes before any fixture. Otherwise a row above its circuit's first full row
-  // would be skipped now and added by a second import.
-  const causes = rows.map((row) => {
-    if (!row.values) return row.cause;
-    const panel = panels.get(row.values.panel);
-    return circuitFor(panel, row.values) ? null : defineCircuit(panel, row);
-  });
+  const causes = defineCircuits(rows, panels);
 
   /** Returns what could not be taken as written. */
   function addFixture(circuit, { room, fixture, describesFixture }) {
@@ -78,11 +105,17 @@ export function planImport({ rows }, house, panelChoices = new Map()) {
     return isSame ? [] : [`${inQuotes(saved.name)} keeps its saved watts and importance`];
   }
 
-  rows.forEach(({ number, values }, index) => {
-    const circuit = values && circuitFor(panels.get(values.panel), values);
-    const cause = circuit ? disagreement(circuit, values) : causes[index];
+  rows.forEach(({ number, values }) => {
+    const panel = values && panels.get(values.panel);
+    const circuit = values && !misnumbering(panel, values) && circuitFor(panel, values);
+    const cause = circuit ? disagreement(circuit, values) : causes.get(number);
     if (cause) return plan.skipped.push({ number, cause });
     const changes = [...mergeWords(circuit, values), ...addFixture(circuit, values)];
+    if (panel.numberedByRow === number && countsDownColumns(panel)) {
+      changes.push(
+        `slot ${inQuotes(values.slotCell)} shows that ${panel.name} is numbered down each column; check its number of slots`,
+      );
+    }
     if (changes.length > 0) plan.adjusted.push({ number, cause: changes.join("; ") });
   });
 

@@ -40,7 +40,7 @@ function readPlace(cell, decimalComma) {
   if (place.poles && poles !== null && poles !== place.poles) {
     skipRow(`slot ${inQuotes(cell("slot"))} does not match ${countOf(poles, "pole")}`);
   }
-  return { ...place, poles: poles ?? place.poles, namesEveryPole: place.poles !== null };
+  return { ...place, poles: poles ?? place.poles, slotCell: cell("slot") };
 }
 
 /**

@@ -24,6 +24,9 @@ const whole = v.pipe(v.number(), v.safeInteger());
 // The latest moment that a Date can hold.
 const time = v.pipe(whole, v.minValue(0), v.maxValue(8.64e15));
 
+const revision = v.pipe(whole, v.minValue(0));
+const handle = { slotName: text, panelId: v.string(), panelName: v.string(), revision };
+
 const table = (columns) => v.array(v.looseObject({ id: text, ...columns }));
 
 // What every format has, and so all that an upgrade can rely on.
@@ -38,7 +41,7 @@ const contentsShape = v.object({
   tables: v.object({
     properties: table({ createdAt: time, updatedAt: time }),
     panels: table({ propertyId: text, sortIndex: whole }),
-    circuits: table({ panelId: text, updatedAt: time }),
+    circuits: table({ panelId: text, updatedAt: time, revision }),
     rooms: table({ propertyId: text }),
     deletedRooms: table({ propertyId: text }),
     fixtures: table({ propertyId: text }),
@@ -50,9 +53,9 @@ const contentsShape = v.object({
       subjectName: text,
       roomId: optionalText,
       roomName: optionalText,
-      slotName: text,
+      ...handle,
     }),
-    emptyTests: table({ circuitId: text, observedAt: time, slotName: text }),
+    emptyTests: table({ circuitId: text, observedAt: time, ...handle }),
     settings: v.array(v.object({ key: text, value: v.string() })),
   }),
 });

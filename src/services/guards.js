@@ -36,15 +36,13 @@ export function refuseTakenName(siblings, { id, name }, what) {
   }
 }
 
-const PARENT_COLUMNS = ["propertyId", "panelId"];
-
 /** Updates the row if it has an id and inserts it otherwise. Returns its id. */
 export async function putRow(tx, table, row) {
   if (row.id) {
     const stored = mustFind(tx.records[table], row.id, "record");
-    // Its links were checked against the old parent: elsewhere they could cross properties or loop.
-    if (PARENT_COLUMNS.some((column) => row[column] && row[column] !== stored[column])) {
-      throw new InputError({ root: "That record belongs to another panel or property." });
+    // Its links were checked against the old property, and would cross into the new one.
+    if (row.propertyId && row.propertyId !== stored.propertyId) {
+      throw new InputError({ root: "That record belongs to another property." });
     }
     await tx.update(table, [row]);
     return row.id;

@@ -30,6 +30,7 @@ async function addPlanned(tx, plan, propertyId, firstSortIndex) {
     ...fields,
     id: idOf(fields),
     panelId: idOf(panel),
+    revision: 0,
     updatedAt: tx.now,
   }));
   const rooms = plan.rooms.map((room) => ({ ...room, id: idOf(room), propertyId }));

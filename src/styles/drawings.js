@@ -13,7 +13,6 @@ export const drawingStyles = (palette) => ({
     borderRadius: 8,
     backgroundColor: palette.brandTint,
   },
-  stretchedTile: { flexGrow: 1 },
   tile: {
     minHeight: TAP_TARGET,
     borderRadius: 18,
@@ -28,6 +27,8 @@ export const drawingStyles = (palette) => ({
   },
   conflictTile: { borderColor: palette.bad },
   tileBody: { paddingHorizontal: 10, paddingVertical: 8, gap: 2 },
+  tilePills: { flexDirection: "row", flexWrap: "wrap", gap: 3 },
+  slotPreview: { flexShrink: 1, columnGap: 6 },
   tileHead: { columnGap: 6, rowGap: 0 },
 
   conflictSide: { flexGrow: 1, flexBasis: 115, gap: 8 },

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 
+import { nextFreePosition } from "../../src/rules/panel/freePlaces.js";
 import { panelBands } from "../../src/rules/panel/grid.js";
-import { nextFreePosition } from "../../src/rules/panel/slots.js";
 import { deleteCircuit, saveCircuit } from "../../src/services/circuits.js";
 import { openTestHome } from "../support/records.js";
 import { editCircuit, editPanel } from "./support/edits.js";

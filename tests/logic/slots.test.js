@@ -1,4 +1,5 @@
-import { legsOf, nextFreePosition, positionAfter, seatName } from "../../src/rules/panel/slots.js";
+import { nextFreePosition, placeAfter } from "../../src/rules/panel/freePlaces.js";
+import { legsOf, seatName } from "../../src/rules/panel/slots.js";
 import { deleteCircuit } from "../../src/services/circuits.js";
 import { openTestHome } from "../support/records.js";
 import { editCircuit } from "./support/edits.js";
@@ -69,11 +70,15 @@ describe("next free slot", () => {
 
   test.each([
     [["7A"], "7B"],
-    [["7A", "7B"], "1"],
+    [["7A", "7B"], "9"],
+    [["15A", "15B/17A"], "17B"],
+    [["1", "9"], "11"],
+    [["1", "19"], "2"],
+    [["1", "2", "20"], "3"],
     [["9B/11A"], "9A"],
   ])("after saving %j, “add next” offers %s", async (saved, expected) => {
     const panel = (await panelWith(saved)).read();
-    expect(named(positionAfter(panel, panel.circuits, panel.circuits.at(-1)))).toBe(expected);
+    expect(named(placeAfter(panel, panel.circuits, panel.circuits.at(-1)))).toBe(expected);
   });
 
   test("“Panel full” is said only when neither a slot nor a half fits", async () => {

@@ -4,7 +4,7 @@ import { useAppearance } from "../../context/AppearanceContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { answerGrounds, answerHeadline, answerPlaces } from "../../rules/evidence/answerText.js";
 import { notOnText } from "../../rules/evidence/statusText.js";
-import { panelPlace, ratingText } from "../../rules/panel/circuitText.js";
+import { panelPlace, positionText, ratingText } from "../../rules/panel/circuitText.js";
 import { dotted, listOf } from "../../rules/text/text.js";
 import { AnswerPill, ConflictPill, ImportantPill, StatusPill } from "../Common/Pills.js";
 import { Tappable } from "../Common/Tappable.js";
@@ -62,7 +62,15 @@ export function BreakerCard({ circuit, grounds, ...card }) {
       about={circuit.label}
       headline={`Breaker ${circuit.slotName}`}
       places={[panelPlace(circuit.panel)]}
-      grounds={grounds || dotted(ratingText(circuit), listOf(rooms, 4), notOnText(house, circuit))}
+      grounds={
+        grounds ||
+        dotted(
+          ratingText(circuit),
+          positionText(circuit),
+          listOf(rooms, 4),
+          notOnText(house, circuit),
+        )
+      }
       pills={<StatusPill of={circuit} />}
       {...card}
     />

@@ -1,7 +1,7 @@
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { notOnText } from "../../rules/evidence/statusText.js";
-import { ratingText } from "../../rules/panel/circuitText.js";
+import { positionText, ratingText } from "../../rules/panel/circuitText.js";
 import { dotted } from "../../rules/text/text.js";
 import { StatusPill } from "../Common/Pills.js";
 import { ListRow } from "../Common/Rows.js";
@@ -13,7 +13,11 @@ export function CircuitRow({ circuit, detail, mark, ...row }) {
   return (
     <ListRow
       title={dotted(circuit.slotName, circuit.label)}
-      detail={dotted(circuit.panel.name, detail ?? ratingText(circuit), notOnText(house, circuit))}
+      detail={dotted(
+        circuit.panel.name,
+        detail ?? dotted(ratingText(circuit), positionText(circuit)),
+        notOnText(house, circuit),
+      )}
       pills={
         <>
           <StatusPill of={circuit} />

@@ -2,21 +2,21 @@ import { View } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { useUnits } from "../../context/DatabaseContext.js";
-import { isHigh, percentOf } from "../../rules/load/load.js";
+import { hasWatts, legLoad, supplyLimit } from "../../rules/load/load.js";
 import {
   atLeast,
   currentText,
+  loadNotes,
   loadText,
+  noTotalsText,
   oneLegText,
   percentText,
   PLANNING_DISCLAIMER,
   powerText,
   totalsNotes,
-  totalsText,
   withoutWattsText,
 } from "../../rules/load/loadText.js";
-import { legsIn } from "../../rules/panel/slots.js";
-import { voltageNotes } from "../../rules/panel/voltage.js";
+import { legsIn } from "../../rules/panel/numbering.js";
 import { capitalise, dotted } from "../../rules/text/text.js";
 import { HighPill } from "../Common/Pills.js";
 import { Card, Meter } from "../Common/Surfaces.js";
@@ -36,6 +36,11 @@ function Notes({ lines }) {
   return lines.map((line) => <QuietText key={line}>{line}</QuietText>);
 }
 
+/** A circuit's share of its rating, where both are known. */
+export function LoadMeter({ load: { percent, high } }) {
+  return percent === null ? null : <Meter fraction={percent / 100} high={high} />;
+}
+
 export function CircuitLoadCard({ circuit }) {
   const units = useUnits();
   const { load } = circuit;
@@ -44,47 +49,49 @@ export function CircuitLoadCard({ circuit }) {
     <Card
       testID="circuit-load"
       title="Load"
-      corner={<Figure text={atLeast(load, percentText(load.percent))} high={load.high} />}
+      corner={
+        load.percent !== null && (
+          <Figure text={atLeast(load, percentText(load.percent))} high={load.high} />
+        )
+      }
     >
-      <Meter fraction={load.percent / 100} high={load.high} />
+      <LoadMeter load={load} />
       <BodyText>{dotted(loadText(load, units), withoutWattsText(load))}</BodyText>
       {oneLeg && <BodyText>{`Feeds 120 V loads: ${oneLeg}`}</BodyText>}
-      {circuit.feeds.map((panel) => (
-        <BodyText key={panel.id}>{`Feeds ${panel.name}: ${totalsText(panel, units)}`}</BodyText>
-      ))}
-      <Notes lines={[...voltageNotes(circuit), PLANNING_DISCLAIMER]} />
+      <Notes lines={[...loadNotes(circuit, units), PLANNING_DISCLAIMER]} />
     </Card>
   );
 }
 
-function LegBar({ panel: { totals, mainAmps }, leg }) {
+function LegBar({ panel, leg }) {
   const { sheet } = useAppearance();
-  const percent = mainAmps && percentOf(totals[leg], mainAmps);
-  const high = Boolean(mainAmps) && isHigh(percent);
-  // Without a main, the bars only compare the legs with each other.
-  const full = mainAmps ?? Math.max(totals.L1, totals.L2);
-  const share = mainAmps && `${percentText(percent)} of the ${mainAmps} A main`;
+  const { current, percent, fraction, high } = legLoad(panel, leg);
+  const limit = supplyLimit(panel);
+  // One leg without a rating has nothing to be measured against.
+  const hasScale = Boolean(limit) || legsIn(panel).length > 1;
   return (
     <View style={sheet.tightStack}>
-      <Figure text={`${leg} ${atLeast(totals, currentText(totals[leg]))}`} high={high} />
-      <Meter fraction={totals[leg] / full} high={high} />
-      <QuietText>{share}</QuietText>
+      <Figure text={`${leg} ${atLeast(panel.totals, currentText(current))}`} high={high} />
+      {hasScale && <Meter fraction={fraction} high={high} />}
+      <QuietText>
+        {limit && `${percentText(percent)} of the ${limit.amps} A ${limit.name}`}
+      </QuietText>
     </View>
   );
 }
 
 /** A panel's current per leg. `title` replaces "Panel load" where several are listed. */
 export function PanelLoadCard({ panel, title = "Panel load" }) {
+  const units = useUnits();
   const { totals } = panel;
-  const watts = capitalise(atLeast(totals, powerText(totals.watts, useUnits())));
+  const watts = hasWatts(totals)
+    ? atLeast(totals, powerText(totals.watts, units))
+    : noTotalsText(panel);
   return (
     <Card testID="panel-load" title={title}>
-      <BodyText>{dotted(watts, withoutWattsText(totals))}</BodyText>
-      {legsIn(panel).map((leg) => (
-        <LegBar key={leg} panel={panel} leg={leg} />
-      ))}
-      <Notes lines={totalsNotes(totals)} />
-      <QuietText>{PLANNING_DISCLAIMER}</QuietText>
+      <BodyText>{dotted(capitalise(watts), withoutWattsText(totals))}</BodyText>
+      {hasWatts(totals) && legsIn(panel).map((leg) => <LegBar key={leg} panel={panel} leg={leg} />)}
+      <Notes lines={[...totalsNotes(panel), PLANNING_DISCLAIMER]} />
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import { SquareButton } from "../Common/Buttons.js";
 import { BodyText } from "../Common/Texts.js";
 
 /** The singled-out paths in words. `fixed` gives it three lines, so that a tap never resizes the map. */
-export function MapCaption({ text, circuitId, fixed }) {
+export function MapCaption({ text, circuitId, subPanel, fixed }) {
   const { sheet } = useAppearance();
   const openDetail = useOpenDetail();
   const height = 5 + 60 * useTextScale();
@@ -28,6 +28,13 @@ export function MapCaption({ text, circuitId, fixed }) {
           label="Open circuit"
           icon="chevron-right"
           onPress={() => openDetail("CircuitDetail", { circuitId })}
+        />
+      )}
+      {subPanel && (
+        <SquareButton
+          label={`Open the map of ${subPanel.name}`}
+          icon="chevron-right"
+          onPress={() => openDetail("Map", { panelId: subPanel.id })}
         />
       )}
     </View>

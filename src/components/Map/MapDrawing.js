@@ -42,18 +42,19 @@ function Busbars({ busbars, stubs }) {
 
 function Box({ box, chosen }) {
   const { palette } = useAppearance();
-  const { x, y, width, height, face, circuitId, placeKey } = box;
+  const { x, y, width, height, face, circuitId, placeKey, isPanel } = box;
   const rows = [...face.heavy, ...face.quiet];
   const top = y + (height - rows.length * MAP_TEXT.leading) / 2;
 
   let [fill, stroke, ink] = ["none", palette.outline, palette.quiet];
   if (chosen) [fill, stroke, ink] = [palette.brandFill, palette.brandFill, palette.onFill];
-  else if (circuitId) [fill, stroke, ink] = [palette.brandTint, palette.brand, palette.ink];
+  else if (circuitId || isPanel)
+    [fill, stroke, ink] = [palette.brandTint, palette.brand, palette.ink];
   else if (placeKey) [fill, stroke, ink] = [palette.surface, palette.fieldEdge, palette.ink];
 
   return (
     <G testID={circuitId ? `breaker:${circuitId}` : placeKey && `place:${placeKey}`} fill={ink}>
-      <Rect {...{ x, y, width, height, fill, stroke }} rx={placeKey ? 12 : 5} />
+      <Rect {...{ x, y, width, height, fill, stroke }} rx={placeKey && !isPanel ? 12 : 5} />
       {rows.map((row, index) => (
         <Text
           key={index}

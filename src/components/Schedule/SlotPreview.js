@@ -1,7 +1,8 @@
 import { View } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
-import { legOf, seatName, seatsOf } from "../../rules/panel/slots.js";
+import { legOf } from "../../rules/panel/numbering.js";
+import { seatName, seatsOf } from "../../rules/panel/slots.js";
 import { listOf } from "../../rules/text/text.js";
 import { Pill } from "../Common/Pills.js";
 import { BodyText } from "../Common/Texts.js";
@@ -9,13 +10,15 @@ import { BodyText } from "../Common/Texts.js";
 /** The slots and legs that a circuit being edited will take. */
 export function SlotPreview({ panel, circuit }) {
   const { sheet } = useAppearance();
-  const seats = seatsOf(circuit).map((seat) => `${seatName(seat)} on ${legOf(panel, seat.slot)}`);
+  const seats = seatsOf(panel, circuit).map(
+    (seat) => `${seatName(seat)} on ${legOf(panel, seat.slot)}`,
+  );
   return (
     <View
       accessible
       role="img"
       aria-label={`Takes slot ${listOf(seats)}`}
-      style={[sheet.wrap, sheet.centredItems]}
+      style={[sheet.wrap, sheet.centredItems, sheet.slotPreview]}
     >
       <BodyText kind="label">{seats.length > 1 ? "Takes slots" : "Takes slot"}</BodyText>
       {seats.map((seat) => (

@@ -3,7 +3,7 @@ import { panelPlace, panelTitle, shortName } from "../panel/circuitText.js";
 import { covers } from "../panel/feeders.js";
 import { dayText } from "../text/dates.js";
 import { capitalise, dotted, listOf } from "../text/text.js";
-import { lostPower, newestFirst } from "./observations.js";
+import { formerSlot, lostPower, newestFirst } from "./observations.js";
 
 export const ANSWER_NAMES = {
   in_doubt: "In doubt",
@@ -46,7 +46,11 @@ function doubtText(house, { circuit: link, answer: { doubt } }) {
 
 function notTestedText(house, fixture) {
   const { breakers } = fixture.answer;
-  const slots = unique(lossesOf(fixture, breakers).map(({ slotName }) => slotName));
+  const slots = unique(
+    lossesOf(fixture, breakers).map((loss) =>
+      formerSlot(loss, house.circuitById.get(loss.circuitId)),
+    ),
+  );
   const since = slots.length > 0 ? ` since it was slot ${listOf(slots)}` : "";
   return `Listed on ${namesOf(house, breakers)}, not tested${since}`;
 }

@@ -1,5 +1,5 @@
 import { nameKey } from "../text/text.js";
-import { isOld } from "./observations.js";
+import { formerSlot, isOld } from "./observations.js";
 import { placeNameIn } from "./places.js";
 
 /** The subject as it was named then, and what has become of it: "Freezer (since moved to Basement)". */
@@ -26,4 +26,4 @@ export function filedRoomText(house, { roomId, roomName }) {
 }
 
 export const testedAsText = (circuit, observation) =>
-  isOld(observation, circuit) ? `tested as slot ${observation.slotName}` : null;
+  isOld(observation, circuit) ? `tested as slot ${formerSlot(observation, circuit)}` : null;

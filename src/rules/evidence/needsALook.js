@@ -1,7 +1,15 @@
 import { groupBy, unique } from "../collections.js";
 import { covers, deepest } from "../panel/feeders.js";
 import { fixtureAndRoom } from "../rooms/fixtures.js";
-import { findingOf, isOld, lostPower, placeKey, stayedOn, subjectKey } from "./observations.js";
+import {
+  findingOf,
+  formerSlot,
+  isOld,
+  lostPower,
+  placeKey,
+  stayedOn,
+  subjectKey,
+} from "./observations.js";
 
 // A look is `{ key, kind, circuits, ... }`: an oddity that changes no status.
 
@@ -71,7 +79,7 @@ function joinedRoomLooks(circuit, house) {
 function otherSlotLooks(circuit) {
   const losses = circuit.observations.filter(lostPower);
   if (losses.length === 0 || !losses.every((loss) => isOld(loss, circuit))) return [];
-  const testedAs = unique(losses.map(({ slotName }) => slotName));
+  const testedAs = unique(losses.map((loss) => formerSlot(loss, circuit)));
   return [{ key: `slot:${circuit.id}`, kind: "other_slot", circuits: [circuit], testedAs }];
 }
 

@@ -17,10 +17,29 @@ export const subjectKey = ({ fixtureId, areaText }) => fixtureId ?? `area:${name
 export const placeKey = (observation) => observation.roomId ?? subjectKey(observation);
 
 /** What a test remembers of the handle that was off. */
-export const handleOf = ({ slotName }) => ({ slotName });
+export const handleOf = ({ slotName, panel, revision }) => ({
+  slotName,
+  panelId: panel.id,
+  panelName: panel.name,
+  revision,
+});
 
-/** Its circuit has changed slot since, so it speaks of another handle. */
-export const isOld = (observation, circuit) => observation.slotName !== circuit.slotName;
+/**
+ * Its circuit has changed slot or panel since, so it speaks of another handle. A circuit's `revision`
+ * counts the changes that do as much and leave both as they were.
+ */
+export const isOld = (test, circuit) =>
+  test.slotName !== circuit.slotName ||
+  test.panelId !== circuit.panelId ||
+  test.revision !== circuit.revision;
+
+/** The slot that an old test was made on: "7", or "7 in Garage". */
+export function formerSlot(test, circuit) {
+  if (test.panelId !== circuit.panelId) return `${test.slotName} in ${test.panelName}`;
+  return test.slotName === circuit.slotName
+    ? `${test.slotName} in an earlier layout`
+    : test.slotName;
+}
 
 export const newestFirst = (observations) =>
   [...observations].sort((a, b) => b.observedAt - a.observedAt || (a.id < b.id ? -1 : 1));

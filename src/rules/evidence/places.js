@@ -50,3 +50,12 @@ export const observationsLeftTo = (house, roomName) =>
       (observation) =>
         roomName && nameKey(heirName(house, observation) ?? "") === nameKey(roomName),
     );
+
+/** The names of the rooms that a circuit is linked to or was seen to cut. */
+export const roomsFed = (house, { paths, fixtures }) =>
+  paths
+    .filter(({ key }) => house.roomById.has(key))
+    .filter(
+      ({ key, status }) => status !== "unverified" || fixtures.some(({ roomId }) => roomId === key),
+    )
+    .map(({ name }) => name);

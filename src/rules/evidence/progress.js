@@ -1,5 +1,6 @@
 import { sortBy, sumOf } from "../collections.js";
 import { isFeeder } from "../panel/feeders.js";
+import { isRedrawn } from "../panel/slots.js";
 import { isConfirmed } from "./answers.js";
 import { isOld, lostPower } from "./observations.js";
 
@@ -9,6 +10,16 @@ const hasCurrent = (circuit, tests) => tests.some((test) => !isOld(test, circuit
 
 export const isTested = (circuit) =>
   hasCurrent(circuit, circuit.observations) || hasCurrent(circuit, circuit.emptyTests);
+
+export const hasTests = ({ observations, emptyTests }) =>
+  observations.length + emptyTests.length > 0;
+
+/** Whether it has tests, all of them old. */
+export const needsRetest = (circuit) => hasTests(circuit) && !isTested(circuit);
+
+/** The tested circuits that are drawn elsewhere once the described panel `before` becomes `after`. */
+export const testedAndRedrawn = (before, after) =>
+  before.circuits.filter((circuit) => hasTests(circuit) && isRedrawn(before, after, circuit));
 
 /** Whether it was tested with nothing losing power, and nothing has been seen to since or before. */
 export const cutNothing = (circuit) =>

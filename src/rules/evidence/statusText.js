@@ -6,7 +6,7 @@ import { dayText } from "../text/dates.js";
 import { capitalise, countOf, dotted, listOf } from "../text/text.js";
 import { isConfirmed } from "./answers.js";
 import { findingOf, isOld, lostPower, stayedOn } from "./observations.js";
-import { hasNothingLeft, isAccountedFor, isTested } from "./progress.js";
+import { hasNothingLeft, isAccountedFor, isTested, needsRetest } from "./progress.js";
 
 export const STATUS_NAMES = {
   observed: "Observed",
@@ -69,7 +69,7 @@ export function notOnText(house, circuit, limit = 3) {
 }
 
 function whatIsLeft(circuit) {
-  const { paths, fixtures, looks, observations } = circuit;
+  const { paths, fixtures, looks } = circuit;
   const inDoubt = fixtures.some(({ answer }) => answer.doubt);
   const reasons = paths
     .filter(
@@ -81,9 +81,7 @@ function whatIsLeft(circuit) {
     ...reasons,
     reasons.length === 0 && unconfirmed.length > 0 && `not confirmed: ${listOf(unconfirmed, 3)}`,
     paths.length === 0 && circuit.emptyTests.length === 0 && "never tested",
-    observations.length + circuit.emptyTests.length > 0 &&
-      !isTested(circuit) &&
-      "not tested in this slot",
+    needsRetest(circuit) && "not tested in this slot",
     isTested(circuit) && !isAccountedFor(circuit) && "nothing seen losing power yet",
     looks.length > 0 && "needs a look",
   ];

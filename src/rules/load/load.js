@@ -1,5 +1,5 @@
-import { sumOf } from "../collections.js";
-import { legOf } from "../panel/slots.js";
+import { sortBy, sumOf } from "../collections.js";
+import { legOf } from "../panel/numbering.js";
 
 const HIGH_PERCENT = 80;
 const LEG_VOLTS = 120;
@@ -7,53 +7,102 @@ const LEG_VOLTS = 120;
 /** Half up to one decimal. The nudge keeps a true half, such as 7.25, from landing just below. */
 export const toTenth = (value) => Math.round(value * 10 + 1e-9) / 10;
 
-export const percentOf = (current, rating) => toTenth((current / rating) * 100);
+const percentOf = (current, rating) => (rating ? toTenth((current / rating) * 100) : null);
 
-export const isHigh = (percent) => percent >= HIGH_PERCENT;
+const isHigh = (percent) => percent !== null && percent >= HIGH_PERCENT;
 
-/** `current` is unrounded, for sums; `amps` and the percents are the figures shown. */
-export function circuitLoad(circuit, fixtures) {
+// A draw is watts, counts of fixtures, and the unrounded current on each leg. A circuit's draw has
+// its first slot as L1, and so has that of a panel which it feeds.
+const NO_DRAW = { watts: 0, withWatts: 0, withoutWatts: 0, L1: 0, L2: 0 };
+
+const addedUp = (draws) =>
+  Object.fromEntries(Object.keys(NO_DRAW).map((key) => [key, sumOf(draws, (draw) => draw[key])]));
+
+function ownDraw({ fixtures, poles }, voltage) {
   const watts = sumOf(fixtures, (fixture) => fixture.watts ?? 0);
-  const current = watts / circuit.voltage;
-  const percent = percentOf(current, circuit.amps);
-  const oneLegPercent = circuit.multiWire ? percentOf(watts / LEG_VOLTS, circuit.amps) : null;
+  const withoutWatts = fixtures.filter((fixture) => fixture.watts === null).length;
+  const current = watts / voltage;
+  const withWatts = fixtures.length - withoutWatts;
+  return { watts, withWatts, withoutWatts, L1: current, L2: poles > 1 ? current : 0 };
+}
+
+/** A circuit's own fixtures with `below(panel)` for each panel that it feeds. */
+const circuitDraw = (circuit, below, voltage = circuit.voltage) =>
+  addedUp([ownDraw(circuit, voltage), ...circuit.feeds.map(below)]);
+
+const panelDraw = (panel, circuits, below) =>
+  addedUp(
+    circuits.map((circuit) => {
+      const draw = circuitDraw(circuit, below);
+      return legOf(panel, circuit.startSlot) === "L1"
+        ? draw
+        : { ...draw, L1: draw.L2, L2: draw.L1 };
+    }),
+  );
+
+const carriedBy = (panel) => panel.carried;
+
+const busierLeg = ({ L1, L2 }) => Math.max(L1, L2);
+
+/** Takes a circuit's load or a panel's totals. Without any, no figure is shown. */
+export const hasWatts = ({ withWatts }) => withWatts > 0;
+
+/**
+ * What a described circuit carries, the panels below it included. `amps` and the percents are the
+ * figures shown, for the busier leg. A percent is null without a rating or without any watts.
+ */
+export function circuitLoad(circuit) {
+  const draw = circuitDraw(circuit, carriedBy);
+  const share = (some) => (hasWatts(draw) ? percentOf(busierLeg(some), circuit.amps) : null);
+  const percent = share(draw);
+  const oneLegPercent = circuit.multiWire
+    ? share(circuitDraw(circuit, carriedBy, LEG_VOLTS))
+    : null;
   return {
-    watts,
-    current,
-    amps: toTenth(current),
+    ...draw,
+    amps: toTenth(busierLeg(draw)),
     percent,
     oneLegPercent,
     high: isHigh(oneLegPercent ?? percent),
-    withoutWatts: fixtures.filter((fixture) => fixture.watts === null).length,
   };
 }
 
-/** A described panel's watts and unrounded current per leg. Its sub-panels need their totals first. */
-export function panelTotals(panel) {
-  const totals = { watts: 0, L1: 0, L2: 0, withoutWatts: 0, leftOut: 0, carriesSubPanels: false };
-  for (const circuit of panel.circuits) {
-    if (circuit.poles === 3) {
-      totals.leftOut += 1;
-      continue;
-    }
-    const firstLeg = legOf(panel, circuit.startSlot);
-    const secondLeg = firstLeg === "L1" ? "L2" : "L1";
-    const { watts, current, withoutWatts } = circuit.load;
-    const own = {
-      watts,
-      withoutWatts,
-      leftOut: 0,
-      L1: current,
-      L2: circuit.poles > 1 ? current : 0,
-    };
-    for (const part of [own, ...circuit.feeds.map((subPanel) => subPanel.totals)]) {
-      totals.watts += part.watts;
-      totals.withoutWatts += part.withoutWatts;
-      totals.leftOut += part.leftOut;
-      totals[firstLeg] += part.L1;
-      totals[secondLeg] += part.L2;
-    }
-    totals.carriesSubPanels ||= circuit.feeds.length > 0;
-  }
-  return totals;
+/**
+ * A described panel's `totals` per leg, which leave 3-pole circuits out, and what its feeder has
+ * `carried`, which must not. Its sub-panels need theirs first.
+ */
+export function panelLoads(panel) {
+  const counted = panel.circuits.filter(({ poles }) => poles < 3);
+  const subPanels = counted.flatMap(({ feeds }) => feeds);
+  const leftOutBelow = sumOf(subPanels, ({ totals }) => totals.leftOut);
+  return {
+    carried: panelDraw(panel, panel.circuits, carriedBy),
+    totals: {
+      ...panelDraw(panel, counted, ({ totals }) => totals),
+      leftOut: panel.circuits.length - counted.length + leftOutBelow,
+      carriesSubPanels: subPanels.length > 0,
+    },
+  };
+}
+
+/** The lower of a panel's main and its feeder as `{ amps, name }`, or null if neither is known. */
+export function supplyLimit({ mainAmps, feeder }) {
+  const limits = [
+    { amps: feeder?.amps, name: "feeder" },
+    { amps: mainAmps, name: "main" },
+  ].filter(({ amps }) => amps);
+  return sortBy(limits, ({ amps }) => amps)[0] ?? null;
+}
+
+/** A leg against its panel's limit, or without one against the busier leg. Only a sub-panel's is High. */
+export function legLoad(panel, leg) {
+  const limit = supplyLimit(panel);
+  const current = panel.totals[leg];
+  const percent = percentOf(current, limit?.amps);
+  return {
+    current,
+    percent,
+    fraction: current / (limit?.amps ?? busierLeg(panel.totals)),
+    high: Boolean(panel.feeder) && isHigh(percent),
+  };
 }

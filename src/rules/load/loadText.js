@@ -1,6 +1,8 @@
-import { legsIn } from "../panel/slots.js";
+import { isFeeder } from "../panel/feeders.js";
+import { legsIn } from "../panel/numbering.js";
+import { voltageNotes } from "../panel/voltage.js";
 import { countOf, dotted } from "../text/text.js";
-import { toTenth } from "./load.js";
+import { hasWatts, supplyLimit, toTenth } from "./load.js";
 
 export const PLANNING_DISCLAIMER =
   "For planning only. These are nameplate sums with everything on at once, not an electrical-code calculation.";
@@ -21,26 +23,57 @@ export const atLeast = ({ withoutWatts }, figure) =>
 export const withoutWattsText = ({ withoutWatts }) =>
   withoutWatts > 0 ? `${countOf(withoutWatts, "fixture")} without watts` : null;
 
+export const NO_WATTS = "No watts recorded";
+
 export const loadText = (load, units) =>
-  atLeast(load, dotted(powerText(load.watts, units), currentText(load.current)));
+  hasWatts(load)
+    ? atLeast(load, dotted(powerText(load.watts, units), currentText(load.amps)))
+    : NO_WATTS;
+
+/** What goes under a circuit's figures. */
+export const loadNotes = (circuit, units) =>
+  [
+    ...circuit.feeds.map((panel) => `Feeds ${panel.name}: ${totalsText(panel, units)}`),
+    hasWatts(circuit.load) &&
+      isFeeder(circuit) &&
+      "These figures include what it feeds. The amps are those of its busier leg.",
+    hasWatts(circuit.load) &&
+      circuit.amps === null &&
+      "Its amps are unknown, so there is no percent.",
+    ...voltageNotes(circuit),
+  ].filter(Boolean);
 
 export const oneLegText = ({ oneLegPercent, high }) =>
   oneLegPercent === null
     ? null
     : `up to ${percentText(oneLegPercent)} on one leg${high ? ", High" : ""}`;
 
-export const totalsText = (panel, units) =>
-  atLeast(
-    panel.totals,
-    dotted(
-      powerText(panel.totals.watts, units),
-      ...legsIn(panel).map((leg) => `${leg} ${currentText(panel.totals[leg])}`),
-    ),
-  );
+/** What stands in for the totals when there are none. 3-pole circuits may have watts all the same. */
+export const noTotalsText = ({ carried }) => (hasWatts(carried) ? "No leg totals" : NO_WATTS);
 
-export const totalsNotes = ({ carriesSubPanels, leftOut }) =>
-  [
-    carriesSubPanels &&
+export function totalsText(panel, units) {
+  const { totals } = panel;
+  if (!hasWatts(totals)) return noTotalsText(panel);
+  const legs = legsIn(panel).map((leg) => `${leg} ${currentText(totals[leg])}`);
+  return atLeast(totals, dotted(powerText(totals.watts, units), ...legs));
+}
+
+export function totalsNotes(panel) {
+  const { carriesSubPanels, leftOut } = panel.totals;
+  const hasFigures = hasWatts(panel.totals);
+  const limit = supplyLimit(panel);
+  return [
+    hasFigures &&
+      !limit &&
+      legsIn(panel).length > 1 &&
+      "No rating is recorded for this panel, so a full bar is only its busier leg.",
+    hasFigures &&
+      limit &&
+      !panel.feeder &&
+      "A home’s nameplates usually add up to more than its main, since they do not all run at once.",
+    hasFigures &&
+      carriesSubPanels &&
       "Sub-panels are included leg for leg, with their L1 assumed on the feeder’s first slot.",
     leftOut > 0 && `Left out: ${countOf(leftOut, "3-pole circuit")} and anything fed from there.`,
   ].filter(Boolean);
+}

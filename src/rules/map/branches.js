@@ -43,18 +43,20 @@ export function branch(breakers, { left, at, boxAt, columns, bottom }) {
   byPlace.delete(null);
   const boxes = sortBy(
     [...byPlace].map(([placeKey, arriving]) => {
+      const { isPanel } = arriving[0].path;
       const name = wrapText(arriving[0].path.name, MAP_TEXT.size, placeWidth - GAP);
       const height = Math.max(name.length * MAP_TEXT.leading + GAP, arriving.length * PORT_PITCH);
       const wanted = sumOf(arriving, ({ breaker }) => middleOf(breaker)) / arriving.length;
-      return { placeKey, name, height: Math.max(height, ROW - GAP), wanted };
+      return { placeKey, isPanel, name, height: Math.max(height, ROW - GAP), wanted };
     }),
     ({ wanted }) => wanted,
   );
   const tops = stackedTops(boxes, bottom);
-  const places = boxes.map(({ placeKey, name, height }, index) => ({
+  const places = boxes.map(({ placeKey, isPanel, name, height }, index) => ({
     key: boxKeyOf(placeKey),
     placeKey,
-    face: { heavy: [], quiet: name },
+    isPanel,
+    face: isPanel ? { heavy: name, quiet: [] } : { heavy: [], quiet: name },
     ...boxAt(placeStart, placeWidth),
     y: tops[index],
     height,

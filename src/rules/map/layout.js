@@ -1,5 +1,8 @@
-import { panelBands } from "../panel/grid.js";
-import { isLeft, legOf, legsIn, seatName, seatsOf } from "../panel/slots.js";
+import { briefAmpsText, PROTECTIONS } from "../panel/circuitText.js";
+import { panelTiles } from "../panel/grid.js";
+import { drawnPlace, legOf, legsIn, rowCount, tracksOfRow } from "../panel/numbering.js";
+import { seatName, seatsOf } from "../panel/slots.js";
+import { heightOver, trackHeights } from "../panel/tracks.js";
 import { branch } from "./branches.js";
 import { shortened, textWidth, wrapText } from "./lettering.js";
 import { BUS_TOP, GAP, MAP_TEXT, ROW, STUB_END } from "./sizes.js";
@@ -28,37 +31,35 @@ function columnsFor(half) {
   return { breakerWidth, placeWidth, placeStart: half - MARGIN - placeWidth };
 }
 
-/** The y of each track's top edge. A row with a tandem is twice as tall. */
-function trackTops(panel) {
-  const rowOf = ({ slot }) => Math.ceil(slot / 2) - 1;
-  const seats = panel.circuits.flatMap(seatsOf);
-  const halved = new Set(seats.filter(({ half }) => half).map(rowOf));
-  const tops = [BUS_TOP];
-  for (let track = 0; track < panel.slotCount; track += 1) {
-    tops.push(tops.at(-1) + (halved.has(Math.floor(track / 2)) ? ROW : ROW / 2));
-  }
-  return tops;
+/** Each tile's `y` and `height` by its tracks. GFCI or AFCI takes a line of its own. */
+function measureTracks(tiles) {
+  const neededBy = ({ circuit }) => ROW + (circuit?.protection ? MAP_TEXT.leading : 0);
+  const heights = trackHeights(tiles, { neededBy, poleRow: ROW });
+  return ({ top, span }) => ({
+    y: BUS_TOP + heightOver(heights, { top: 0, span: top }),
+    height: heightOver(heights, { top, span }) - GAP,
+  });
 }
 
 /** The heavy lines of a breaker's face, then its quiet ones. */
-function faceOf({ circuit, seat, continued }, { width, height }) {
+function faceOf({ circuit, seat, span }, { width, height }) {
   if (!circuit) return { heavy: [], quiet: [seatName(seat)] };
   const { size, leading, inset } = MAP_TEXT;
   const room = width - 2 * inset;
-  const amps = `${circuit.amps} A`;
+  const amps = briefAmpsText(circuit);
+  const protection = circuit.protection ? [PROTECTIONS[circuit.protection].brief] : [];
   if (width >= LABELLED_WIDTH) {
-    const spareLines = Math.floor((height - GAP) / leading) - 1;
+    const spareLines = Math.floor((height - GAP) / leading) - 1 - protection.length;
     const label = wrapText(circuit.label, size, room);
     const last = label.splice(spareLines - 1).join(" ");
     return {
       heavy: [shortened(`${circuit.slotName} · ${amps}`, size, width)],
-      quiet: [...label, shortened(last, size, room)].filter(Boolean),
+      quiet: [...label, shortened(last, size, room), ...protection].filter(Boolean),
     };
   }
-  const seats = seatsOf(circuit).map(seatName);
   const fitsOneLine = textWidth(circuit.slotName, size) <= width - GAP;
-  const stacked = height > ROW ? seats : [seats[Number(continued)]];
-  return { heavy: fitsOneLine ? [circuit.slotName] : stacked, quiet: [amps] };
+  const stacked = (span > 1 ? seatsOf(circuit.panel, circuit) : [seat]).map(seatName);
+  return { heavy: fitsOneLine ? [circuit.slotName] : stacked, quiet: [amps, ...protection] };
 }
 
 /**
@@ -66,12 +67,12 @@ function faceOf({ circuit, seat, continued }, { width, height }) {
  * boxes of its `breakers` (empty slots among them) and `places`.
  */
 export function layOutMap(panel, view) {
-  const tops = trackTops(panel);
-  const bottom = tops.at(-1);
+  const tiles = panelTiles(panel);
+  const extentOf = measureTracks(tiles);
+  const bottom = extentOf(tracksOfRow(rowCount(panel))).y;
   const width = widthFor(view, bottom + MARGIN);
   const centre = width / 2;
   const columns = columnsFor(centre);
-  const tiles = panelBands(panel).flatMap((band) => band.tiles);
 
   // A 120 V panel has both of its bars on the one leg.
   const legs = [legsIn(panel)[0], legsIn(panel).at(-1)];
@@ -88,22 +89,17 @@ export function layOutMap(panel, view) {
     const breakers = tiles
       .filter((tile) => tile.left === left)
       .map((tile) => {
-        const box = {
-          ...boxAt(STUB_END, columns.breakerWidth),
-          y: tops[tile.top],
-          height: tops[tile.top + tile.span] - tops[tile.top] - GAP,
-        };
+        const box = { ...boxAt(STUB_END, columns.breakerWidth), ...extentOf(tile) };
         return { ...tile, ...box, circuitId: tile.circuit?.id, face: faceOf(tile, box) };
       });
     const bars = left ? busbars : [...busbars].reverse();
     const stubs = panel.circuits
-      .filter(({ startSlot }) => isLeft(startSlot) === left)
-      .flatMap(seatsOf)
-      .map(({ slot, half }) => {
-        const track = (Math.ceil(slot / 2) - 1) * 2 + Number(half === "B");
-        const middle = (tops[track] + tops[track + (half ? 1 : 2)] - GAP) / 2;
-        const bar = bars.find(({ leg }) => leg === legOf(panel, slot));
-        return { y: middle, busX: bar.x, breakerX: at(STUB_END) };
+      .flatMap((circuit) => seatsOf(panel, circuit))
+      .filter((seat) => drawnPlace(panel, seat).left === left)
+      .map((seat) => {
+        const { y, height } = extentOf(drawnPlace(panel, seat));
+        const bar = bars.find(({ leg }) => leg === legOf(panel, seat.slot));
+        return { y: y + height / 2, busX: bar.x, breakerX: at(STUB_END) };
       });
     return { breakers, stubs, ...branch(breakers, { left, at, boxAt, columns, bottom }) };
   });

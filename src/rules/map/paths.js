@@ -1,16 +1,40 @@
 import { groupBy, sortBy } from "../collections.js";
+import { isOld, lostPower, stayedOn } from "../evidence/observations.js";
 import { WORST_FIRST } from "../evidence/status.js";
 import { STATUS_NAMES } from "../evidence/statusText.js";
+import { ampsText, panelTitle } from "../panel/circuitText.js";
+import { withCircuitsBelow } from "../panel/feeders.js";
 import { listOf } from "../text/text.js";
 
 const NOWHERE = "no room recorded";
 
+/** Observed once something on the sub-panel lost power with its feeder off, and nothing stayed on. */
+function feedStatus(feeder, subPanel) {
+  if (feeder.observations.length === 0) return "unverified";
+  const below = subPanel.circuits
+    .flatMap(withCircuitsBelow)
+    .flatMap(({ fixtures, alsoCuts }) => [...fixtures, ...alsoCuts]);
+  const ids = new Set(below.map(({ id }) => id));
+  const seen = feeder.observations.filter(({ fixtureId }) => ids.has(fixtureId));
+  const isShown = seen.some((one) => lostPower(one) && !isOld(one, feeder)) && !seen.some(stayedOn);
+  return isShown ? "observed" : "unverified";
+}
+
 /**
- * The lines that leave a circuit on the map, for the drawing and the Text view alike. A circuit
- * without paths gets one line, with a null `key`, that ends nowhere.
+ * The lines that leave a circuit on the map, for the drawing and the Text view alike. One to a
+ * sub-panel has that panel's id as its `key`. A circuit without any gets one, with a null `key`,
+ * that ends nowhere.
  */
-export const linesOf = ({ paths, status }) =>
-  paths.length > 0 ? paths : [{ key: null, name: NOWHERE, status }];
+export function linesOf(circuit) {
+  const feeds = circuit.feeds.map((panel) => ({
+    key: panel.id,
+    name: panelTitle(panel),
+    status: feedStatus(circuit, panel),
+    isPanel: true,
+  }));
+  const lines = [...feeds, ...circuit.paths];
+  return lines.length > 0 ? lines : [{ key: null, name: NOWHERE, status: circuit.status }];
+}
 
 const statusWord = ({ status, reason }) =>
   `${STATUS_NAMES[status].toLowerCase()}${reason === "shared_room" ? " (shared room)" : ""}`;
@@ -18,7 +42,7 @@ const statusWord = ({ status, reason }) =>
 /** "Slot 7, Kitchen counters, 20 A → Kitchen: observed; Dining: conflict" */
 export function circuitPathsText(circuit) {
   const ends = linesOf(circuit).map((line) => `${line.name}: ${statusWord(line)}`);
-  return `Slot ${circuit.slotName}, ${circuit.label}, ${circuit.amps} A → ${ends.join("; ")}`;
+  return `Slot ${circuit.slotName}, ${circuit.label}, ${ampsText(circuit)} → ${ends.join("; ")}`;
 }
 
 /**
@@ -27,7 +51,9 @@ export function circuitPathsText(circuit) {
  */
 export function placePathsText(panel, placeKey) {
   const arriving = panel.circuits.flatMap((circuit) =>
-    circuit.paths.filter(({ key }) => key === placeKey).map((path) => ({ circuit, path })),
+    linesOf(circuit)
+      .filter(({ key }) => key === placeKey)
+      .map((path) => ({ circuit, path })),
   );
   if (arriving.length === 0) return null;
   const worstFirst = sortBy(arriving, ({ path }) => WORST_FIRST.indexOf(path.status));

@@ -43,3 +43,19 @@ export const inFeedOrder = (circuits) => sortBy(unique(circuits), ({ order }) =>
 /** Those of `circuits` that cover none of the others. */
 export const deepest = (circuits) =>
   inFeedOrder(circuits).filter((circuit, at, all) => !all[at + 1] || !covers(circuit, all[at + 1]));
+
+/** The feeders that a panel's power comes through, nearest first. */
+function feedersAbove(panel) {
+  const feeders = [];
+  for (let { feeder } = panel; feeder; { feeder } = feeder.panel) feeders.push(feeder);
+  return feeders;
+}
+
+/** A feeder cannot stand on a panel that it supplies. */
+export const canMoveTo = (circuit, { feeder }) => !feeder || !covers(circuit, feeder);
+
+/** The feeders that supply only one of two panels. */
+export function feedersCrossed(from, to) {
+  const [left, joined] = [from, to].map((panel) => new Set(feedersAbove(panel)));
+  return [...left, ...joined].filter((feeder) => left.has(feeder) !== joined.has(feeder));
+}

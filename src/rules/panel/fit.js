@@ -1,21 +1,24 @@
 import { capitalise, countOf, listOf } from "../text/text.js";
-import { circuitsInTheWay, lastSlotOf, nextFreePosition, slotName } from "./slots.js";
+import { nextFreePosition } from "./freePlaces.js";
+import { rowCount } from "./numbering.js";
+import { circuitsInTheWay, hasRoomFor, lastSlotOf, liesWithin, slotName } from "./slots.js";
 import { polesFor, voltagesFor } from "./voltage.js";
 
 // A problem is `{ field, cause, advice }`. Reports show the cause; forms add the advice.
 
 export const problemText = ({ cause, advice }) => `${capitalise(cause)}. ${advice}`;
 
-export const namedSlots = (circuits) =>
+export const namedSlots = (panel, circuits) =>
   listOf(
-    circuits.map((circuit) => `${slotName(circuit)} (${circuit.label})`),
+    circuits.map((circuit) => `${slotName(panel, circuit)} (${circuit.label})`),
     6,
   );
 
 export const panelFullProblem = (poles) => ({
   field: "startSlot",
   cause: `Panel full: there is no room for a ${poles}-pole circuit`,
-  advice: "Delete a circuit, or edit the panel to give it more slots.",
+  advice:
+    "Delete a circuit, or edit the panel to give it more slots. For a tandem, enter its slot and choose a half.",
 });
 
 function shapeProblem(panel, circuit) {
@@ -45,19 +48,27 @@ function shapeProblem(panel, circuit) {
 }
 
 function placeProblem(panel, circuit, circuits) {
-  if (lastSlotOf(circuit) > panel.slotCount) {
-    const slot = circuit.startSlot > panel.slotCount ? circuit.startSlot : lastSlotOf(circuit);
+  if (lastSlotOf(panel, circuit) > panel.slotCount) {
+    const slot =
+      circuit.startSlot > panel.slotCount ? circuit.startSlot : lastSlotOf(panel, circuit);
     return {
       field: "startSlot",
       cause: `slot ${slot} exceeds ${panel.slotCount}`,
       advice: "Choose a lower slot, or edit the panel to give it more slots.",
     };
   }
-  const blockers = circuitsInTheWay(circuit, circuits);
+  if (!liesWithin(panel, circuit)) {
+    return {
+      field: "startSlot",
+      cause: `slot ${slotName(panel, circuit)} runs past ${rowCount(panel)}, the end of its column`,
+      advice: "Choose another slot, or check the panel’s slots and numbering.",
+    };
+  }
+  const blockers = circuitsInTheWay(panel, circuit, circuits);
   if (blockers.length === 0) return null;
   return {
     field: "startSlot",
-    cause: `slot ${slotName(circuit)} overlaps slot ${namedSlots(blockers)}`,
+    cause: `slot ${slotName(panel, circuit)} overlaps slot ${namedSlots(panel, blockers)}`,
     advice: "Choose a free slot.",
   };
 }
@@ -66,31 +77,40 @@ function placeProblem(panel, circuit, circuits) {
 export const circuitProblem = (panel, circuit, circuits) =>
   shapeProblem(panel, circuit) ?? placeProblem(panel, circuit, circuits);
 
-/** As circuitProblem, but says "Panel full" where no other slot would help a new circuit. */
+/** As circuitProblem, but says "Panel full" where no other slot would help a new, whole breaker. */
 export function editorProblem(panel, circuit, circuits) {
   const problem = circuitProblem(panel, circuit, circuits);
   const isFull =
     problem?.field === "startSlot" &&
     !circuit.id &&
+    !circuit.startHalf &&
     !nextFreePosition(panel, circuits, circuit.poles);
   return isFull ? panelFullProblem(circuit.poles) : problem;
 }
 
-/** Why `panel` can no longer hold its circuits, or null. */
-export function panelProblem(panel, circuits) {
-  const outside = circuits.filter((circuit) => lastSlotOf(circuit) > panel.slotCount);
-  if (outside.length > 0) {
-    return {
-      field: "slotCount",
-      cause: `${panel.slotCount} slots would leave no place for ${namedSlots(outside)}`,
-      advice: "Move or delete those circuits first.",
-    };
-  }
+function layoutProblem(panel, before) {
+  const { circuits } = before;
+  const misfits = circuits.filter((circuit) => !hasRoomFor(panel, circuits, circuit));
+  if (misfits.length === 0) return null;
+  const isRenumbered = panel.numbering !== before.numbering;
+  const change = isRenumbered ? "this numbering" : `${panel.slotCount} slots`;
+  return {
+    field: isRenumbered ? "numbering" : "slotCount",
+    cause: `${change} would leave no place for ${namedSlots(before, misfits)}`,
+    advice: "Move or delete those circuits first.",
+  };
+}
+
+/** Why the described panel `before` cannot become `panel` and still hold its circuits, or null. */
+export const panelProblem = (panel, before) =>
+  layoutProblem(panel, before) ?? serviceProblem(panel, before.circuits);
+
+function serviceProblem(panel, circuits) {
   const tooWide = circuits.filter(({ poles }) => !polesFor(panel).includes(poles));
   if (tooWide.length === 0) return null;
   return {
     field: "serviceType",
-    cause: `a 120 V single panel cannot hold ${namedSlots(tooWide)}`,
+    cause: `a 120 V single panel cannot hold ${namedSlots(panel, tooWide)}`,
     advice: "Change those circuits to 1 pole, or delete them first.",
   };
 }

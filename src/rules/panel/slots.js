@@ -1,100 +1,66 @@
 import { sortBy } from "../collections.js";
+import { drawnPlace, inSameColumn, legOf, slotFurther } from "./numbering.js";
 
 export const HALVES = ["A", "B"];
 
-const otherHalf = (half) => (half === "A" ? "B" : "A");
-
-export const isLeft = (slot) => slot % 2 === 1;
+export const otherHalf = (half) => (half === "A" ? "B" : "A");
 
 /** The slots that a circuit takes, each with its half or null. A quad's second pole flips halves. */
-export const seatsOf = ({ startSlot, startHalf, poles }) =>
+export const seatsOf = (panel, { startSlot, startHalf, poles }) =>
   Array.from({ length: poles }, (_, pole) => ({
-    slot: startSlot + 2 * pole,
+    slot: slotFurther(panel, startSlot, pole),
     half: startHalf && pole === 1 ? otherHalf(startHalf) : (startHalf ?? null),
   }));
 
+export const startSeat = ({ startSlot, startHalf }) => ({ slot: startSlot, half: startHalf });
+
 export const seatName = ({ slot, half }) => `${slot}${half ?? ""}`;
 
-export const slotName = (circuit) => seatsOf(circuit).map(seatName).join("/");
+export const slotName = (panel, circuit) => seatsOf(panel, circuit).map(seatName).join("/");
 
-export const legOf = (panel, slot) =>
-  panel.serviceType === "single_120" || Math.ceil(slot / 2) % 2 === 1 ? "L1" : "L2";
+export const legsOf = (panel, circuit) =>
+  seatsOf(panel, circuit).map(({ slot }) => legOf(panel, slot));
 
-export const legsIn = (panel) => (panel.serviceType === "single_120" ? ["L1"] : ["L1", "L2"]);
-
-export const legsOf = (panel, circuit) => seatsOf(circuit).map(({ slot }) => legOf(panel, slot));
-
-export const lastSlotOf = (circuit) => seatsOf(circuit).at(-1).slot;
+export const lastSlotOf = (panel, { startSlot, poles }) => slotFurther(panel, startSlot, poles - 1);
 
 export const inSlotOrder = (circuits) =>
   sortBy(circuits, ({ startSlot, startHalf }) => startSlot * 2 + Number(startHalf === "B"));
 
 /** The half slots that a circuit covers, by name. Overlap is checked on these. */
-export const cellsOf = (circuit) =>
-  seatsOf(circuit).flatMap(({ slot, half }) => (half ? [half] : HALVES).map((h) => slot + h));
+export const cellsOf = (panel, circuit) =>
+  seatsOf(panel, circuit).flatMap(({ slot, half }) =>
+    (half ? [half] : HALVES).map((h) => slot + h),
+  );
 
-export function circuitsInTheWay(circuit, circuits) {
-  const wanted = new Set(cellsOf(circuit));
+export function circuitsInTheWay(panel, circuit, circuits) {
+  const wanted = new Set(cellsOf(panel, circuit));
+  const last = lastSlotOf(panel, circuit);
   return circuits.filter(
     (other) =>
       (!circuit.id || other.id !== circuit.id) &&
-      Math.abs(other.startSlot - circuit.startSlot) <= 4 &&
-      cellsOf(other).some((cell) => wanted.has(cell)),
+      other.startSlot <= last &&
+      lastSlotOf(panel, other) >= circuit.startSlot &&
+      cellsOf(panel, other).some((cell) => wanted.has(cell)),
+  );
+}
+
+/** Whether every pole is on the panel, and in one column. */
+export function liesWithin(panel, circuit) {
+  const last = lastSlotOf(panel, circuit);
+  return (
+    circuit.startSlot >= 1 &&
+    last <= panel.slotCount &&
+    inSameColumn(panel, circuit.startSlot, last)
   );
 }
 
 export const hasRoomFor = (panel, circuits, circuit) =>
-  circuit.startSlot >= 1 &&
-  lastSlotOf(circuit) <= panel.slotCount &&
+  liesWithin(panel, circuit) &&
   !(circuit.startHalf && circuit.poles === 3) &&
-  circuitsInTheWay(circuit, circuits).length === 0;
+  circuitsInTheWay(panel, circuit, circuits).length === 0;
 
-/** `{ startSlot, startHalf }` of the next free place, or null when the panel is full. */
-export function nextFreePosition(panel, circuits, poles) {
-  const slots = Array.from({ length: panel.slotCount }, (_, index) => index + 1);
-  const fillingLeftColumn = circuits.every(({ startSlot }) => isLeft(startSlot));
-  const order = fillingLeftColumn ? sortBy(slots, (slot) => Number(!isLeft(slot))) : slots;
-  const positions = [
-    ...order.map((startSlot) => ({ startSlot, startHalf: null })),
-    ...order.flatMap((startSlot) => HALVES.map((startHalf) => ({ startSlot, startHalf }))),
-  ];
-  return positions.find((position) => hasRoomFor(panel, circuits, { ...position, poles })) ?? null;
-}
-
-/** Where "add next" goes: the rest of a tandem or quad first, then the next free place. */
-export function positionAfter(panel, circuits, { startSlot, startHalf, poles }) {
-  const twin = startHalf && { startSlot, startHalf: otherHalf(startHalf) };
-  return twin && hasRoomFor(panel, circuits, { ...twin, poles })
-    ? twin
-    : nextFreePosition(panel, circuits, poles);
-}
-
-/**
- * Moves the circuits in the way of `moved` into the place that it leaves.
- * Returns them at their new positions, or null when they do not fit there.
- */
-export function planSwap(panel, circuits, moved) {
-  const before = circuits.find(({ id }) => id === moved.id);
-  const blockers = inSlotOrder(circuitsInTheWay(moved, circuits));
-  if (!before || blockers.length === 0) return null;
-
-  const settled = circuits.filter((circuit) => circuit !== before && !blockers.includes(circuit));
-  if (!hasRoomFor(panel, settled, moved)) return null;
-  settled.push(moved);
-
-  const relocated = [];
-  for (const blocker of blockers) {
-    const exact = { startSlot: before.startSlot, startHalf: before.startHalf };
-    const alike = seatsOf(before).map(({ slot }) => ({
-      startSlot: slot,
-      startHalf: blocker.startHalf,
-    }));
-    const placed = (blockers.length === 1 ? [exact, ...alike] : alike)
-      .map((position) => ({ ...blocker, ...position }))
-      .find((candidate) => hasRoomFor(panel, settled, candidate));
-    if (!placed) return null;
-    settled.push(placed);
-    relocated.push(placed);
-  }
-  return relocated;
+/** Whether a circuit is drawn in another place once its panel `before` has become `after`. */
+export function isRedrawn(before, after, circuit) {
+  const [was, is] = [before, after].map((panel) => drawnPlace(panel, startSeat(circuit)));
+  return was.left !== is.left || was.top !== is.top;
 }

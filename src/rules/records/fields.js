@@ -1,7 +1,8 @@
 import * as v from "valibot";
 
 import { RESULTS } from "../evidence/observations.js";
-import { UNLABELLED } from "../panel/circuitText.js";
+import { PROTECTIONS, UNLABELLED } from "../panel/circuitText.js";
+import { NUMBERINGS, ODD_EVEN } from "../panel/numbering.js";
 import { HALVES } from "../panel/slots.js";
 import { SERVICE_TYPES } from "../panel/voltage.js";
 import { FIXTURE_KINDS } from "../rooms/fixtures.js";
@@ -58,6 +59,8 @@ export const panelFields = v.object({
     { min: 1, max: LIMITS.amps, step: 1, optional: true },
     `Enter whole amps from 1 to ${LIMITS.amps}, or leave it blank.`,
   ),
+  numbering: v.optional(v.picklist(Object.keys(NUMBERINGS), "Choose a numbering."), ODD_EVEN),
+  upsideDown: v.optional(v.boolean(), false),
   feederCircuitId: link,
 });
 
@@ -70,7 +73,14 @@ export const circuitFields = v.pipe(
     startSlot: number({ min: 1, max: Infinity, step: 1 }, "Enter the slot’s number, such as 7."),
     startHalf: v.pipe(link, v.nullable(v.picklist(HALVES, "Choose the whole slot, A or B."))),
     poles: number({ min: 1, max: 3, step: 1 }, "Choose 1, 2 or 3 poles."),
-    amps: number({ min: 1, max: LIMITS.amps }, `Enter amps from 1 to ${LIMITS.amps}.`),
+    amps: number(
+      { min: 1, max: LIMITS.amps, optional: true },
+      `Enter amps from 1 to ${LIMITS.amps}, or leave it blank.`,
+    ),
+    protection: v.pipe(
+      link,
+      v.nullable(v.picklist(Object.keys(PROTECTIONS), "Choose GFCI, AFCI, both or none.")),
+    ),
     voltage: number({ min: 1, max: Infinity }, "Choose a voltage."),
     multiWire: v.optional(v.boolean(), false),
     notes: paragraph,

@@ -3,7 +3,7 @@ import { answerOf } from "../evidence/answers.js";
 import { findLooks } from "../evidence/needsALook.js";
 import { statusReason, tallyOf } from "../evidence/progress.js";
 import { circuitEvidence } from "../evidence/status.js";
-import { circuitLoad, panelTotals } from "../load/load.js";
+import { circuitLoad, panelLoads } from "../load/load.js";
 import { linkRows } from "./links.js";
 
 // `records` holds one Map of rows by id per table. It is replaced on each commit and never
@@ -67,12 +67,12 @@ function addEvidence(house) {
 }
 
 function addLoads(house) {
-  for (const circuit of house.circuits) circuit.load = circuitLoad(circuit, circuit.fixtures);
   const topDown = house.panels.filter(({ feeder }) => !feeder);
   for (let index = 0; index < topDown.length; index += 1) {
     topDown.push(...topDown[index].circuits.flatMap(({ feeds }) => feeds));
   }
-  for (const panel of topDown.reverse()) panel.totals = panelTotals(panel);
+  for (const panel of topDown.reverse()) Object.assign(panel, panelLoads(panel));
+  for (const circuit of house.circuits) circuit.load = circuitLoad(circuit);
 }
 
 /**

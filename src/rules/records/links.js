@@ -41,7 +41,7 @@ export function linkRows(index, property) {
     panel.circuits = inSlotOrder(index.circuitsOf(row.id)).map((circuit) => ({
       ...circuit,
       panel,
-      slotName: slotName(circuit),
+      slotName: slotName(panel, circuit),
       observations: newestFirst(index.observationsOf(circuit.id).map(refiled)),
       emptyTests: newestFirst(index.emptyTestsOf(circuit.id)),
       fixtures: [],

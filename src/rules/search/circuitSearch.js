@@ -3,6 +3,7 @@ import { subjectText } from "../evidence/historyText.js";
 import { findingOf, subjectKey } from "../evidence/observations.js";
 import { isRoom } from "../evidence/places.js";
 import { pathReasonText } from "../evidence/statusText.js";
+import { protectionText } from "../panel/circuitText.js";
 import { seatName, seatsOf } from "../panel/slots.js";
 import { fixtureAndRoom } from "../rooms/fixtures.js";
 import { cleanLine, listOf, nameKey } from "../text/text.js";
@@ -61,11 +62,13 @@ const indexOf = oncePerHouse(
         {
           slots: [
             circuit.slotName,
-            ...seatsOf(circuit).flatMap((seat) => [seatName(seat), `${seat.slot}`]),
+            ...seatsOf(circuit.panel, circuit).flatMap((seat) => [seatName(seat), `${seat.slot}`]),
           ].map(nameKey),
           panel: textKey(circuit.panel.name),
           terms: [
             term("Label", circuit.label),
+            ...(circuit.protection ? [term("Protection", protectionText(circuit))] : []),
+            ...(circuit.amps === null ? [term("Rating", "Amps unknown")] : []),
             term("Notes", circuit.notes, (word) => excerpt(circuit.notes, word)),
             ...circuit.paths
               .filter(({ key }) => isRoom(house, key))

@@ -34,3 +34,5 @@ export function listOf(names, limit = Infinity, joiner = "and") {
 }
 
 export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
+
+export const sentences = (...parts) => parts.filter(Boolean).join(" ");

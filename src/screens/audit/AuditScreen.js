@@ -19,10 +19,23 @@ import { auditPartChosen, selectAuditPart } from "../../store/listsSlice.js";
 import { LoadRow } from "./LoadRow.js";
 import { PlanningBanner } from "./PlanningBanner.js";
 
+const renderLoad = (circuit) => <LoadRow circuit={circuit} />;
+
+const highAmong = (circuits) => circuits.filter(({ load }) => load.high);
+
+/** A circuit that has no percent is not known to be low. */
+function highSection(circuits) {
+  const unjudged = circuits.filter(({ load }) => load.percent === null).length;
+  const note =
+    unjudged > 0 ? `Not judged, for lack of watts or amps: ${countOf(unjudged, "circuit")}.` : "";
+  const empty = `No recorded load reaches 80% of its breaker. ${note}`.trim();
+  return { items: highAmong(circuits), note, empty, render: renderLoad };
+}
+
 const loadSection = (panel) => ({
   title: panel.name,
   items: panel.circuits,
-  render: (circuit) => <LoadRow circuit={circuit} />,
+  render: renderLoad,
 });
 
 const renderUnresolved = (circuit) => (
@@ -34,6 +47,7 @@ function partsOf({ panels, circuits, looks }) {
   const unresolved = circuits.filter(isUnresolved);
   return {
     loads: { label: "Circuit loads", sections: panels.map(loadSection) },
+    high: { label: `High · ${highAmong(circuits).length}`, sections: [highSection(circuits)] },
     legs: {
       label: "Leg totals",
       sections: [
@@ -95,7 +109,7 @@ export function AuditScreen() {
   const traceButton = (
     <Button label="Outage trace" kind="main" onPress={() => openDetail("OutagePicker")} />
   );
-  const high = house.circuits.filter(({ load }) => load.high).length;
+  const high = highAmong(house.circuits).length;
   return (
     <TabPage
       subtitle={dotted("Audit", countOf(house.circuits.length, "circuit"), high && `${high} High`)}

@@ -1,16 +1,15 @@
 import { CircuitRow } from "../../components/Cards/CircuitRow.js";
+import { LoadMeter } from "../../components/Cards/LoadCards.js";
 import { HighPill } from "../../components/Common/Pills.js";
-import { Meter } from "../../components/Common/Surfaces.js";
 import { BodyText, QuietText } from "../../components/Common/Texts.js";
 import { useUnits } from "../../context/DatabaseContext.js";
 import {
+  loadNotes,
   loadText,
   oneLegText,
   percentText,
-  totalsText,
   withoutWattsText,
 } from "../../rules/load/loadText.js";
-import { voltageNotes } from "../../rules/panel/voltage.js";
 import { capitalise, dotted } from "../../rules/text/text.js";
 
 export function LoadRow({ circuit }) {
@@ -20,13 +19,16 @@ export function LoadRow({ circuit }) {
   const remarks = [
     withoutWattsText(load),
     oneLeg && capitalise(oneLeg),
-    ...circuit.feeds.map((panel) => `Feeds ${panel.name}: ${totalsText(panel, units)}`),
-    ...voltageNotes(circuit),
+    ...loadNotes(circuit, units),
   ];
   return (
     <CircuitRow circuit={circuit} mark={load.high && <HighPill />}>
-      <BodyText>{capitalise(dotted(loadText(load, units), percentText(load.percent)))}</BodyText>
-      <Meter fraction={load.percent / 100} high={load.high} />
+      <BodyText>
+        {capitalise(
+          dotted(loadText(load, units), load.percent !== null && percentText(load.percent)),
+        )}
+      </BodyText>
+      <LoadMeter load={load} />
       <QuietText>{remarks.filter(Boolean).join("\n")}</QuietText>
     </CircuitRow>
   );

@@ -4,6 +4,7 @@ import { FixtureRow } from "../../components/Cards/FixtureRow.js";
 import { CircuitLoadCard } from "../../components/Cards/LoadCards.js";
 import { LookRow } from "../../components/Cards/LookRow.js";
 import { ObservationRow } from "../../components/Cards/ObservationRow.js";
+import { RetestOffer } from "../../components/Cards/RetestOffer.js";
 import { WalkdownSummaryCard } from "../../components/Cards/WalkdownSummaryCard.js";
 import { Button, ButtonRow } from "../../components/Common/Buttons.js";
 import { DeletedRecord } from "../../components/Common/DeletedRecord.js";
@@ -18,9 +19,9 @@ import { useStartWalkdown } from "../../components/Walkdown/useStartWalkdown.js"
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { newestFirst } from "../../rules/evidence/observations.js";
-import { hasNothingLeft, isTested } from "../../rules/evidence/progress.js";
+import { hasNothingLeft, isTested, needsRetest } from "../../rules/evidence/progress.js";
 import { notOnText, pathReasonText, STATUS_NAMES } from "../../rules/evidence/statusText.js";
-import { legsText, ratingText } from "../../rules/panel/circuitText.js";
+import { legsText, positionText, ratingText } from "../../rules/panel/circuitText.js";
 import { isFeeder } from "../../rules/panel/feeders.js";
 import { countOf, dotted } from "../../rules/text/text.js";
 import { labelFromEvidence } from "../../rules/walkdown/plan.js";
@@ -89,6 +90,7 @@ function sectionsOf(house, circuit, walk) {
     one(() => <LabelOffer circuit={circuit} />, Boolean(labelFromEvidence(house, circuit))),
     conflicts("disagree"),
     { items: circuit.looks, render: (look) => <LookRow look={look} /> },
+    one(() => <RetestOffer circuit={circuit} />, needsRetest(circuit)),
     one(() => <StatusCard circuit={circuit} />),
     { items: circuit.feeds, render: (panel) => <SubPanelLink panel={panel} /> },
     {
@@ -141,6 +143,7 @@ export function CircuitDetailScreen({ route }) {
         `breaker ${circuit.slotName}`,
         legsText(panel, circuit),
         ratingText(circuit),
+        positionText(circuit),
       )}
       menu={[
         {

@@ -1,88 +1,67 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 
 import { Button, ButtonRow } from "../../components/Common/Buttons.js";
 import { DeletedRecord } from "../../components/Common/DeletedRecord.js";
 import { Notice } from "../../components/Common/Surfaces.js";
-import { asTyped, TextField } from "../../components/Forms/Fields.js";
+import { ChoiceField, TextField } from "../../components/Forms/Fields.js";
 import { FormPage } from "../../components/Forms/FormPage.js";
-import { useRecordForm } from "../../components/Forms/useRecordForm.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { hapticTick } from "../../device/haptics";
+import { hapticTick } from "../../device/haptics.js";
 import { announce } from "../../device/screenReader";
 import { ratingText, UNLABELLED } from "../../rules/panel/circuitText.js";
-import { nextFreePosition, positionAfter } from "../../rules/panel/slots.js";
-import { COMMON_AMPS, defaultVoltage } from "../../rules/panel/voltage.js";
+import { canMoveTo } from "../../rules/panel/feeders.js";
+import { polesFor } from "../../rules/panel/voltage.js";
 import { describeHouse } from "../../rules/records/house.js";
 import { CIRCUIT_LABELS } from "../../rules/rooms/homeNames.js";
 import { dotted } from "../../rules/text/text.js";
 import { saveCircuit } from "../../services/circuits.js";
+import { circuitInput } from "./circuitFormValues.js";
 import { CircuitPlaceFields } from "./CircuitPlaceFields.js";
-import { CircuitRatingFields, CUSTOM_AMPS } from "./CircuitRatingFields.js";
+import { CircuitRatingFields } from "./CircuitRatingFields.js";
+import { useCircuitForm } from "./useCircuitForm.js";
 import { useDeleteCircuit } from "./useDeleteCircuit.js";
 
-const USUAL_BREAKER = { poles: 1, amps: 15, voltage: defaultVoltage(1) };
+const MOVE_HINT =
+  "It takes its fixtures and history along. Its tests then count as old until it is tested again.";
 
-const placeValues = (position) => ({
-  startSlot: asTyped(position?.startSlot),
-  startHalf: position?.startHalf ?? "",
-});
+function PanelField({ editor: { form, panel, panelEdited }, house, circuit }) {
+  const panels = house.panels.filter(
+    (other) => canMoveTo(circuit, other) && polesFor(other).includes(circuit.poles),
+  );
+  if (panels.length < 2) return null;
+  return (
+    <ChoiceField
+      form={form}
+      name="panelId"
+      label="Panel"
+      options={panels.map(({ id, name }) => ({ value: id, label: name }))}
+      hint={panel !== circuit.panel && MOVE_HINT}
+      onEdit={panelEdited}
+    />
+  );
+}
 
-const formValues = ({
-  label = "",
-  notes = "",
-  multiWire = false,
-  poles,
-  amps,
-  voltage,
-  ...position
-}) => ({
-  label: label === UNLABELLED ? "" : label,
-  ...placeValues(position),
-  poles,
-  ampsChoice: COMMON_AMPS.includes(amps) ? amps : CUSTOM_AMPS,
-  amps: COMMON_AMPS.includes(amps) ? "" : asTyped(amps),
-  voltage,
-  multiWire,
-  notes,
-});
-
-function CircuitForm({ navigation, panel, circuit, position }) {
+function CircuitForm({ navigation, ...start }) {
+  const { house, circuit } = start;
   const db = useDatabase();
   const deleteCircuit = useDeleteCircuit();
+  const editor = useCircuitForm(start);
+  const { form, panel } = editor;
   const [lastSaved, setLastSaved] = useState(null);
-  // A slot that the user chose is never re-picked.
-  const slotIsChosen = useRef(Boolean(circuit ?? position));
-  const form = useRecordForm(
-    formValues(
-      circuit ?? { ...USUAL_BREAKER, ...(position ?? nextFreePosition(panel, panel.circuits, 1)) },
-    ),
-    { isStored: Boolean(circuit) },
-  );
-
-  function repick(poles) {
-    if (slotIsChosen.current) return;
-    const place = placeValues(nextFreePosition(panel, panel.circuits, poles));
-    form.setValue("startSlot", place.startSlot);
-    form.setValue("startHalf", place.startHalf);
-    form.clearErrors("startSlot");
-  }
+  // After "Save and add next" the fields hold only an offer, which finishing must not store.
+  const isOnlyOffer = Boolean(lastSaved) && editor.isUntouched;
 
   const save = (then, options) =>
-    form.submit(async ({ ampsChoice, ...values }) => {
-      const amps = ampsChoice === CUSTOM_AMPS ? values.amps : ampsChoice;
-      then(await saveCircuit(db, { ...values, amps, id: circuit?.id, panelId: panel.id }, options));
-    });
+    form.submit(async (values) =>
+      then(await saveCircuit(db, { ...circuitInput(values), id: circuit?.id }, options)),
+    );
   const close = () => navigation.goBack();
 
   function addNext(savedId) {
-    const saved = describeHouse(db.records, panel.propertyId).circuitById.get(savedId);
-    const { poles, amps, voltage } = saved;
+    const saved = describeHouse(db.records, house.id).circuitById.get(savedId);
     const message = `Saved ${dotted(saved.slotName, saved.label, ratingText(saved))}`;
-    form.reset(
-      formValues({ poles, amps, voltage, ...positionAfter(panel, saved.panel.circuits, saved) }),
-    );
-    slotIsChosen.current = false;
+    editor.startNext(saved);
     setLastSaved(message);
     announce(message);
     hapticTick();
@@ -95,10 +74,14 @@ function CircuitForm({ navigation, panel, circuit, position }) {
       subtitle={panel.name}
       footer={
         <>
-          {lastSaved && !form.isDirty && <Notice tone="good">{lastSaved}</Notice>}
+          {isOnlyOffer && <Notice tone="good">{lastSaved}</Notice>}
           <ButtonRow>
             {!circuit && <Button label="Save and add next" onPress={() => save(addNext)} />}
-            <Button label="Save" kind="main" onPress={() => save(close)} />
+            <Button
+              label={isOnlyOffer ? "Done" : "Save"}
+              kind="main"
+              onPress={isOnlyOffer ? close : () => save(close)}
+            />
           </ButtonRow>
         </>
       }
@@ -109,15 +92,20 @@ function CircuitForm({ navigation, panel, circuit, position }) {
         label="Label (optional)"
         placeholder={UNLABELLED}
         suggestions={CIRCUIT_LABELS}
+        onEdit={editor.labelEdited}
       />
+      {editor.isProposed && (
+        <Notice role="status" title="Set to 2 poles,">
+          as is usual for this label. If the breaker takes one slot, choose 1 pole.
+        </Notice>
+      )}
+      {circuit && <PanelField {...{ editor, house, circuit }} />}
       <CircuitPlaceFields
-        form={form}
-        panel={panel}
+        editor={editor}
         circuitId={circuit?.id}
-        onEdit={() => (slotIsChosen.current = true)}
-        onSwap={() => save(close, { swap: true })}
+        onSave={(options) => save(lastSaved ? addNext : close, options)}
       />
-      <CircuitRatingFields form={form} panel={panel} onPolesEdit={repick} />
+      <CircuitRatingFields editor={editor} />
       <TextField form={form} name="notes" label="Notes (optional)" multiline />
       {circuit && (
         <Button
@@ -136,5 +124,9 @@ export function CircuitEditorScreen({ navigation, route }) {
   const { panelId, circuitId, position } = route.params;
   const circuit = house.circuitById.get(circuitId);
   const panel = circuit?.panel ?? house.panelById.get(panelId);
-  return panel ? <CircuitForm {...{ navigation, panel, circuit, position }} /> : <DeletedRecord />;
+  return panel ? (
+    <CircuitForm {...{ navigation, house, panel, circuit, position }} />
+  ) : (
+    <DeletedRecord />
+  );
 }

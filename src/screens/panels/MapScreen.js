@@ -16,11 +16,13 @@ import { useHouse } from "../../context/HouseContext.js";
 import { useIsCramped } from "../../context/PaneContext.js";
 import { useTextScale } from "../../device/textSize";
 import { circuitPathsText, placePathsText } from "../../rules/map/paths.js";
+import { layoutText } from "../../rules/panel/circuitText.js";
+import { dotted } from "../../rules/text/text.js";
 import { LARGE_TEXT } from "../../styles/views.js";
 
 const ZOOM_STEP = 1.5;
 
-const headingOf = (panel) => ({ title: "Map", subtitle: panel.name });
+const headingOf = (panel) => ({ title: "Map", subtitle: dotted(panel.name, layoutText(panel)) });
 
 /** Null where the chosen breaker or place has since left the panel. */
 function choiceText(panel, choice) {
@@ -31,6 +33,7 @@ function choiceText(panel, choice) {
 
 function DrawnMap({ panel, onLeave }) {
   const { sheet } = useAppearance();
+  const house = useHouse();
   const windowHeight = useWindowDimensions().height;
   const still = !useIsCramped();
   const canvas = useRef(null);
@@ -83,7 +86,12 @@ function DrawnMap({ panel, onLeave }) {
       >
         {view && <MapCanvas ref={canvas} {...{ panel, view, choice }} onChoose={setTapped} />}
       </View>
-      <MapCaption fixed={still} text={text} circuitId={choice?.circuitId} />
+      <MapCaption
+        fixed={still}
+        text={text}
+        circuitId={choice?.circuitId}
+        subPanel={house.panelById.get(choice?.placeKey)}
+      />
     </Page>
   );
 }

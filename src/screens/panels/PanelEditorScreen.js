@@ -1,3 +1,5 @@
+import { useWatch } from "react-hook-form";
+
 import { Button } from "../../components/Common/Buttons.js";
 import { DeletedRecord } from "../../components/Common/DeletedRecord.js";
 import { asTyped, ChoiceField, TextField } from "../../components/Forms/Fields.js";
@@ -7,16 +9,20 @@ import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { circuitTitle } from "../../rules/panel/circuitText.js";
 import { withCircuitsBelow } from "../../rules/panel/feeders.js";
+import { canFeed } from "../../rules/panel/fit.js";
+import { ODD_EVEN } from "../../rules/panel/numbering.js";
 import { SERVICE_OPTIONS } from "../../rules/panel/voltage.js";
 import { LIMITS } from "../../rules/records/limits.js";
 import { savePanel } from "../../services/panels.js";
+import { PanelLayoutFields } from "./PanelLayoutFields.js";
 import { useDeletePanel } from "./useDeletePanel.js";
 
-/** Any circuit but the panel's own and those below it, which would make a loop. */
-function feederOptions(house, panel) {
+/** The breakers that can feed a panel of this service without a loop, and the one that is chosen. */
+function feederOptions(house, panel, { serviceType, chosenId }) {
   const below = new Set(panel?.circuits.flatMap(withCircuitsBelow));
   return house.circuits
     .filter((circuit) => !below.has(circuit))
+    .filter((circuit) => canFeed(circuit, { serviceType }) || circuit.id === chosenId)
     .map((circuit) => ({ value: circuit.id, label: circuitTitle(circuit) }));
 }
 
@@ -30,11 +36,22 @@ function PanelForm({ navigation, house, panel }) {
       slotCount: asTyped(panel?.slotCount),
       serviceType: panel?.serviceType ?? "split_120_240",
       mainAmps: asTyped(panel?.mainAmps),
+      numbering: panel?.numbering ?? ODD_EVEN,
+      upsideDown: panel?.upsideDown ?? false,
+      testedBy: "",
       feederCircuitId: panel?.feederCircuitId ?? "",
     },
     { isStored: Boolean(panel) },
   );
-  const feeders = feederOptions(house, panel);
+  const [serviceType, chosenId] = useWatch({
+    control: form.control,
+    name: ["serviceType", "feederCircuitId"],
+  });
+  const feeders = feederOptions(house, panel, { serviceType, chosenId });
+  const hasOtherPanels = house.panels.some((other) => other !== panel);
+  // A refusal under one of these may be put right in another.
+  const clearRefusals = () =>
+    form.clearErrors(["slotCount", "numbering", "testedBy", "serviceType", "feederCircuitId"]);
 
   const save = () =>
     form.submit(async (values) => {
@@ -63,13 +80,16 @@ function PanelForm({ navigation, house, panel }) {
         label="Slots"
         inputMode="numeric"
         hint={`Count both columns, empty slots too: an even number up to ${LIMITS.slots}.`}
+        onEdit={clearRefusals}
       />
+      <PanelLayoutFields form={form} panel={panel} onEdit={clearRefusals} />
       <ChoiceField
         form={form}
         name="serviceType"
         label="Service type"
         options={SERVICE_OPTIONS}
         hint="Nearly every North American home is split-phase."
+        onEdit={clearRefusals}
       />
       <TextField
         form={form}
@@ -78,13 +98,13 @@ function PanelForm({ navigation, house, panel }) {
         inputMode="numeric"
         hint="The number on the main breaker’s handle."
       />
-      {feeders.length > 0 && (
+      {(feeders.length > 0 || (hasOtherPanels && !panel)) && (
         <ChoiceField
           form={form}
           name="feederCircuitId"
           label="Fed by"
           options={[{ value: "", label: "Not a sub-panel" }, ...feeders]}
-          hint="For a sub-panel, the breaker that supplies it."
+          hint="For a sub-panel, the breaker that supplies it. A 120/240 V panel needs one of 2 poles."
         />
       )}
       {panel && (

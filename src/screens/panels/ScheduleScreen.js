@@ -1,3 +1,5 @@
+import { useMemo } from "react";
+
 import { PanelLoadCard } from "../../components/Cards/LoadCards.js";
 import { Button, ButtonRow } from "../../components/Common/Buttons.js";
 import { DeletedRecord } from "../../components/Common/DeletedRecord.js";
@@ -5,6 +7,7 @@ import { Page } from "../../components/Common/Page.js";
 import { Notice } from "../../components/Common/Surfaces.js";
 import { BreakerTile } from "../../components/Schedule/BreakerTile.js";
 import { PanelBand } from "../../components/Schedule/PanelBand.js";
+import { useTrackHeights } from "../../components/Schedule/useTrackHeights.js";
 import { useOffReminder } from "../../components/Walkdown/useOffReminder.js";
 import { useStartWalkdown } from "../../components/Walkdown/useStartWalkdown.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
@@ -21,7 +24,7 @@ const TWO_COLUMN_WIDTH = 270;
 
 const positionOf = ({ seat }) => ({ startSlot: seat.slot, startHalf: seat.half });
 
-function asOneColumn(panel, bands, onPress) {
+function asOneColumn({ panel, bands, onPress }) {
   const tiles = bands.flatMap((band) => band.tiles).filter(({ continued }) => !continued);
   return {
     data: inSlotOrder(
@@ -38,22 +41,24 @@ function asOneColumn(panel, bands, onPress) {
   };
 }
 
-const asPanel = (panel, bands, onPress) => ({
+const asPanel = ({ panel, bands, sizing, onPress }) => ({
   data: bands,
   keyExtractor: ({ top }) => String(top),
 
-  renderItem: ({ item }) => <PanelBand panel={panel} band={item} onPress={onPress} />,
+  renderItem: ({ item }) => (
+    <PanelBand panel={panel} band={item} sizing={sizing} onPress={onPress} />
+  ),
 });
 
-export function ScheduleScreen({ route }) {
-  const { panelId } = route.params;
-  const panel = useHouse().panelById.get(panelId);
+function Schedule({ panel }) {
+  const panelId = panel.id;
+  const bands = useMemo(() => panelBands(panel), [panel]);
+  const sizing = useTrackHeights(bands);
   const openDetail = useOpenDetail();
   const startWalkdown = useStartWalkdown();
   const offReminder = useOffReminder();
   const deletePanel = useDeletePanel();
   const layOut = usePaneWidth() / useTextScale() < TWO_COLUMN_WIDTH ? asOneColumn : asPanel;
-  if (!panel) return <DeletedRecord />;
 
   const openCircuit = ({ id }) => openDetail("CircuitDetail", { circuitId: id });
   const openTile = (tile) =>
@@ -75,7 +80,7 @@ export function ScheduleScreen({ route }) {
         { label: "Delete panel", icon: "trash-2", onPress: () => deletePanel(panel) },
       ]}
       list={{
-        ...layOut(panel, panelBands(panel), openTile),
+        ...layOut({ panel, bands, sizing, onPress: openTile }),
         ListFooterComponent: <PanelLoadCard panel={panel} />,
       }}
       footer={
@@ -104,4 +109,9 @@ export function ScheduleScreen({ route }) {
       )}
     </Page>
   );
+}
+
+export function ScheduleScreen({ route }) {
+  const panel = useHouse().panelById.get(route.params.panelId);
+  return panel ? <Schedule panel={panel} /> : <DeletedRecord />;
 }
