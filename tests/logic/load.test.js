@@ -1,4 +1,4 @@
-import { toTenth } from "../../src/rules/load/load.js";
+import { legLoad, supplyLimit, toTenth } from "../../src/rules/load/load.js";
 import {
   loadText,
   oneLegText,
@@ -132,6 +132,48 @@ describe("leg totals", () => {
   });
 });
 
+describe("a feeder", () => {
+  async function subPanelWith(fields, circuits) {
+    const { id } = await loaded(3, [], { poles: 2, amps: 60 });
+    const panelId = await home.panel({ name: "Garage", feederCircuitId: id, ...fields });
+    for (const [slot, watts, poles] of circuits) await loaded(slot, [watts], { poles }, panelId);
+    return home.house().panelById.get(panelId);
+  }
+
+  test("carries what is below it, and its busier leg decides High", async () => {
+    const { feeder } = await subPanelWith({}, [
+      [1, 300, 1],
+      [3, 1920, 1],
+      [2, 9600, 2],
+    ]);
+    expect(feeder.load).toMatchObject({ watts: 11820, amps: 56, percent: 93.3, high: true });
+  });
+
+  test("carries a 3-pole circuit that the leg totals leave out", async () => {
+    const { feeder } = await subPanelWith({}, [[1, 10400, 3]]);
+    expect(feeder.load).toMatchObject({ watts: 10400, amps: 50, high: true });
+  });
+
+  test.each([
+    [100, { amps: 60, name: "feeder" }, false],
+    [50, { amps: 50, name: "main" }, true],
+  ])("limits a sub-panel with a %i A main to %j", async (mainAmps, limit, high) => {
+    const panel = await subPanelWith({ mainAmps }, [[1, 4800, 1]]);
+    expect([supplyLimit(panel), legLoad(panel, "L1").high]).toEqual([limit, high]);
+  });
+});
+
+test("no figure is given without watts, and no percent without amps", async () => {
+  const { load } = await loaded(1, [null]);
+  expect([loadText(load), load.percent]).toEqual(["No watts recorded", null]);
+  expect((await loaded(2, [9000], { amps: null })).load).toMatchObject({
+    amps: 75,
+    percent: null,
+    high: false,
+  });
+  expect(totalsNotes(home.house().panels[0])).toEqual([expect.stringContaining("busier leg")]);
+});
+
 test("the sample house gives its known figures", async () => {
   const sample = await seedSampleHouse((await openTestDatabase()).db);
   const { panels, circuits, rooms, fixtures, circuitById } = sample.house();
@@ -149,4 +191,7 @@ test("the sample house gives its known figures", async () => {
   ]);
   expect(totalsText(panels[1])).toBe("at least 9328 W · L1 42.2 A · L2 35.6 A");
   expect(totalsText(panels[0])).toContain("L1 209.1 A · L2 206.7 A");
+  expect(legLoad(panels[0], "L1")).toMatchObject({ percent: 104.6, high: false });
+  expect(loadText(panels[1].feeder.load)).toBe("at least 9328 W · 42.2 A");
+  expect(panels[1].feeder.load.percent).toBe(70.3);
 });

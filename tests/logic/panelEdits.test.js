@@ -3,31 +3,22 @@ import * as fc from "fast-check";
 import { nextFreePosition } from "../../src/rules/panel/freePlaces.js";
 import { panelBands } from "../../src/rules/panel/grid.js";
 import { deleteCircuit, saveCircuit } from "../../src/services/circuits.js";
+import { columnsOf, halvesTaken, LAYOUTS, sidesOf, slotsOf } from "../support/panelGeometry.js";
 import { openTestHome } from "../support/records.js";
 import { editCircuit, editPanel } from "./support/edits.js";
 import { isAccepted, pick } from "./support/helpers.js";
 
-// The geometry is worked out again here, so that the app's own is not its own judge.
-
 const VOLTAGES = { 1: [120], 2: [240, 208], 3: [208] };
-
-function halvesTaken({ startSlot: first, startHalf, poles }) {
-  if (startHalf === "A") return [`${first}A`, `${first + 2}B`].slice(0, poles);
-  if (startHalf === "B") return [`${first}B`, `${first + 2}A`].slice(0, poles);
-  return [first, first + 2, first + 4].slice(0, poles).flatMap((slot) => [`${slot}A`, `${slot}B`]);
-}
-
-const slotsOf = ({ slotCount }) => Array.from({ length: slotCount }, (_, index) => index + 1);
 
 const everyHalf = (panel) => slotsOf(panel).flatMap((slot) => [`${slot}A`, `${slot}B`]);
 
 function placesThatFit(panel, poles) {
-  const taken = panel.circuits.flatMap(halvesTaken);
+  const taken = panel.circuits.flatMap((circuit) => halvesTaken(panel, circuit));
   const free = new Set(everyHalf(panel).filter((half) => !taken.includes(half)));
   return slotsOf(panel)
     .flatMap((startSlot) => [null, "A", "B"].map((startHalf) => ({ startSlot, startHalf })))
     .filter(({ startHalf }) => !startHalf || poles < 3)
-    .filter((place) => halvesTaken({ ...place, poles }).every((half) => free.has(half)));
+    .filter((place) => halvesTaken(panel, { ...place, poles }).every((half) => free.has(half)));
 }
 
 const shape = fc
@@ -48,6 +39,11 @@ const EDITS = {
   swap: (db, { circuit, other: { startSlot, startHalf } }) =>
     editCircuit(db, circuit.id, { startSlot, startHalf }, { swap: true }),
   reshapeAndSwap: (db, { circuit, shape }) => editCircuit(db, circuit.id, shape, { swap: true }),
+  move: (db, { circuit, panel, shape: { startSlot } }) =>
+    editCircuit(db, circuit.id, { panelId: panel.id, startSlot }),
+  halve: (db, { circuit: { panelId, startSlot, poles, voltage } }) =>
+    saveCircuit(db, { panelId, startSlot, startHalf: "B", poles, voltage }, { halve: true }),
+  relayOut: (db, { panel, shape }) => editPanel(db, panel.id, pick(LAYOUTS, shape.startSlot)),
   remove: (db, { circuit }) => deleteCircuit(db, circuit.id),
   resize: (db, { panel, shape }) => editPanel(db, panel.id, { slotCount: shape.startSlot }),
   changeService: (db, { panel, shape }) =>
@@ -71,7 +67,7 @@ function expectNoLoop({ panels, circuits }) {
 }
 
 function expectPossible(panel) {
-  const taken = panel.circuits.flatMap(halvesTaken);
+  const taken = panel.circuits.flatMap((circuit) => halvesTaken(panel, circuit));
   expect(taken.filter((half) => everyHalf(panel).includes(half))).toEqual([...new Set(taken)]);
   expect(new Set(taken).size).toBe(taken.length);
   const forbidden = panel.circuits.filter(
@@ -88,8 +84,8 @@ function expectFreeSlotFound(panel) {
     const fitting = placesThatFit(panel, poles);
     const whole = fitting.filter(({ startHalf }) => !startHalf);
     const best = whole.length > 0 ? whole : fitting;
-    const leftFirst = panel.circuits.every(({ startSlot }) => startSlot % 2 === 1);
-    const expected = (leftFirst && best.find(({ startSlot }) => startSlot % 2 === 1)) || best[0];
+    const isInFirst = ({ startSlot }) => columnsOf(panel)[0].includes(startSlot);
+    const expected = (panel.circuits.every(isInFirst) && best.find(isInFirst)) || best[0];
     expect(nextFreePosition(panel, panel.circuits, poles)).toEqual(expected ?? null);
   }
 }
@@ -100,13 +96,14 @@ function expectGridComplete(panel) {
     band.tiles.flatMap(({ top, span, left, circuit }) =>
       Array.from({ length: span }, (_, offset) => {
         const track = top + offset;
-        const slot = track - (track % 2) + (left ? 1 : 2);
+        const half = sidesOf(panel)[left ? "left" : "right"][track];
         const inBand = track >= band.top && track < band.top + band.span;
-        return `${slot}${"AB"[track % 2]} ${inBand ? circuit?.id : "outside its band"}`;
+        return `${half} ${inBand ? circuit?.id : "outside its band"}`;
       }),
     ),
   );
-  const ownerOf = (half) => panel.circuits.find((circuit) => halvesTaken(circuit).includes(half));
+  const ownerOf = (half) =>
+    panel.circuits.find((circuit) => halvesTaken(panel, circuit).includes(half));
   const expected = everyHalf(panel).map((half) => `${half} ${ownerOf(half)?.id}`);
   expect(drawn.sort()).toEqual(expected.sort());
   expect([...bands.map(({ top }) => top), panel.slotCount]).toEqual([
@@ -115,14 +112,14 @@ function expectGridComplete(panel) {
   ]);
 }
 
-/** Runs random edits on three small panels, and calls `check` after each accepted one. */
+/** Runs random edits on three small panels of different layouts, and calls `check` after each accepted one. */
 async function afterEveryEdit(seed, check) {
   const accepted = new Set();
   const edits = fc.array(edit, { minLength: 1, maxLength: 80, size: "max" });
-  const property = fc.asyncProperty(edits, async (steps) => {
-    const home = await openTestHome({ slotCount: 12 });
-    await home.panel({ name: "Garage", slotCount: 8 });
-    await home.panel({ name: "Shed", slotCount: 4 });
+  const property = fc.asyncProperty(edits, fc.nat(3), async (steps, roll) => {
+    const home = await openTestHome({ slotCount: 12, ...pick(LAYOUTS, roll) });
+    await home.panel({ name: "Garage", slotCount: 8, ...pick(LAYOUTS, roll + 1) });
+    await home.panel({ name: "Shed", slotCount: 4, ...pick(LAYOUTS, roll + 2) });
     for (const { name, rolls, shape } of steps) {
       const { panels, circuits } = home.house();
       const circuit = pick(circuits, rolls[1]);
@@ -148,6 +145,43 @@ test("next free slot finds the first place that fits, whenever there is one", ()
 
 test("the grid draws every half slot exactly once, with its own circuit", () =>
   afterEveryEdit(3, expectGridComplete));
+
+test.each(LAYOUTS)("a swap changes no shape that the user did not, on %j", async (layout) => {
+  const shapeOf = ({ poles, voltage, startHalf }) => ({
+    poles,
+    voltage,
+    isHalf: Boolean(startHalf),
+  });
+  const swaps = fc.array(fc.tuple(fc.nat(99), shape, fc.boolean()), {
+    minLength: 30,
+    maxLength: 30,
+  });
+  let swapped = 0;
+  const property = fc.asyncProperty(
+    fc.array(shape, { minLength: 14 }),
+    swaps,
+    async (shapes, tries) => {
+      const { db, house, panelId } = await openTestHome({ slotCount: 12, ...layout });
+      for (const one of shapes) await isAccepted(saveCircuit(db, { panelId, ...one }));
+      for (const [roll, wanted, reshapes] of tries) {
+        const before = house().circuits;
+        const circuit = pick(before, roll);
+        const change = reshapes ? wanted : { startSlot: wanted.startSlot };
+        if (!circuit || !(await isAccepted(editCircuit(db, circuit.id, change, { swap: true }))))
+          continue;
+        const after = before.map(({ id }) => house().circuitById.get(id));
+        expect(after.map(shapeOf)).toEqual(
+          before.map((one) => shapeOf(one === circuit ? { ...one, ...change } : one)),
+        );
+        expectPossible(house().panels[0]);
+        if (before.some((one, at) => one !== circuit && one.slotName !== after[at].slotName))
+          swapped += 1;
+      }
+    },
+  );
+  await fc.assert(property, { seed: 4, numRuns: 10 });
+  expect(swapped).toBeGreaterThan(10);
+});
 
 test.each([2, 84])("the grid of an empty panel of %i slots is complete", async (slotCount) => {
   expectGridComplete((await openTestHome({ slotCount })).house().panels[0]);

@@ -156,6 +156,15 @@ describe("swapping in a full panel", () => {
     expect(home.layout()).toEqual(expected);
   });
 
+  test.each([
+    [["7A", "7B", "11"], 11],
+    [["7A", "7B", "6/8"], 6],
+  ])("a half of %j cannot swap with the whole breaker at %i", async (names, slot) => {
+    const home = await panelWith(names);
+    expect((await refusalOf(swap(home, "7A", slot, "A"))).startSlot).toMatch(/overlaps/);
+    expect((await refusalOf(swap(home, "7A", slot))).startSlot).toMatch(/overlaps/);
+  });
+
   test("nothing moves when the other circuit would not fit, or no swap was asked for", async () => {
     const home = await panelWith(["1", "3", "2/4"], { slotCount: 4 });
     const before = home.layout();

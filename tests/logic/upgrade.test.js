@@ -3,6 +3,7 @@ import { readFileSync } from "node:fs";
 import { openMemoryConnection } from "../../scripts/support/memoryConnection.js";
 import { openDatabase } from "../../src/database/database.js";
 import { migrate } from "../../src/database/migrations.js";
+import { isOld } from "../../src/rules/evidence/observations.js";
 import { describeHouse } from "../../src/rules/records/house.js";
 import { deleteCircuit } from "../../src/services/circuits.js";
 import { deleteProperty } from "../../src/services/properties.js";
@@ -53,6 +54,14 @@ describe("the first release’s database", () => {
     }
     expect(await pragma(connection, "user_version")).toBe(2);
     expect(await pragma(connection, "integrity_check")).toBe("ok");
+  });
+
+  test("makes no observation old that was not", async () => {
+    const { circuits } = birchRoad(await openDatabase(await openFrozen()));
+    const each = (judge) =>
+      circuits.flatMap((circuit) => circuit.observations.map((one) => judge(one, circuit)));
+    expect(each(isOld)).toEqual(each((one, { slotName }) => one.slotName !== slotName));
+    expect(each(isOld)).toContain(false);
   });
 
   test("ends with the schema of a new one", async () => {

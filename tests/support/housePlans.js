@@ -2,6 +2,7 @@ import * as fc from "fast-check";
 
 import { RESULTS } from "../../src/rules/evidence/observations.js";
 import { hasRoomFor } from "../../src/rules/panel/slots.js";
+import { LAYOUTS } from "./panelGeometry.js";
 import { startProperty } from "./records.js";
 
 const ROOMS = ["Kitchen", "Den", "Guest bathroom", "Wäscherei", "Attic", "Shed", null];
@@ -12,12 +13,15 @@ const some = (fields, maxLength) => fc.array(fc.record(fields), { maxLength, siz
 
 /** Plans for a main panel and its sub-panel, with tandems, quads, areas and conflicts. */
 export const housePlans = fc.record({
+  layout: fc.constantFrom(...LAYOUTS),
   circuits: some(
     {
       onSubPanel: fc.nat(3).map((draw) => draw === 0),
       startSlot: fc.integer({ min: 2, max: 12 }),
       startHalf: fc.constantFrom(null, null, "A", "B"),
       poles: fc.constantFrom(1, 1, 1, 2, 3),
+      amps: fc.constantFrom(20, 20, null),
+      protection: fc.constantFrom(null, null, "gfci", "both"),
     },
     16,
   ),
@@ -31,7 +35,7 @@ export const housePlans = fc.record({
 /** Enters a plan through the services, leaving out the circuits that do not fit. */
 export async function enterPlan(db, plan, name) {
   const home = await startProperty(db, name);
-  const mainId = await home.panel({ slotCount: 12 });
+  const mainId = await home.panel({ slotCount: 12, ...plan.layout });
   const feederCircuitId = await home.circuit(mainId, 1, { poles: 2, label: "Feeder" });
   const subId = await home.panel({ name: "Sub", slotCount: 12, feederCircuitId });
   const pick = (items, draw) => items[draw % items.length];
@@ -40,8 +44,9 @@ export async function enterPlan(db, plan, name) {
   for (const { onSubPanel, ...place } of plan.circuits) {
     const panel = home.house().panelById.get(onSubPanel ? subId : mainId);
     if (!hasRoomFor(panel, panel.circuits, place)) continue;
+    const { poles, amps, protection } = place;
     const slot = `${place.startSlot}${place.startHalf ?? ""}`;
-    circuitIds.push(await home.circuit(panel.id, slot, { poles: place.poles }));
+    circuitIds.push(await home.circuit(panel.id, slot, { poles, amps, protection }));
   }
 
   const subjects = AREAS.map((areaText) => ({ areaText }));

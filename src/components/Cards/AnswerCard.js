@@ -5,7 +5,7 @@ import { useHouse } from "../../context/HouseContext.js";
 import { answerGrounds, answerHeadline, answerPlaces } from "../../rules/evidence/answerText.js";
 import { notOnText } from "../../rules/evidence/statusText.js";
 import { panelPlace, positionText, ratingText } from "../../rules/panel/circuitText.js";
-import { dotted, listOf } from "../../rules/text/text.js";
+import { capitalise, dotted, listOf } from "../../rules/text/text.js";
 import { AnswerPill, ConflictPill, ImportantPill, StatusPill } from "../Common/Pills.js";
 import { Tappable } from "../Common/Tappable.js";
 import { BodyText, QuietText } from "../Common/Texts.js";
@@ -33,13 +33,21 @@ function BigAnswer({ about, headline, places, pills, grounds, children, ...card 
   );
 }
 
+const positionLines = (circuits) => circuits.map(positionText).filter(Boolean).map(capitalise);
+
+/** Only an answer that is one breaker points at a handle. */
+const wherePlaced = ({ kind, breakers }) =>
+  positionLines(
+    ["confirmed", "not_tested"].includes(kind) && breakers.length === 1 ? breakers : [],
+  );
+
 /** A fixture's answer. With `onPress` it stands among others, and so names the fixture. */
 export function AnswerCard({ fixture, ...card }) {
   return (
     <BigAnswer
       about={card.onPress && dotted(fixture.name, fixture.room?.name, fixture.note)}
       headline={answerHeadline(fixture)}
-      places={answerPlaces(fixture)}
+      places={[...answerPlaces(fixture), ...wherePlaced(fixture.answer)]}
       grounds={answerGrounds(useHouse(), fixture)}
       pills={
         <>
@@ -61,16 +69,8 @@ export function BreakerCard({ circuit, grounds, ...card }) {
     <BigAnswer
       about={circuit.label}
       headline={`Breaker ${circuit.slotName}`}
-      places={[panelPlace(circuit.panel)]}
-      grounds={
-        grounds ||
-        dotted(
-          ratingText(circuit),
-          positionText(circuit),
-          listOf(rooms, 4),
-          notOnText(house, circuit),
-        )
-      }
+      places={[panelPlace(circuit.panel), ...positionLines([circuit])]}
+      grounds={grounds || dotted(ratingText(circuit), listOf(rooms, 4), notOnText(house, circuit))}
       pills={<StatusPill of={circuit} />}
       {...card}
     />

@@ -17,7 +17,7 @@ function stretch(heights, tracks, needed) {
 }
 
 /**
- * Gives each tile at least `neededBy(tile)`, each pole's row at least `poleRow`, and makes every
+ * Gives each tile at least `neededBy(tile)`, each pole of several at least `poleRow`, and makes every
  * whole breaker of several poles taller than any of one.
  */
 export function trackHeights(tiles, { neededBy, poleRow }) {
@@ -30,6 +30,10 @@ export function trackHeights(tiles, { neededBy, poleRow }) {
   const isShort = ({ span }) => span <= TRACKS_PER_ROW;
   const fit = (some) => some.forEach((tile) => stretch(heights, tile, neededBy(tile)));
 
+  // A quad's inner pair is one tile of two halves, each of them a pole.
+  for (const { top } of tiles.filter(({ seat, span }) => seat.half && span > 1)) {
+    heights.fill(poleRow, top, top + TRACKS_PER_ROW);
+  }
   const smallFirst = sortBy(tiles, ({ span }) => span);
   fit(smallFirst.filter(isShort));
   for (const row of poleRows) stretch(heights, row, poleRow);
