@@ -1,4 +1,5 @@
-import { legsOf, nextFreePosition, positionAfter, seatName } from "../../src/rules/panel/slots.js";
+import { nextFreePosition, placeAfter } from "../../src/rules/panel/freePlaces.js";
+import { legsOf, seatName } from "../../src/rules/panel/slots.js";
 import { deleteCircuit } from "../../src/services/circuits.js";
 import { openTestHome } from "../support/records.js";
 import { editCircuit } from "./support/edits.js";
@@ -69,11 +70,15 @@ describe("next free slot", () => {
 
   test.each([
     [["7A"], "7B"],
-    [["7A", "7B"], "1"],
+    [["7A", "7B"], "9"],
+    [["15A", "15B/17A"], "17B"],
+    [["1", "9"], "11"],
+    [["1", "19"], "2"],
+    [["1", "2", "20"], "3"],
     [["9B/11A"], "9A"],
   ])("after saving %j, “add next” offers %s", async (saved, expected) => {
     const panel = (await panelWith(saved)).read();
-    expect(named(positionAfter(panel, panel.circuits, panel.circuits.at(-1)))).toBe(expected);
+    expect(named(placeAfter(panel, panel.circuits, panel.circuits.at(-1)))).toBe(expected);
   });
 
   test("“Panel full” is said only when neither a slot nor a half fits", async () => {
@@ -149,6 +154,15 @@ describe("swapping in a full panel", () => {
     const home = await panelWith(names, { slotCount: 4 });
     await swap(home, names[0], ...target);
     expect(home.layout()).toEqual(expected);
+  });
+
+  test.each([
+    [["7A", "7B", "11"], 11],
+    [["7A", "7B", "6/8"], 6],
+  ])("a half of %j cannot swap with the whole breaker at %i", async (names, slot) => {
+    const home = await panelWith(names);
+    expect((await refusalOf(swap(home, "7A", slot, "A"))).startSlot).toMatch(/overlaps/);
+    expect((await refusalOf(swap(home, "7A", slot))).startSlot).toMatch(/overlaps/);
   });
 
   test("nothing moves when the other circuit would not fit, or no swap was asked for", async () => {
