@@ -1,6 +1,7 @@
 import { AuditScreen } from "../screens/audit/AuditScreen.js";
 import { OutagePickerScreen } from "../screens/audit/OutagePickerScreen.js";
 import { OutageScreen } from "../screens/audit/OutageScreen.js";
+import { NameFixtureScreen } from "../screens/find/NameFixtureScreen.js";
 import { CircuitDetailScreen } from "../screens/panels/CircuitDetailScreen.js";
 import { CircuitEditorScreen } from "../screens/panels/CircuitEditorScreen.js";
 import { LinkFixtureScreen } from "../screens/panels/LinkFixtureScreen.js";
@@ -41,6 +42,7 @@ export const DETAILS = {
   Map: MapScreen,
   OutagePicker: OutagePickerScreen,
   Outage: OutageScreen,
+  NameFixture: NameFixtureScreen,
   Walkdown: WalkdownScreen,
   WalkdownSummary: SummaryScreen,
 };

@@ -1,7 +1,9 @@
-import { fixtureFields, readFields } from "../rules/records/fields.js";
+import { fixtureFields, namedFixtureFields, readFields } from "../rules/records/fields.js";
+import { fixturesIn } from "../rules/rooms/fixtures.js";
 import { deviceDefaults, fixtureToAdd } from "../rules/rooms/suggestions.js";
-import { nameKey } from "../rules/text/text.js";
+import { findByName, nameKey } from "../rules/text/text.js";
 import { houseIn, houseOfCircuit, mustFind, putRow } from "./guards.js";
+import { putRoom } from "./rooms.js";
 
 async function putFixture(tx, house, { id, ...input }) {
   const fixture = { ...readFields(fixtureFields, input), id, propertyId: house.id };
@@ -30,6 +32,22 @@ export const addNamedFixture = (db, { propertyId, roomId, name }) =>
     const house = houseIn(tx, propertyId);
     const cleanName = readFields(fixtureFields, { name }).name;
     return putFixture(tx, house, fixtureToAdd(house, roomId ?? null, cleanName));
+  });
+
+/** The fixture of this name in the room of that name, either of which is added if it is new. Resolves to its id. */
+export const nameFixture = (db, { propertyId, ...input }) =>
+  db.write(async (tx) => {
+    const house = houseIn(tx, propertyId);
+    const { name, roomName } = readFields(namedFixtureFields, input);
+    const room = findByName(house.rooms, roomName);
+    const isNewRoom = roomName !== "" && !room;
+    const known = !isNewRoom && findByName(fixturesIn(house, room?.id), name);
+    if (known) return known.id;
+
+    const roomId = isNewRoom ? await putRoom(tx, house, { name: roomName }) : room?.id;
+    const roomById = new Map([[roomId, room ?? { fixtures: [] }]]);
+    const withRoom = roomId ? { ...house, roomById } : house;
+    return putFixture(tx, withRoom, fixtureToAdd(withRoom, roomId ?? null, name));
   });
 
 /** Marks every fixture of this name as important, or adds one if there is none. */

@@ -54,17 +54,18 @@ async function absorbNamesakes(tx, house, id) {
   return filedHere;
 }
 
+export async function putRoom(tx, house, { id, ...input }) {
+  const room = { ...readFields(roomFields, input), id, propertyId: house.id };
+  refuseTakenName(house.rooms, room, "room");
+  if (id) await absorbNamesakes(tx, house, id);
+  const savedId = await putRow(tx, "rooms", room);
+  await takeOverPlaces(tx, house, [{ ...room, id: savedId }]);
+  return savedId;
+}
+
 /** Adds a room, or renames the one with `input.id`. Resolves to its id. */
-export const saveRoom = (db, { id, propertyId, ...input }) =>
-  db.write(async (tx) => {
-    const house = houseIn(tx, propertyId);
-    const room = { ...readFields(roomFields, input), id, propertyId };
-    refuseTakenName(house.rooms, room, "room");
-    if (id) await absorbNamesakes(tx, house, id);
-    const savedId = await putRow(tx, "rooms", room);
-    await takeOverPlaces(tx, house, [{ ...room, id: savedId }]);
-    return savedId;
-  });
+export const saveRoom = (db, { propertyId, ...input }) =>
+  db.write((tx) => putRoom(tx, houseIn(tx, propertyId), input));
 
 export const deleteRoom = (db, id) =>
   db.write(async (tx) => {

@@ -10,7 +10,7 @@ export const breakersOffSlice = createSlice({
   name: "breakersOff",
   initialState: [],
   reducers: {
-    noted: (record, { payload: breaker }) => [...without(record, [breaker]), breaker],
+    noted: (record, { payload: breakers }) => [...without(record, breakers), ...breakers],
     backOn: (record, { payload: breakers }) => without(record, breakers),
   },
 });

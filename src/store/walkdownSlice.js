@@ -2,6 +2,7 @@ import { createSlice } from "@reduxjs/toolkit";
 
 import { subjectKey } from "../rules/evidence/observations.js";
 import { NOTHING_ENTERED, promptFor } from "../rules/walkdown/draft.js";
+import { findChanges } from "./findChanges.js";
 
 const tickOf = (draft, subject) =>
   draft.ticks.find((tick) => subjectKey(tick) === subjectKey(subject));
@@ -128,12 +129,13 @@ const draftChanges = {
   undone(draft) {
     const { ticks, note, link } = draft.receipt.entered;
     draft.passed = draft.passed.filter((id) => id !== draft.circuitId);
+    if (draft.find) putCircuitAway(draft);
     Object.assign(draft, {
       // A result given to all at once is the likeliest slip, so it is asked for again.
       ticks: ticks.map((one) => (one.withRest ? { ...one, result: null } : one)),
       note,
       link,
-      step: ticks.length > 0 ? 3 : 2,
+      step: draft.find ? 1 : 2 + Number(ticks.length > 0),
       receipt: null,
       next: null,
       exit: null,
@@ -146,7 +148,7 @@ export const walkdownSlice = createSlice({
   initialState: { draft: null, saving: false, keepFailed: false },
   reducers: {
     ...Object.fromEntries(
-      Object.entries(draftChanges).map(([name, change]) => [
+      Object.entries({ ...draftChanges, ...findChanges }).map(([name, change]) => [
         name,
         (state, { payload }) => void (state.draft && !state.saving && change(state.draft, payload)),
       ]),

@@ -1,8 +1,11 @@
 import { stageOf } from "../rules/walkdown/stage.js";
+import { showRound, stepBackInFind } from "./findThunks.js";
+import { selectWalk } from "./onWalk.js";
 import { walkdown } from "./walkdownSlice.js";
-import { pause, selectWalk, showInstruction } from "./walkdownThunks.js";
+import { pause, showInstruction } from "./walkdownThunks.js";
 
 const PROMPT = { back: walkdown.promptCancelled() };
+const IN_FIND = { back: stepBackInFind() };
 
 /**
  * What each page of the walkdown does besides its buttons: `back` for the header's button, the
@@ -18,6 +21,11 @@ export const STAGES = {
   warning: PROMPT,
   switchOff: { ...PROMPT, onShow: showInstruction() },
   switchBack: { back: pause() },
+  findStart: { back: walkdown.leaving("summary") },
+  findWarning: IN_FIND,
+  findRound: { ...IN_FIND, onShow: showRound() },
+  findRepeat: IN_FIND,
+  findExhausted: IN_FIND,
 };
 
 /** Returns whether there was no page to go back to, so that the walkdown is to be left as it is. */
@@ -27,5 +35,6 @@ export const goBack =
     const walk = selectWalk(getState(), db);
     const stage = stageOf(walk);
     dispatch(STAGES[stage].back);
-    return stage === "switchBack" && !walk.draft.circuitId;
+    const { find, receipt, circuitId } = walk.draft;
+    return stage === "switchBack" && (find ? Boolean(receipt) || !find.hasPower : !circuitId);
   };

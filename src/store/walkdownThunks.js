@@ -3,37 +3,28 @@ import { breakerOf } from "../rules/walkdown/breakersOff.js";
 import { newDraft } from "../rules/walkdown/draft.js";
 import { breakerAfter, roomToOpen } from "../rules/walkdown/plan.js";
 import { aimedAt, resumed } from "../rules/walkdown/resume.js";
-import { foundOffAbove, walkOf } from "../rules/walkdown/stage.js";
+import { foundOffAbove } from "../rules/walkdown/stage.js";
 import { offEntry, warningsFor } from "../rules/walkdown/warnings.js";
 import { addNamedFixture, linkFixtures, markFedByBoth } from "../services/fixtures.js";
 import { recordEmptyTest, recordObservations, undoObservations } from "../services/observations.js";
-import { breakersOff, selectBreakersOff } from "./breakersOffSlice.js";
+import { breakersOff } from "./breakersOffSlice.js";
+import { onWalk, saveWithDraft, selectWalk } from "./onWalk.js";
 import { draftAfterSave, selectDraft, walkdown } from "./walkdownSlice.js";
 
-export function selectWalk(state, db) {
-  const draft = selectDraft(state);
-  return (
-    draft && walkOf(describeHouse(db.records, draft.propertyId), draft, selectBreakersOff(state))
-  );
-}
-
-/** Makes a thunk's creator out of `act({ ...walk, dispatch, db }, argument)`. */
-const onWalk =
-  (act) =>
-  (argument) =>
-  (dispatch, getState, { db }) =>
-    act({ ...selectWalk(getState(), db), dispatch, getState, db }, argument);
-
-/** The draft that opening a walkdown on `{ propertyId, panelId, circuitId, ticks }` would give. */
+/**
+ * The draft that opening a walkdown would give: on `panelId`, on `circuitId` with `ticks`, or as a search
+ * for the breaker of `findId`. An unfinished search is picked up only to `resume`, or for the same fixture.
+ */
 export const draftOnOpening =
-  ({ propertyId, panelId, circuitId, ticks = [] }) =>
+  ({ propertyId, panelId, circuitId, ticks = [], findId, resume }) =>
   (_, getState, { db }) => {
     const house = describeHouse(db.records, propertyId);
     const earlier = selectDraft(getState());
-    const draft =
-      earlier?.propertyId === propertyId
-        ? resumed(earlier, house, selectWalk(getState(), db).off)
-        : newDraft(propertyId);
+    const goesOn =
+      earlier?.propertyId === propertyId && (resume || earlier.find?.fixtureId === findId);
+    const draft = goesOn
+      ? resumed(earlier, house, selectWalk(getState(), db).off)
+      : newDraft(propertyId, findId && { fixtureId: findId });
     const circuit = house.circuitById.get(circuitId);
     return {
       ...(circuit ? aimedAt(draft, house, circuit, ticks) : draft),
@@ -56,13 +47,13 @@ export const goAhead = onWalk(({ house, circuit, dispatch }) => {
 /** From here on the breaker may be off, whether or not the user comes back to say so. */
 export const showInstruction = onWalk(({ house, circuit, dispatch }) => {
   dispatch(walkdown.toldToSwitch());
-  dispatch(breakersOff.noted(offEntry(house, circuit, "asked")));
+  dispatch(breakersOff.noted([offEntry(house, circuit, "asked")]));
 });
 
 /** The user has done what the prompt asked: the others are back on, and this one is off. */
 export const confirmOff = onWalk(({ house, draft, circuit, off, dispatch }) => {
   dispatch(breakersOff.backOn(off));
-  dispatch(breakersOff.noted(offEntry(house, circuit, "off")));
+  dispatch(breakersOff.noted([offEntry(house, circuit, "off")]));
   dispatch(walkdown.switchedOff(roomToOpen(house, circuit, draft.next.ticks)));
 });
 
@@ -93,7 +84,7 @@ function passOver({ house, draft, circuit, dispatch }, found) {
 export const findAlreadyOff = onWalk((walk) => {
   const breaker = offEntry(walk.house, walk.circuit, "found");
   passOver(walk, [breaker]);
-  walk.dispatch(breakersOff.noted(breaker));
+  walk.dispatch(breakersOff.noted([breaker]));
 });
 
 export const leaveUnpowered = onWalk((walk) => passOver(walk, foundOffAbove(walk)));
@@ -104,18 +95,13 @@ export const confirmPowered = onWalk((walk) => {
   walk.dispatch(breakersOff.backOn(found));
 });
 
-/** `write(draftAfter)` is the service call. Resolves to its receipt. */
-async function save({ house, draft, circuit, dispatch }, then, write) {
-  const following = breakerAfter(house, draft, circuit);
-  const draftAfter = (receipt) => draftAfterSave(draft, { receipt, then, following });
-  let receipt;
-  dispatch(walkdown.saveStarted());
-  try {
-    receipt = await write(draftAfter);
-    return receipt;
-  } finally {
-    dispatch(walkdown.saveEnded(receipt ? draftAfter(receipt) : draft));
-  }
+function save(walk, then, write) {
+  const following = breakerAfter(walk.house, walk.draft, walk.circuit);
+  return saveWithDraft(
+    walk,
+    (receipt) => draftAfterSave(walk.draft, { receipt, then, following }),
+    write,
+  );
 }
 
 /** `then` is "more", "done" or "nextBreaker". */
@@ -157,5 +143,5 @@ export const answerRelink = onWalk(async ({ draft: { receipt }, dispatch, db }, 
 
 /** Leaves the draft ready to go on where it was. */
 export const pause = onWalk(({ draft, dispatch }) => {
-  dispatch(draft.circuitId ? walkdown.promptCancelled() : walkdown.leaving(null));
+  dispatch(draft.circuitId && !draft.find ? walkdown.promptCancelled() : walkdown.leaving(null));
 });

@@ -41,11 +41,11 @@ const wherePlaced = ({ kind, breakers }) =>
     ["confirmed", "not_tested"].includes(kind) && breakers.length === 1 ? breakers : [],
   );
 
-/** A fixture's answer. With `onPress` it stands among others, and so names the fixture. */
-export function AnswerCard({ fixture, ...card }) {
+/** A fixture's answer. Away from the fixture's own page it `isNamed`. */
+export function AnswerCard({ fixture, isNamed, ...card }) {
   return (
     <BigAnswer
-      about={card.onPress && dotted(fixture.name, fixture.room?.name, fixture.note)}
+      about={isNamed && dotted(fixture.name, fixture.room?.name, fixture.note)}
       headline={answerHeadline(fixture)}
       places={[...answerPlaces(fixture), ...wherePlaced(fixture.answer)]}
       grounds={answerGrounds(useHouse(), fixture)}

@@ -9,7 +9,7 @@ import { ListRow } from "../Common/Rows.js";
 import { BodyText, QuietText } from "../Common/Texts.js";
 
 /** A fixture in a list, with its answer; it opens the fixture's own page. */
-export function FixtureRow({ fixture, underRoom }) {
+export function FixtureRow({ fixture, underRoom, ...row }) {
   const house = useHouse();
   const openDetail = useOpenDetail();
   const units = useUnits();
@@ -32,6 +32,7 @@ export function FixtureRow({ fixture, underRoom }) {
         )
       }
       onPress={() => openDetail("FixtureEditor", { fixtureId: id })}
+      {...row}
     >
       <QuietText>{fixture.note}</QuietText>
     </ListRow>

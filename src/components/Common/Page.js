@@ -1,5 +1,5 @@
 import { NavigationContext } from "@react-navigation/native";
-import { memo, useCallback, useContext, useState } from "react";
+import { Children, memo, useCallback, useContext, useState } from "react";
 import {
   FlatList,
   KeyboardAvoidingView,
@@ -116,7 +116,9 @@ export function Page({
 
   let body = <View style={sheet.fill}>{children}</View>;
   if (list) {
-    const header = (children || headerScrolls) && <View style={sheet.stack}>{content}</View>;
+    const header = (Children.toArray(children).length > 0 || headerScrolls) && (
+      <View style={sheet.stack}>{content}</View>
+    );
     body = <RowList {...scrolling} ListHeaderComponent={header || null} {...list} />;
   } else if (!still) {
     body = (

@@ -14,21 +14,18 @@ function Names({ title, fixtures, onePerLine }) {
   ) : null;
 }
 
-/** Every important fixture that `circuit` cuts, and then every one that is not ruled out. */
-export function ImportantNames({ circuit, onePerLine }) {
-  const { cut, possible } = warningsFor(useHouse(), circuit);
+/** Every important fixture that `circuits` cut, and then every one that is not ruled out. */
+export function ImportantNames({ circuits, onePerLine }) {
+  const { cut, possible } = warningsFor(useHouse(), circuits);
+  const which = circuits.length > 1 ? "these breakers" : circuits[0].slotName;
   return (
     <>
       <Names
-        title={`Recorded on ${circuit.slotName}, so expect to lose:`}
+        title={`Recorded on ${which}, so expect to lose:`}
         fixtures={cut}
         onePerLine={onePerLine}
       />
-      <Names
-        title={`Not ruled out for ${circuit.slotName}:`}
-        fixtures={possible}
-        onePerLine={onePerLine}
-      />
+      <Names title={`Not ruled out for ${which}:`} fixtures={possible} onePerLine={onePerLine} />
     </>
   );
 }

@@ -8,5 +8,7 @@ export function useOffReminder() {
   const startWalkdown = useStartWalkdown();
   const showsIn = (propertyId) => propertyId === id;
   const isNeeded = useBreakersToRemindOf(showsIn).length > 0;
-  return isNeeded ? <OffReminders showsIn={showsIn} onResume={() => startWalkdown()} /> : null;
+  return isNeeded ? (
+    <OffReminders showsIn={showsIn} onResume={() => startWalkdown({ resume: true })} />
+  ) : null;
 }

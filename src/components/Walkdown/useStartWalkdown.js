@@ -6,8 +6,8 @@ import { selectDraft, walkdown } from "../../store/walkdownSlice.js";
 import { draftOnOpening } from "../../store/walkdownThunks.js";
 import { useMayDropTicks } from "./useMayDropTicks.js";
 
-/** `start()` opens or resumes the walkdown; `start({ circuitId, ticks })` opens it on one circuit. */
-export function useStartWalkdown() {
+/** `start(target)` opens the walkdown as draftOnOpening describes. `open(screen)` replaces pushing it. */
+export function useStartWalkdown(open) {
   const { id: propertyId } = useHouse();
   const store = useStore();
   const openDetail = useOpenDetail();
@@ -22,6 +22,6 @@ export function useStartWalkdown() {
       : (earlier?.ticks ?? []).filter((tick) => !draft.ticks.includes(tick));
     if (!(await mayDropTicks(dropped, "To keep that, resume it from Properties first."))) return;
     store.dispatch(walkdown.opened(draft));
-    openDetail("Walkdown");
+    (open ?? openDetail)("Walkdown");
   };
 }

@@ -104,6 +104,11 @@ export const fixtureFields = v.object({
   note: paragraph,
 });
 
+export const namedFixtureFields = v.object({
+  name: fixtureFields.entries.name,
+  roomName: line(LIMITS.name),
+});
+
 export const areaFields = v.object({ name: name(LIMITS.name, "Enter a name for the area.") });
 
 export const resultFields = v.object({

@@ -10,6 +10,8 @@ export const breakerShape = v.object({
   propertyId: name(""),
   propertyName: name("another property"),
   circuitId: name(""),
+  // Format 1 did not keep it.
+  panelId: name(""),
   panelName: name("unknown"),
   slotName: v.string(),
 });
@@ -31,12 +33,16 @@ export const breakerOf = (house, { id, slotName, panel }) => ({
   propertyId: house.id,
   propertyName: house.name,
   circuitId: id,
+  panelId: panel.id,
   panelName: panel.name,
   slotName,
 });
 
-/** A circuit that has changed slot is another handle on the panel. */
-export const isSameBreaker = (a, b) => a.circuitId === b.circuitId && a.slotName === b.slotName;
+/** A circuit that has changed slot or panel is another handle. */
+export const isSameBreaker = (a, b) =>
+  a.circuitId === b.circuitId &&
+  a.slotName === b.slotName &&
+  (!a.panelId || !b.panelId || a.panelId === b.panelId);
 
 /** The circuit that still stands where `breaker` was, if any. */
 export function circuitAt(house, breaker) {

@@ -55,6 +55,19 @@ const promptShape = v.object({
   warnedIds: ids,
 });
 
+// A search for one fixture's breaker, in place of the three steps.
+const findShape = v.object({
+  fixtureId: v.string(),
+  hasPower: flag,
+  rounds: list(v.object({ breakers: v.array(breakerShape), result: v.picklist(RESULTS) })),
+  leftOut: list(breakerShape),
+  oneAtATime: flag,
+  repeatOffered: flag,
+  // Consent: to darken several rooms, and to the round with this key.
+  groupsAgreed: flag,
+  agreedFor: id,
+});
+
 const draftShape = v.object({
   version: v.literal(VERSION),
   propertyId: v.string(),
@@ -79,9 +92,11 @@ const draftShape = v.object({
   warnedIds: ids,
   addedIds: ids,
   droppedSomething: flag,
+  find: v.nullish(findShape, null),
 });
 
-export const newDraft = (propertyId) => v.parse(draftShape, { version: VERSION, propertyId });
+export const newDraft = (propertyId, find) =>
+  v.parse(draftShape, { version: VERSION, propertyId, find });
 
 export const promptFor = (breaker, extras) => v.parse(promptShape, { breaker, ...extras });
 

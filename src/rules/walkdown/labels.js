@@ -4,8 +4,9 @@ import { panelTitle, UNLABELLED } from "../panel/circuitText.js";
 import { isFeeder } from "../panel/feeders.js";
 import { LIMITS } from "../records/limits.js";
 import { DEVICES_BY_KIND, ROOM_NAMES } from "../rooms/homeNames.js";
+import { hintsAt, isSpareLabel } from "../rooms/labelWords.js";
 import { devicesFor, labelNames } from "../rooms/suggestions.js";
-import { listOf, nameKey, searchKey } from "../text/text.js";
+import { listOf, nameKey } from "../text/text.js";
 
 const KIND_WORDS = { light: "lights", outlet: "outlets" };
 
@@ -45,20 +46,9 @@ function labelFor(fed) {
   return label.length <= LIMITS.name ? label : places[0];
 }
 
-const VAGUE_WORDS = ["room", "main", "guest", "the", "and"];
-
-const tellingWords = (text) =>
-  (searchKey(text).match(/[a-z]{3,}/g) ?? [])
-    .map((word) => word.replace(/s$/, ""))
-    .filter((word) => !VAGUE_WORDS.includes(word));
-
-/** As loosely as a pencil label does: "Bed 2" hints at Main bedroom, and "Dining" at Dining room. */
-const hintsAt = (label, name) =>
-  tellingWords(label).some((hint) => tellingWords(name).some((word) => word.startsWith(hint)));
-
 /** A label fits unless it names a room, an appliance or a kind of thing, and none of those is fed. */
 function labelFits(house, label, fed) {
-  if (label === UNLABELLED || /^(spare|unused|empty)\b/i.test(label)) return false;
+  if (label === UNLABELLED || isSpareLabel(label)) return false;
   const namesAppliance = fed.some(({ name, kind }) => kind === "appliance" && hintsAt(label, name));
   if (namesAppliance || fed.some(({ place }) => hintsAt(label, place))) return true;
   if ([...house.rooms.map(({ name }) => name), ...ROOM_NAMES].some((name) => hintsAt(label, name)))

@@ -28,6 +28,24 @@ const fromTheList = ({ propertyId, savedIds, passed, foundOff }) => ({
   foundOff,
 });
 
+/** A search goes on only while its fixture is there, and its answers only while their handles are. */
+function resumedFind(draft, house, receipt) {
+  const { find } = draft;
+  if (!house.fixtureById.has(find.fixtureId))
+    return { ...fromTheList(draft), droppedSomething: true };
+  const isWhole = find.rounds.every(({ breakers }) =>
+    breakers.every((breaker) => circuitAt(house, breaker)),
+  );
+  return {
+    ...draft,
+    receipt,
+    exit: receipt && draft.exit,
+    warnedIds: [],
+    find: { ...find, rounds: isWhole ? find.rounds : [], groupsAgreed: false, agreedFor: null },
+    droppedSomething: !isWhole,
+  };
+}
+
 /**
  * A draft as it is picked up again, without whatever was deleted or given another slot since.
  * The user may have done anything meanwhile, so no consent or instruction carries over.
@@ -38,6 +56,8 @@ export function resumed(draft, house, off) {
   if ((circuitId && !isStillOff) || (next && !circuitAt(house, next.breaker))) {
     return { ...fromTheList(draft), droppedSomething: true };
   }
+
+  if (draft.find) return resumedFind(draft, house, currentReceipt(house, draft));
 
   const ticks = stillThere(house, draft.ticks);
   return {

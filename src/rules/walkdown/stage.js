@@ -1,17 +1,21 @@
+import { findStageOf } from "../find/findStage.js";
+import { nextRound } from "../find/rounds.js";
 import { covers } from "../panel/feeders.js";
 import { circuitAt, isReminder, isSameBreaker } from "./breakersOff.js";
 import { mustWarn } from "./warnings.js";
 
 // A walk is `{ house, draft, off, foundOff }`: a draft with its property, the breakers there that
-// may be off by the user's hand, and those that were found off.
+// may be off by the user's hand, and those that were found off. A search has its next `round`.
 
 export function walkOf(house, draft, breakersOff) {
   const here = breakersOff.filter(({ propertyId }) => propertyId === house.id);
+  const foundOff = here.filter((breaker) => !isReminder(breaker));
   return {
     house,
     draft,
     off: here.filter(isReminder),
-    foundOff: here.filter((breaker) => !isReminder(breaker)),
+    foundOff,
+    round: draft.find && nextRound(house, draft.find, foundOff),
     // The one being asked for, or else the one under test.
     circuit: house.circuitById.get(draft.next?.breaker.circuitId ?? draft.circuitId),
   };
@@ -39,6 +43,7 @@ function promptStage(walk) {
 export function stageOf(walk) {
   const { draft, off } = walk;
   if (draft.receipt?.linkedElsewhere.length > 0) return "relink";
+  if (draft.find) return findStageOf(walk);
   if (draft.next) return promptStage(walk);
   if (off.length > 0 && (draft.exit || !draft.circuitId)) return "switchBack";
   if (draft.exit && draft.exit !== "list") return "finished";

@@ -9,7 +9,7 @@ import { nextToTest } from "./plan.js";
 const fullName = ({ panelName, slotName }) => `${panelName} ${slotName}`;
 
 /** Slot names, in full unless the breakers in `among` are all on one panel. */
-function numbers(breakers, among) {
+export function handleNames(breakers, among) {
   const isPlain = among.every(({ panelName }) => panelName === among[0].panelName);
   return listOf(breakers.map((breaker) => (isPlain ? breaker.slotName : fullName(breaker))));
 }
@@ -19,24 +19,24 @@ export function switchText(off, next) {
   const sure = off.filter((breaker) => !isUnsure(breaker));
   const among = next ? [...off, next] : off;
   if (sure.length === 0)
-    return next ? `Switch ${numbers([next], among)} off` : `Check ${numbers(off, among)}`;
-  const backOn = `Switch ${numbers(sure, among)} back on`;
-  return next ? `${backOn}, then ${numbers([next], among)} off` : backOn;
+    return next ? `Switch ${handleNames([next], among)} off` : `Check ${handleNames(off, among)}`;
+  const backOn = `Switch ${handleNames(sure, among)} back on`;
+  return next ? `${backOn}, then ${handleNames([next], among)} off` : backOn;
 }
 
 /** "9 is back on" */
 export const backOnText = (off, next) =>
-  `${numbers(off, next ? [...off, next] : off)} ${off.length > 1 ? "are" : "is"} back on`;
+  `${handleNames(off, next ? [...off, next] : off)} ${off.length > 1 ? "are" : "is"} back on`;
 
 export function unsureText(off) {
   const unsure = off.filter(isUnsure);
   if (unsure.length === 0) return null;
-  const names = listOf(unsure.map(fullName));
+  const names = unsure.length > 1 ? `any of ${handleNames(unsure, off)}` : fullName(unsure[0]);
   return `If you switched ${names} off yourself, switch it back on.`;
 }
 
 export const maybeOffText = (breakers) =>
-  `${breakers.length > 1 ? "Breakers" : "Breaker"} ${numbers(breakers, breakers)} may still be off.`;
+  `${breakers.length > 1 ? "Breakers" : "Breaker"} ${handleNames(breakers, breakers)} may still be off.`;
 
 export const withoutPowerText = (names) =>
   names.length > 0 ? `${listOf(names)} may be without power.` : null;

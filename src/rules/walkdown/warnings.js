@@ -4,8 +4,8 @@ import { isFeeder } from "../panel/feeders.js";
 import { fixtureAndRoom } from "../rooms/fixtures.js";
 import { breakerOf, circuitAt } from "./breakersOff.js";
 
-/** The important fixtures that a breaker has `cut`, and those for which it is still `possible`. */
-export const warningsFor = (house, circuit) => atStake(house.important, [circuit]);
+/** The important fixtures that some breakers have `cut`, and those for which it is still `possible`. */
+export const warningsFor = (house, circuits) => atStake(house.important, [circuits].flat());
 
 /**
  * Whether the warning page is due. Going ahead once covers the fixtures that are merely not ruled

@@ -1,5 +1,6 @@
 import { PanelCard } from "../../components/Cards/PanelCard.js";
 import { Button, ButtonRow } from "../../components/Common/Buttons.js";
+import { ListRow } from "../../components/Common/Rows.js";
 import { EmptyState, StatusNotice } from "../../components/Common/Surfaces.js";
 import { TabPage } from "../../components/Common/TabPage.js";
 import { useOffReminder } from "../../components/Walkdown/useOffReminder.js";
@@ -31,6 +32,14 @@ export function PanelListScreen() {
         renderItem: ({ item }) => (
           <PanelCard panel={item} onPress={() => openDetail("Schedule", { panelId: item.id })} />
         ),
+        ListFooterComponent: canWalk ? (
+          <ListRow
+            icon="crosshair"
+            title="Find its breaker"
+            detail="For one light, outlet or appliance, in a few trips"
+            onPress={() => openDetail("NameFixture")}
+          />
+        ) : null,
         ListEmptyComponent: (
           <EmptyState
             icon="grid"

@@ -12,7 +12,7 @@ export function ResumeReminder({ properties, onResume }) {
   const hasReminder = useBreakersToRemindOf((id) => id === property?.id).length > 0;
 
   function resume(propertyId) {
-    dispatch(openWalkdown({ propertyId }));
+    dispatch(openWalkdown({ propertyId, resume: true }));
     onResume(propertyId);
   }
 

@@ -1,13 +1,14 @@
 import { AnswerCard } from "../../components/Cards/AnswerCard.js";
 import { Button } from "../../components/Common/Buttons.js";
 import { QuietText } from "../../components/Common/Texts.js";
+import { FindButton } from "../../components/Find/FindButton.js";
 import { useStartWalkdown } from "../../components/Walkdown/useStartWalkdown.js";
 
 /** The top of a fixture's page: its answer, with the test that would settle it. */
 export function FixtureAnswer({ fixture }) {
   const startWalkdown = useStartWalkdown();
-  const { kind, doubt, breakers } = fixture.answer;
-  const toTest = doubt?.claimed ?? (kind === "not_tested" && breakers[0]);
+  const { kind, doubt } = fixture.answer;
+  const toTest = doubt?.claimed;
   return (
     <AnswerCard fixture={fixture}>
       {kind === "in_doubt" && (
@@ -19,13 +20,14 @@ export function FixtureAnswer({ fixture }) {
       )}
       {toTest && (
         <Button
-          label={doubt ? "Test again" : "Test it"}
+          label="Test again"
           icon="power"
           onPress={() =>
             startWalkdown({ circuitId: toTest.id, ticks: [{ fixtureId: fixture.id }] })
           }
         />
       )}
+      <FindButton fixture={fixture} />
     </AnswerCard>
   );
 }

@@ -5,10 +5,12 @@ import { useDispatch, useSelector } from "react-redux";
 import { AnswerCard, BreakerCard } from "../../components/Cards/AnswerCard.js";
 import { CircuitRow } from "../../components/Cards/CircuitRow.js";
 import { FixtureRow } from "../../components/Cards/FixtureRow.js";
+import { Button } from "../../components/Common/Buttons.js";
 import { sectionList } from "../../components/Common/sectionList.js";
 import { EmptyState } from "../../components/Common/Surfaces.js";
 import { TabPage } from "../../components/Common/TabPage.js";
 import { BodyText } from "../../components/Common/Texts.js";
+import { FindButton } from "../../components/Find/FindButton.js";
 import { SearchBox } from "../../components/Forms/Inputs.js";
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
@@ -29,6 +31,21 @@ const CircuitHit = memo(function CircuitHit({ circuit, matched }) {
 });
 
 const FixtureHit = memo(FixtureRow);
+
+function LeadAnswer({ fixture }) {
+  const { sheet } = useAppearance();
+  const openDetail = useOpenDetail();
+  return (
+    <View style={sheet.stack}>
+      <AnswerCard
+        isNamed
+        fixture={fixture}
+        onPress={() => openDetail("FixtureEditor", { fixtureId: fixture.id })}
+      />
+      <FindButton fixture={fixture} />
+    </View>
+  );
+}
 
 function sectionsOf(house, found, openDetail) {
   const { words, numbered, rooms, fixtures, panels, stayedOn } = found;
@@ -55,14 +72,7 @@ function sectionsOf(house, found, openDetail) {
       title: lead !== fixtures[0] && (rooms.length > 0 ? "In other rooms" : "Fixtures"),
       items: fixtures,
       render: (fixture) =>
-        fixture === lead ? (
-          <AnswerCard
-            fixture={fixture}
-            onPress={() => openDetail("FixtureEditor", { fixtureId: fixture.id })}
-          />
-        ) : (
-          <FixtureHit fixture={fixture} />
-        ),
+        fixture === lead ? <LeadAnswer fixture={fixture} /> : <FixtureHit fixture={fixture} />,
     },
     ...panels.map(({ panel, circuits }) => ({
       title: panel.name,
@@ -90,15 +100,25 @@ export function SearchScreen() {
   }
 
   const nothing = (
-    <EmptyState
-      icon="search"
-      title={query ? "Nothing recorded matches" : "Find a breaker"}
-      text={
-        query
-          ? "Try fewer words, or another name for it."
-          : "Ask as you would aloud: “hall light”, “kitchen” or “breaker 7”."
-      }
-    />
+    <>
+      <EmptyState
+        icon="search"
+        title={query ? "Nothing recorded matches" : "Find a breaker"}
+        text={
+          query
+            ? "Try fewer words, or another name for it."
+            : "Ask as you would aloud: “hall light”, “kitchen” or “breaker 7”."
+        }
+      />
+      {query && house.circuits.length > 0 && (
+        <Button
+          label="Find its breaker"
+          kind="main"
+          icon="crosshair"
+          onPress={() => openDetail("NameFixture", { query: text })}
+        />
+      )}
+    </>
   );
 
   return (

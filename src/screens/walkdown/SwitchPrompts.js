@@ -1,11 +1,13 @@
 import { useDispatch } from "react-redux";
 
+import { AnswerCard } from "../../components/Cards/AnswerCard.js";
 import { Button, ButtonRow } from "../../components/Common/Buttons.js";
 import { ListRow } from "../../components/Common/Rows.js";
 import { Banner, Card, Notice } from "../../components/Common/Surfaces.js";
 import { BodyText, QuietText } from "../../components/Common/Texts.js";
 import { ImportantNames } from "../../components/Walkdown/ImportantNames.js";
 import { LabelOffer } from "../../components/Walkdown/LabelOffer.js";
+import { LeftWithoutPower } from "../../components/Walkdown/LeftWithoutPower.js";
 import { SaveNotice } from "../../components/Walkdown/SaveNotice.js";
 import { StepPage } from "../../components/Walkdown/StepPage.js";
 import { useMayDropTicks } from "../../components/Walkdown/useMayDropTicks.js";
@@ -20,9 +22,7 @@ import {
   backOnText,
   switchText,
   unsureText,
-  withoutPowerText,
 } from "../../rules/walkdown/walkdownText.js";
-import { importantNamesOn } from "../../rules/walkdown/warnings.js";
 import {
   confirmBackOn,
   confirmOff,
@@ -62,19 +62,6 @@ function Handles({ off, next }) {
   );
 }
 
-function LeftWithoutPower({ off }) {
-  const text = withoutPowerText(importantNamesOn(useHouse(), off));
-  return (
-    text && (
-      <Notice
-        tone="warn"
-        icon="heart"
-        title={text}
-      >{`That lasts until ${backOnText(off)}.`}</Notice>
-    )
-  );
-}
-
 function Instruction({ off, next }) {
   return (
     <>
@@ -109,7 +96,7 @@ export function SwitchOffPrompt({ walk }) {
         </>
       }
     >
-      <ImportantNames circuit={walk.circuit} />
+      <ImportantNames circuits={[walk.circuit]} />
       <Instruction off={toSwitchOn(walk)} next={walk.draft.next.breaker} />
       <LabelOffer circuit={walk.house.circuitById.get(walk.draft.circuitId)} />
       <QuietText>{`If ${slotName} is already off, tripped or tagged, someone may have had a reason. Leave it as it is.`}</QuietText>
@@ -179,37 +166,42 @@ export function FoundOffPrompt({ walk }) {
   );
 }
 
-export function SwitchBackPrompt({ walk: { draft, off, circuit }, onPause }) {
+export function SwitchBackPrompt({ walk: { draft, off, circuit, round }, onPause }) {
   const dispatch = useDispatch();
   const mayDropTicks = useMayDropTicks();
   const backOn = async () =>
     (await mayDropTicks(draft.ticks, "To keep that, go back and save it first.")) &&
     dispatch(confirmBackOn());
   const onlyToCheck = off.every(isUnsure);
+  const isSeveral = off.filter((breaker) => !isUnsure(breaker)).length > 1;
   return (
     <StepPage
       title="Before you go"
+      {...(round && { subtitle: round.fixture.name })}
       footer={
         <>
           <Button
-            label={onlyToCheck ? "Remind me later" : "Leave it off for now"}
+            label={
+              onlyToCheck ? "Remind me later" : `Leave ${isSeveral ? "them" : "it"} off for now`
+            }
             onPress={onPause}
           />
           <Button
-            label={onlyToCheck ? "I have checked" : "It is back on"}
+            label={onlyToCheck ? "I have checked" : `${isSeveral ? "They are" : "It is"} back on`}
             kind="main"
             onPress={backOn}
           />
         </>
       }
     >
+      {round && draft.receipt && <AnswerCard fixture={round.fixture} isNamed />}
       <Instruction off={off} />
       {draft.ticks.length > 0 && (
         <Notice tone="warn" title={`${countOf(draft.ticks.length, "tick")} not saved.`}>
           Go back to save first.
         </Notice>
       )}
-      <LabelOffer circuit={circuit} />
+      {!round && <LabelOffer circuit={circuit} />}
     </StepPage>
   );
 }

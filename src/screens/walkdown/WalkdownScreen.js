@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from "react-redux";
 import { useSetting } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { keepScreenAwake } from "../../device/keepAwake";
+import { roundKey } from "../../rules/find/rounds.js";
 import { stageOf, walkOf } from "../../rules/walkdown/stage.js";
 import { circuitsWalked } from "../../rules/walkdown/summary.js";
 import { briefedSetting } from "../../services/settings.js";
@@ -12,6 +13,13 @@ import { selectBreakersOff } from "../../store/breakersOffSlice.js";
 import { selectDraft, walkdown } from "../../store/walkdownSlice.js";
 import { goBack, STAGES } from "../../store/walkdownStages.js";
 import { pause } from "../../store/walkdownThunks.js";
+import {
+  FindExhaustedPrompt,
+  FindRepeatPrompt,
+  FindStartPrompt,
+  FindWarningPrompt,
+} from "../find/FindPrompts.js";
+import { FindRound } from "../find/FindRound.js";
 import { BriefingCard } from "./BriefingCard.js";
 import { CircuitStep } from "./CircuitStep.js";
 import { FixtureStep } from "./FixtureStep.js";
@@ -35,9 +43,18 @@ const PAGES = {
   warning: WarningPrompt,
   switchOff: SwitchOffPrompt,
   switchBack: SwitchBackPrompt,
+  findStart: FindStartPrompt,
+  findWarning: FindWarningPrompt,
+  findRound: FindRound,
+  findRepeat: FindRepeatPrompt,
+  findExhausted: FindExhaustedPrompt,
 };
 
-function leaveFinished(navigation, house, { exit, circuitId, savedIds, foundOff }) {
+function leaveFinished(navigation, house, { exit, circuitId, savedIds, foundOff, find, receipt }) {
+  if (find)
+    return receipt
+      ? navigation.popTo("FixtureEditor", { fixtureId: find.fixtureId })
+      : navigation.goBack();
   const walk = { savedIds, foundOff };
   const hasNews = circuitsWalked(house, walk).length > 0 || foundOff.length > 0;
   if (exit === "detail")
@@ -60,7 +77,13 @@ export function WalkdownScreen({ navigation }) {
   const Stage = PAGES[stage];
   // A reminder to switch a breaker back on comes even before the briefing.
   const briefing = Stage && stage !== "switchBack" && (!briefed || rereading);
-  const page = `${stage}:${walk?.circuit?.id}:${draft?.receipt?.linkedElsewhere[0]?.id}`;
+  const page = [
+    stage,
+    walk?.circuit?.id,
+    draft?.receipt?.linkedElsewhere[0]?.id,
+    walk?.round && roundKey(walk.round),
+    draft?.find?.rounds.length,
+  ].join(":");
 
   useFocusEffect(useCallback(() => keepScreenAwake("walkdown"), []));
 

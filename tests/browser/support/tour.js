@@ -98,7 +98,10 @@ async function walkdown({ app, open, back }) {
   await open("Go ahead", "At the panel");
   await open("I switched 1 off", "What did you check?");
   await app.press(await app.scrollTo(app.named("checkbox", /^Kettle/)));
-  await open("Continue with 1", "What did you see?");
+  await open(/^Rename Kettle/, /^Kettle/);
+  await app.tapInDialog("Cancel");
+  await app.press(await app.scrollTo(app.named("radio", /^Still on: Counter outlet/)));
+  await open("Continue with 2", "What did you see?");
   await app.pick("Lost power");
   await open("Save and next", "Keep or move?");
   await open("Keep on 3A", "What did you check?");
@@ -107,6 +110,20 @@ async function walkdown({ app, open, back }) {
   await open("It is back on", /^Counters/);
   await open("See summary", "Walkdown summary");
   await back();
+}
+
+async function findItsBreaker({ app, at, open }) {
+  await app.openProperty();
+  await open(/^Find its breaker/, "Find its breaker");
+  await open(/^Freezer/, "Before you start");
+  await open("I’m ready", "Does it have power now?");
+  await open("It has power", "Check first");
+  await open("Go ahead", "Round 1");
+  await open("Some were already off", "Which were already off?");
+  await app.tapInDialog("Cancel");
+  await open("Still on", "Round 2");
+  await app.menu("Stop the search");
+  await at("Before you go");
 }
 
 async function files({ app, at, open, back }) {
@@ -125,7 +142,7 @@ async function files({ app, at, open, back }) {
   await open("Import", "Import report");
 }
 
-export const TOURS = { firstRun, panels, otherTabs, walkdown, files };
+export const TOURS = { firstRun, panels, otherTabs, walkdown, findItsBreaker, files };
 
 /** Walks one of TOURS, and awaits `visit(name)` on each screen. */
 export async function takeTour(app, tour, visit, named = asTyped) {

@@ -4,6 +4,8 @@ import { maybeOffText, switchText } from "../../../src/rules/walkdown/walkdownTe
 import { warningsFor } from "../../../src/rules/walkdown/warnings.js";
 import { createAppStore } from "../../../src/store/appStore.js";
 import { selectBreakersOff } from "../../../src/store/breakersOffSlice.js";
+import { agreeToRound, answerRound } from "../../../src/store/findThunks.js";
+import { selectWalk } from "../../../src/store/onWalk.js";
 import { selectDraft, walkdown } from "../../../src/store/walkdownSlice.js";
 import { goBack, STAGES } from "../../../src/store/walkdownStages.js";
 import {
@@ -21,7 +23,6 @@ import {
   pause,
   saveNothingLost,
   saveResult,
-  selectWalk,
   undoSave,
 } from "../../../src/store/walkdownThunks.js";
 
@@ -65,6 +66,9 @@ export function createWalker({ db, propertyId }) {
     tick: (...subjects) => press(walkdown.ticked(subjects), walkdown.entered({ step: 3 })),
     save: (result, then = "more") => press(walkdown.restChosen(result), saveResult(then)),
     nothingLost: () => press(saveNothingLost()),
+    hasPower: () => press(walkdown.powerConfirmed(true)),
+    agree: () => press(agreeToRound()),
+    answer: (result) => press(answerRound(result)),
     undo: () => press(undoSave()),
     relink: (answer) => press(answerRelink(answer)),
     done: () => press(walkdown.leaving("detail")),

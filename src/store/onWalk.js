@@ -1,0 +1,30 @@
+import { describeHouse } from "../rules/records/house.js";
+import { walkOf } from "../rules/walkdown/stage.js";
+import { selectBreakersOff } from "./breakersOffSlice.js";
+import { selectDraft, walkdown } from "./walkdownSlice.js";
+
+export function selectWalk(state, db) {
+  const draft = selectDraft(state);
+  return (
+    draft && walkOf(describeHouse(db.records, draft.propertyId), draft, selectBreakersOff(state))
+  );
+}
+
+/** Makes a thunk's creator out of `act({ ...walk, dispatch, db }, argument)`. */
+export const onWalk =
+  (act) =>
+  (argument) =>
+  (dispatch, getState, { db }) =>
+    act({ ...selectWalk(getState(), db), dispatch, getState, db }, argument);
+
+/** Commits `write(draftAfter)`, a service call, together with the draft that follows it. Resolves to its receipt. */
+export async function saveWithDraft({ draft, dispatch }, draftAfter, write) {
+  let receipt;
+  dispatch(walkdown.saveStarted());
+  try {
+    receipt = await write(draftAfter);
+    return receipt;
+  } finally {
+    dispatch(walkdown.saveEnded(receipt ? draftAfter(receipt) : draft));
+  }
+}
