@@ -72,6 +72,11 @@ function Stepper({ step }) {
   );
 }
 
+export function useNoticeFitsFooter() {
+  const isNarrow = useIsNarrow();
+  return !useIsCramped() && !isNarrow;
+}
+
 function useTrouble() {
   const droppedSomething = useSelector((state) => selectDraft(state)?.droppedSomething);
   const keepFailed = useSelector((state) => state.walkdown.keepFailed);
@@ -97,7 +102,7 @@ export function StepPage({ step, notice, footer, children, ...page }) {
   const house = useHouse();
   const circuitId = useSelector((state) => selectDraft(state)?.circuitId);
   const shown = useTrouble() || notice;
-  const isCramped = useIsCramped() || !footer;
+  const isCramped = !useNoticeFitsFooter() || !footer;
   return (
     <Page
       subtitle={dotted(!useIsNarrow() && "Walkdown", progressText(house.tally))}

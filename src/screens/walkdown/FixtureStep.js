@@ -11,11 +11,10 @@ import { RoomChips } from "../../components/Walkdown/RoomChips.js";
 import { RoomRow } from "../../components/Walkdown/RoomRow.js";
 import { announceSave, SaveNotice } from "../../components/Walkdown/SaveNotice.js";
 import { SpotOffer } from "../../components/Walkdown/SpotOffer.js";
-import { StepPage } from "../../components/Walkdown/StepPage.js";
+import { StepPage, useNoticeFitsFooter } from "../../components/Walkdown/StepPage.js";
 import { SubjectRow } from "../../components/Walkdown/SubjectRow.js";
 import { useMayDropTicks } from "../../components/Walkdown/useMayDropTicks.js";
 import { useAppearance } from "../../context/AppearanceContext.js";
-import { useIsCramped } from "../../context/PaneContext.js";
 import { isOld, lostPower, subjectKey } from "../../rules/evidence/observations.js";
 import { NOTHING_LOST } from "../../rules/evidence/statusText.js";
 import { deviceDefaults } from "../../rules/rooms/suggestions.js";
@@ -93,7 +92,7 @@ function RoomPage({ walk, menu }) {
   const dispatch = useDispatch();
   const { attempt } = useDialogs();
   const mayDropTicks = useMayDropTicks();
-  const isCramped = useIsCramped();
+  const noticeFitsFooter = useNoticeFitsFooter();
   const list = useRef(null);
   const [layout, setLayout] = useState(() => layOutRoom(house, circuit, roomId));
   const [unplacedId, setUnplacedId] = useState(null);
@@ -133,7 +132,7 @@ function RoomPage({ walk, menu }) {
   );
 
   // On a cramped screen the offer would have to go above the rows, and so move them.
-  const unplaced = !isCramped && house.fixtureById.get(unplacedId);
+  const unplaced = noticeFitsFooter && house.fixtureById.get(unplacedId);
   const notice =
     unplaced && spotsFor(unplaced).length > 0 ? (
       <SpotOffer fixture={unplaced} onNamed={() => setUnplacedId(null)} />
