@@ -1,3 +1,4 @@
+import { handleOf } from "../../src/rules/evidence/observations.js";
 import { startProperty } from "../support/records.js";
 import { appOn } from "./support/app.js";
 import { readStoredBytes, readStoredDatabase, writeStoredBytes } from "./support/storedDatabase.js";
@@ -152,10 +153,14 @@ test.describe("a crash", () => {
 
   test("in a screen leads back to the screen before", async ({ app }) => {
     await app.launchWith(async (db) => {
-      const { circuitId } = await smallHome(db);
+      const { circuitId, house } = await smallHome(db);
       // No calendar reaches this far, so the history cannot be drawn.
       const observation = { id: "far", circuitId, areaText: "Hall", subjectName: "Hall" };
-      const seen = { result: "not_sure", observedAt: 9e15, slotName: "9" };
+      const seen = {
+        result: "not_sure",
+        observedAt: 9e15,
+        ...handleOf(house().circuitById.get(circuitId)),
+      };
       await db.write((tx) => tx.insert("observations", [{ ...observation, ...seen }]));
     });
     await app.openCircuit("9");

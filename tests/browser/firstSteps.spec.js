@@ -110,7 +110,8 @@ test("a new user maps a circuit, and finds it all after a restart", async ({ app
   await app.tap("Add circuit");
   await app.tap("Save and add next");
   await expect(app.field("Start slot")).toHaveValue("3");
-  await app.tap("Save");
+  await app.tap("Save and add next");
+  await app.tap("Done");
 
   await app.tap("Start walkdown");
   await app.tap("I’m ready");

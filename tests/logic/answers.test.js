@@ -93,7 +93,11 @@ test.each([
 });
 
 test.each([
-  ["In doubt", [lost("Main 5"), stayed("Main 5")], "Both lost power and stayed on with Main 5 off"],
+  [
+    "In doubt",
+    [lost("Main 5"), stayed("Main 5")],
+    "With Main 5 off it has lost power, and also stayed on",
+  ],
   [
     "In doubt",
     [link("Main 5"), stayed("Main 5")],
@@ -113,12 +117,16 @@ test.each([
   [
     "Two breakers",
     [link("Garage 1"), lost("Garage 3"), lost("Garage 1")],
-    "Breakers Garage 1 and Garage 3: switch off both",
+    "Breakers 1 and 3 (Garage): switch off both",
   ],
   ["Confirmed", [lost("Main 5")], /^Breaker 5 · Main, Basement · lost power \w+ \d+$/],
   ["Confirmed", [link("Main 2/4"), lost("Garage 3")], /^Breaker 3 · Garage · lost power/],
   ["Not tested", [link("Main 5")], "Listed on Main 5, not tested"],
-  ["Not tested", [link("Garage 1"), lost("Main 2/4")], "Listed on Garage 1, not tested"],
+  [
+    "Not tested",
+    [link("Garage 1"), lost("Main 2/4")],
+    "Listed on Garage 1, not tested. Lost power with Main 2/4",
+  ],
   [
     "Not tested",
     [lost("Main 5"), renumber("Main 5", 7)],

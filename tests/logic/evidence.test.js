@@ -4,7 +4,7 @@ import {
   conflictText,
   otherBreakersText,
 } from "../../src/rules/evidence/conflictText.js";
-import { leftToDo } from "../../src/rules/evidence/progress.js";
+import { leftToDo, testedFixtures } from "../../src/rules/evidence/progress.js";
 import { statusChanges } from "../../src/rules/evidence/review.js";
 import { circuitEvidence } from "../../src/rules/evidence/status.js";
 import {
@@ -263,5 +263,5 @@ test("each linked fixture shows its own evidence, and the circuit counts it", as
     "not sure",
     "never tested",
   ]);
-  expect(read().testedFixtures).toBe(3);
+  expect(testedFixtures(read())).toHaveLength(3);
 });

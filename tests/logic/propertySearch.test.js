@@ -1,6 +1,6 @@
 import { fixtureAndRoom } from "../../src/rules/rooms/fixtures.js";
 import { filterCircuits, matchLines } from "../../src/rules/search/circuitSearch.js";
-import { searchProperty } from "../../src/rules/search/propertySearch.js";
+import { searchProperty, shorterQuery } from "../../src/rules/search/propertySearch.js";
 import { openTestDatabase, openTestHome, startProperty } from "../support/records.js";
 import { seedSampleHouse } from "../support/sampleHouse.js";
 
@@ -58,6 +58,8 @@ describe("in the sample house", () => {
     ["kitchen toaster", "Toaster (Kitchen)", "Main 9"],
     ["toaster kitchen", "Toaster (Kitchen)", "Main 9"],
     ["which breaker is the fridge on?", "Refrigerator (Kitchen)", "Main 13"],
+    ["what turns off the fridge", "Refrigerator (Kitchen)", "Main 13"],
+    ["washing machine", "Washer (Laundry)", "Main 14"],
     ["laundry plugs", "Outlet (Laundry)", "Main 14"],
     ["bedroom lamp", "Lamp (Bedroom)", "Main 23B"],
     ["main bedroom lamp", "Lamp (Main bedroom)", "Main 23A"],
@@ -91,6 +93,17 @@ describe("in the sample house", () => {
     expect(
       groups.map(({ circuit, fixtures }) => `${circuit.slotName}: ${fixtures.length}`),
     ).toEqual(["1/3: 1", "9: 4", "11: 2", "13: 1", "15: 2", "17: 2", "19: 2"]);
+  });
+
+  test("a query that finds nothing offers its most telling part", () => {
+    expect(search("kitchen old toaster").count).toBe(0);
+    expect(shorterQuery(sample.house(), "kitchen old toaster")).toBe("kitchen toaster");
+    expect(shorterQuery(sample.house(), "sauna")).toBeUndefined();
+  });
+
+  test("a room is found without its apostrophe", async () => {
+    await sample.fixture("Radio", "Mom’s bedroom");
+    expect(search("moms bedroom").rooms.map(({ room }) => room.name)).toEqual(["Mom’s bedroom"]);
   });
 
   test("a circuit that matches only through something that stayed on comes last", async () => {

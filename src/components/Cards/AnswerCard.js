@@ -3,16 +3,17 @@ import { View } from "react-native";
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { answerGrounds, answerHeadline, answerPlaces } from "../../rules/evidence/answerText.js";
+import { roomsFed } from "../../rules/evidence/places.js";
 import { notOnText } from "../../rules/evidence/statusText.js";
-import { panelPlace, positionText, ratingText } from "../../rules/panel/circuitText.js";
+import { panelPlace, panelTitle, positionText, ratingText } from "../../rules/panel/circuitText.js";
 import { capitalise, dotted, listOf } from "../../rules/text/text.js";
-import { AnswerPill, ConflictPill, ImportantPill, StatusPill } from "../Common/Pills.js";
+import { AnswerPill, ConflictPill, ImportantPill, LookPill, StatusPill } from "../Common/Pills.js";
 import { Tappable } from "../Common/Tappable.js";
 import { BodyText, QuietText } from "../Common/Texts.js";
 import { useIsNarrow } from "../Common/useIsNarrow.js";
 
 /** A breaker in type that can be read at arm's length, with where to find it. */
-function BigAnswer({ about, headline, places, pills, grounds, children, ...card }) {
+function BigAnswer({ about, headline, places, pills, grounds, isInDoubt, children, ...card }) {
   const { sheet } = useAppearance();
   const Frame = card.onPress ? Tappable : View;
   return (
@@ -22,12 +23,13 @@ function BigAnswer({ about, headline, places, pills, grounds, children, ...card 
         <BodyText kind={useIsNarrow() || headline.length > 13 ? "display" : "answer"} tone="brand">
           {headline}
         </BodyText>
+        {isInDoubt && <BodyText kind="heading">{grounds}</BodyText>}
         {places.map((place) => (
           <BodyText key={place}>{place}</BodyText>
         ))}
       </View>
       <View style={sheet.wrap}>{pills}</View>
-      <QuietText>{grounds}</QuietText>
+      <QuietText>{!isInDoubt && grounds}</QuietText>
       {children}
     </Frame>
   );
@@ -43,15 +45,18 @@ const wherePlaced = ({ kind, breakers }) =>
 
 /** A fixture's answer. Away from the fixture's own page it `isNamed`. */
 export function AnswerCard({ fixture, isNamed, ...card }) {
+  // Its headline names no breaker, so the grounds do that in large type.
+  const isInDoubt = fixture.answer.kind === "in_doubt";
   return (
     <BigAnswer
+      isInDoubt={isInDoubt}
       about={isNamed && dotted(fixture.name, fixture.room?.name, fixture.note)}
       headline={answerHeadline(fixture)}
       places={[...answerPlaces(fixture), ...wherePlaced(fixture.answer)]}
       grounds={answerGrounds(useHouse(), fixture)}
       pills={
         <>
-          <AnswerPill fixture={fixture} />
+          {!isInDoubt && <AnswerPill fixture={fixture} />}
           {fixture.conflict === "disagree" && <ConflictPill reason="disagree" />}
           {fixture.important && <ImportantPill />}
         </>
@@ -64,14 +69,19 @@ export function AnswerCard({ fixture, isNamed, ...card }) {
 /** A breaker that was asked for by its number, or that is all a search found. */
 export function BreakerCard({ circuit, grounds, ...card }) {
   const house = useHouse();
-  const rooms = circuit.paths.filter(({ reason }) => reason !== "still_on").map(({ name }) => name);
+  const feeds = [...circuit.feeds.map(panelTitle), ...roomsFed(house, circuit)];
   return (
     <BigAnswer
       about={circuit.label}
       headline={`Breaker ${circuit.slotName}`}
       places={[panelPlace(circuit.panel), ...positionLines([circuit])]}
-      grounds={grounds || dotted(ratingText(circuit), listOf(rooms, 4), notOnText(house, circuit))}
-      pills={<StatusPill of={circuit} />}
+      grounds={grounds || dotted(ratingText(circuit), listOf(feeds, 4), notOnText(house, circuit))}
+      pills={
+        <>
+          <StatusPill of={circuit} />
+          {circuit.looks.length > 0 && <LookPill />}
+        </>
+      }
       {...card}
     />
   );

@@ -61,6 +61,10 @@ export function AnswerPill({ fixture: { answer } }) {
   );
 }
 
+export function LookPill() {
+  return <Pill label="Needs a look" tone="warn" icon="eye" />;
+}
+
 export function HighPill() {
   return <Pill label="High" tone="bad" icon="trending-up" />;
 }

@@ -9,7 +9,7 @@ import { notOnText, statusLabel } from "../../rules/evidence/statusText.js";
 import { ratingText } from "../../rules/panel/circuitText.js";
 import { seatName } from "../../rules/panel/slots.js";
 import { dotted, listOf, nameKey } from "../../rules/text/text.js";
-import { ImportantPill, StatusPill } from "../Common/Pills.js";
+import { ImportantPill, LookPill, StatusPill } from "../Common/Pills.js";
 import { Tappable } from "../Common/Tappable.js";
 import { BodyText, QuietText } from "../Common/Texts.js";
 
@@ -37,6 +37,7 @@ function spokenName({ seat, circuit, continued }, reach) {
     ratingText(circuit),
     reach.feeds,
     important && `important: ${important}`,
+    circuit.looks.length > 0 && "needs a look",
     statusLabel(circuit),
   ]
     .filter(Boolean)
@@ -69,6 +70,7 @@ const TileBody = memo(function TileBody({ tile, reach, legs, onMeasure }) {
           </QuietText>
           <View style={sheet.tilePills}>
             <StatusPill of={circuit} />
+            {circuit.looks.length > 0 && <LookPill />}
             {reach.important.length > 0 && <ImportantPill />}
           </View>
         </>

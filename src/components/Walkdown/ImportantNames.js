@@ -1,4 +1,5 @@
 import { useHouse } from "../../context/HouseContext.js";
+import { shortName } from "../../rules/panel/circuitText.js";
 import { fixtureAndRoom } from "../../rules/rooms/fixtures.js";
 import { listOf } from "../../rules/text/text.js";
 import { warningsFor } from "../../rules/walkdown/warnings.js";
@@ -16,8 +17,9 @@ function Names({ title, fixtures, onePerLine }) {
 
 /** Every important fixture that `circuits` cut, and then every one that is not ruled out. */
 export function ImportantNames({ circuits, onePerLine }) {
-  const { cut, possible } = warningsFor(useHouse(), circuits);
-  const which = circuits.length > 1 ? "these breakers" : circuits[0].slotName;
+  const house = useHouse();
+  const { cut, possible } = warningsFor(house, circuits);
+  const which = circuits.length > 1 ? "these breakers" : shortName(house, circuits[0]);
   return (
     <>
       <Names

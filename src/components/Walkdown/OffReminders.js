@@ -4,7 +4,7 @@ import { useRecords } from "../../context/DatabaseContext.js";
 import { groupBy } from "../../rules/collections.js";
 import { describeHouse } from "../../rules/records/house.js";
 import { isReminder } from "../../rules/walkdown/breakersOff.js";
-import { maybeOffText, panelsText, withoutPowerText } from "../../rules/walkdown/walkdownText.js";
+import { maybeOffText, withoutPowerText } from "../../rules/walkdown/walkdownText.js";
 import { importantNamesOn } from "../../rules/walkdown/warnings.js";
 import { breakersOff, selectBreakersOff } from "../../store/breakersOffSlice.js";
 import { selectDraft } from "../../store/walkdownSlice.js";
@@ -20,12 +20,11 @@ function Reminder({ breakers, onResume }) {
   const isBusyElsewhere = useSelector(
     (state) => (selectDraft(state)?.propertyId ?? propertyId) !== propertyId,
   );
+  const isSearch = useSelector((state) => Boolean(selectDraft(state)?.find));
   const canResume = onResume && property && !isBusyElsewhere;
-  const title = maybeOffText(breakers);
+  const title = maybeOffText(property, breakers);
   const important = withoutPowerText(importantNamesOn(property, breakers));
-  const where = [important, `${panelsText(breakers)} at ${property?.name ?? propertyName}.`]
-    .filter(Boolean)
-    .join(" ");
+  const where = [important, `At ${property?.name ?? propertyName}.`].filter(Boolean).join(" ");
 
   async function settle() {
     const message = `${where} Whatever you switched off, switch back on.`;
@@ -41,7 +40,7 @@ function Reminder({ breakers, onResume }) {
       title={title}
       onPress={canResume ? () => onResume(propertyId) : settle}
     >
-      {`${where} ${canResume ? "Resume the walkdown." : "Tap once you have checked."}`}
+      {`${where} ${canResume ? `Resume the ${isSearch ? "search" : "walkdown"}.` : "Tap once you have checked."}`}
     </Notice>
   );
 }

@@ -5,7 +5,7 @@ import { Notice } from "../Common/Surfaces.js";
 /** On a page that asks for nothing to be switched: what is off meanwhile. */
 export function StillOffNotice({ walk: { house, off } }) {
   return off.length > 0 ? (
-    <Notice tone="warn" icon="power" title={maybeOffText(off)}>
+    <Notice tone="warn" icon="power" title={maybeOffText(house, off)}>
       {withoutPowerText(importantNamesOn(house, off))}
     </Notice>
   ) : null;

@@ -1,4 +1,5 @@
-import { circuitTitle } from "../../rules/panel/circuitText.js";
+import { breakerName, circuitTitle } from "../../rules/panel/circuitText.js";
+import { capitalise } from "../../rules/text/text.js";
 import { warningsFor } from "../../rules/walkdown/warnings.js";
 import { Button } from "../Common/Buttons.js";
 import { Card } from "../Common/Surfaces.js";
@@ -10,7 +11,7 @@ import { StillOffNotice } from "./StillOffNotice.js";
 
 function headingFor(house, circuits) {
   const verb = warningsFor(house, circuits).cut.length > 0 ? "cuts" : "may cut";
-  return `Breaker ${circuits[0].slotName} ${verb} something important`;
+  return `${capitalise(breakerName(house, circuits[0]))} ${verb} something important`;
 }
 
 /** Asks before `circuits` are switched off. `heading` and `about` replace the words for one breaker. */

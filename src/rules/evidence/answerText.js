@@ -1,5 +1,5 @@
 import { unique } from "../collections.js";
-import { panelPlace, panelTitle, shortName } from "../panel/circuitText.js";
+import { breakersName, panelPlace, panelTitle, shortName } from "../panel/circuitText.js";
 import { covers } from "../panel/feeders.js";
 import { dayText } from "../text/dates.js";
 import { capitalise, dotted, listOf } from "../text/text.js";
@@ -37,12 +37,17 @@ const lastLossText = (fixture) =>
 function doubtText(house, { circuit: link, answer: { doubt } }) {
   const claimed = shortName(house, doubt.claimed);
   const against = namesOf(house, doubt.against);
-  if (doubt.cause === "disagree") return `Both lost power and stayed on with ${against} off`;
+  if (doubt.cause === "disagree")
+    return `With ${against} off it has lost power, and also stayed on`;
   const claim = doubt.claimed === link ? `Listed on ${claimed}` : `Lost power on ${claimed}`;
   return doubt.cause === "stayed_on"
     ? `${claim}, but stayed on with ${against} off`
     : `${claim}, but lost power on ${against}`;
 }
+
+/** What is short of confirmed may still have gone dark with a whole sub-panel. */
+const withFeederLoss = (house, { answer: { lostOn } }, lead) =>
+  lostOn.length > 0 ? `${lead}. Lost power with ${namesOf(house, lostOn)}` : lead;
 
 function notTestedText(house, fixture) {
   const { breakers } = fixture.answer;
@@ -52,7 +57,11 @@ function notTestedText(house, fixture) {
     ),
   );
   const since = slots.length > 0 ? ` since it was slot ${listOf(slots)}` : "";
-  return `Listed on ${namesOf(house, breakers)}, not tested${since}`;
+  return withFeederLoss(
+    house,
+    fixture,
+    `Listed on ${namesOf(house, breakers)}, not tested${since}`,
+  );
 }
 
 function withRuledOut(house, lead, circuits) {
@@ -60,6 +69,9 @@ function withRuledOut(house, lead, circuits) {
     ? `${lead}. Not ${namesOf(house, circuits, MOST_RULED_OUT, "or")}`
     : lead;
 }
+
+const ruledOutBelow = ({ stayedWith, breakers }) =>
+  stayedWith.filter((circuit) => covers(breakers[0], circuit));
 
 /** The answer at its briefest, for large type: "Breaker 15". */
 export function answerHeadline({ answer }) {
@@ -86,7 +98,7 @@ export function answerText(house, fixture) {
     case "in_doubt":
       return doubtText(house, fixture);
     case "two_breakers":
-      return `Breakers ${namesOf(house, answer.breakers)}: ${switchOffText(answer)}`;
+      return `${capitalise(breakersName(house, answer.breakers))}: ${switchOffText(answer)}`;
     case "confirmed": {
       const { name, location } = answer.breakers[0].panel;
       return dotted(
@@ -97,10 +109,12 @@ export function answerText(house, fixture) {
     }
     case "not_tested":
       return notTestedText(house, fixture);
-    case "in_panel": {
-      const below = answer.stayedWith.filter((circuit) => covers(answer.breakers[0], circuit));
-      return withRuledOut(house, `On the ${answerHeadline(fixture)}, breaker unknown`, below);
-    }
+    case "in_panel":
+      return withRuledOut(
+        house,
+        `On the ${answerHeadline(fixture)}, breaker unknown`,
+        ruledOutBelow(answer),
+      );
     default:
       return withRuledOut(house, "Breaker unknown", answer.stayedWith);
   }
@@ -111,6 +125,12 @@ export function answerGrounds(house, fixture) {
   const { answer, observations } = fixture;
   if (answer.kind === "confirmed") return capitalise(lastLossText(fixture));
   if (answer.kind === "two_breakers") return `It lost power on each: ${switchOffText(answer)}`;
+  if (answer.kind === "in_panel")
+    return withRuledOut(
+      house,
+      withFeederLoss(house, fixture, "Breaker unknown"),
+      ruledOutBelow(answer),
+    );
   if (answer.kind === "unknown" && observations.length === 0) return "Never tested";
   return answerText(house, fixture);
 }

@@ -86,3 +86,11 @@ export function atStake(fixtures, breakers) {
 
 export const isConfirmed = ({ answer: { kind } }) =>
   kind === "confirmed" || kind === "two_breakers";
+
+export const isSplitOutlet = ({ fedByBoth, answer }) => fedByBoth && answer.kind === "two_breakers";
+
+/** A circuit's linked fixtures, and the split outlets whose other half it feeds. */
+export const ownFixtures = ({ fixtures, alsoCuts }) => [
+  ...fixtures,
+  ...alsoCuts.filter(isSplitOutlet),
+];

@@ -11,7 +11,7 @@ export function subjectText(house, observation) {
   const changes = [
     fixture.name !== subjectName && `renamed ${fixture.name}`,
     fixture.room && fixture.roomId !== roomId && `moved to ${fixture.room.name}`,
-    !fixture.room && house.roomById.has(roomId) && "moved out of the room",
+    !fixture.room && house.roomById.has(roomId) && "left without a room",
   ].filter(Boolean);
   return changes.length > 0 ? `${subjectName} (since ${changes.join(" and ")})` : subjectName;
 }

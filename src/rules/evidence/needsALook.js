@@ -17,9 +17,9 @@ import {
 function rivalsFor(fixture, lostOn) {
   const own = fixture?.circuit;
   const rivals = deepest(own ? [...lostOn, own] : lostOn);
-  const isSplitOutlet =
+  const isMarkedSplit =
     fixture?.fedByBoth && rivals.length === 2 && rivals.every((rival) => lostOn.includes(rival));
-  return rivals.length > 1 && !isSplitOutlet ? rivals : [];
+  return rivals.length > 1 && !isMarkedSplit ? rivals : [];
 }
 
 /** At most one for a fixture. Where its results disagree, the conflict has said it all. */

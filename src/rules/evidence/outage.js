@@ -1,7 +1,7 @@
 import { groupBy, sortBy, unique } from "../collections.js";
 import { covers, withCircuitsBelow } from "../panel/feeders.js";
 import { nameKey } from "../text/text.js";
-import { atStake } from "./answers.js";
+import { atStake, ownFixtures } from "./answers.js";
 import { lostPower, subjectKey } from "./observations.js";
 import { isRoom } from "./places.js";
 import { CONFLICT_NAMES } from "./statusText.js";
@@ -48,7 +48,7 @@ function somewhereOnTheirPanel(house, selected) {
  */
 export function traceOutage(house, selected) {
   const circuits = unique(selected.flatMap(withCircuitsBelow));
-  const linked = circuits.flatMap((circuit) => circuit.fixtures);
+  const linked = circuits.flatMap(ownFixtures);
   const ordinary = new Set(linked.filter(({ important }) => !important));
   const unlinked = unique(circuits.flatMap(({ alsoCuts }) => alsoCuts)).filter(
     (fixture) => !fixture.important && !ordinary.has(fixture),

@@ -1,7 +1,7 @@
 import { sortBy, sumOf } from "../collections.js";
 import { isFeeder } from "../panel/feeders.js";
 import { isRedrawn } from "../panel/slots.js";
-import { isConfirmed } from "./answers.js";
+import { isConfirmed, ownFixtures } from "./answers.js";
 import { isOld, lostPower } from "./observations.js";
 
 // What is done and what is left. These take described circuits.
@@ -10,6 +10,11 @@ const hasCurrent = (circuit, tests) => tests.some((test) => !isOld(test, circuit
 
 export const isTested = (circuit) =>
   hasCurrent(circuit, circuit.observations) || hasCurrent(circuit, circuit.emptyTests);
+
+export const testedFixtures = (circuit) =>
+  ownFixtures(circuit).filter(({ observations }) =>
+    observations.some((test) => test.circuitId === circuit.id && !isOld(test, circuit)),
+  );
 
 export const hasTests = ({ observations, emptyTests }) =>
   observations.length + emptyTests.length > 0;

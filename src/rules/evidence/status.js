@@ -72,6 +72,5 @@ export function circuitEvidence(house, { fixtures }, observations) {
     paths: sortBy(joinRoomless(paths), ({ name }) => nameKey(name)),
     status: worstStatus(paths.map(({ status }) => status)),
     conflicts,
-    testedFixtures: fixtures.filter(isTestedHere).length,
   };
 }

@@ -2,16 +2,17 @@ import { sortBy } from "../collections.js";
 import { ROOM_NAMES } from "../rooms/homeNames.js";
 import { labelNames } from "../rooms/suggestions.js";
 import { textKey } from "../search/query.js";
-import { capitalise, cleanLine, countOf } from "../text/text.js";
+import { capitalise, cleanLine, countOf, sentences } from "../text/text.js";
 import { breakerOf } from "../walkdown/breakersOff.js";
-import { handleNames } from "../walkdown/walkdownText.js";
+import { handleNames, whichPanelText } from "../walkdown/walkdownText.js";
 
 /** "Switch off 1, 3 and 5" and "Switch 7 back on", each with its panel where that is not plain. */
 export function changeLines(house, { switchOn, switchOff, leaveOff }) {
   const [toOff, staying] = [switchOff, leaveOff].map((circuits) =>
     circuits.map((circuit) => breakerOf(house, circuit)),
   );
-  const named = (breakers) => handleNames(breakers, [...switchOn, ...toOff, ...staying]);
+  const all = [...switchOn, ...toOff, ...staying];
+  const named = (breakers) => handleNames(breakers, all);
   return {
     instruction: [
       switchOn.length > 0 && `switch ${named(switchOn)} back on`,
@@ -19,7 +20,10 @@ export function changeLines(house, { switchOn, switchOff, leaveOff }) {
     ]
       .filter(Boolean)
       .map(capitalise),
-    staying: staying.length > 0 ? `Leave ${named(staying)} off.` : null,
+    aside: sentences(
+      whichPanelText(house, all),
+      staying.length > 0 && `Leave ${named(staying)} off.`,
+    ),
   };
 }
 

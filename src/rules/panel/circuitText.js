@@ -1,4 +1,4 @@
-import { sortBy, unique } from "../collections.js";
+import { groupBy, sortBy, unique } from "../collections.js";
 import { dotted, listOf } from "../text/text.js";
 import { countsDownColumns, drawnPlace } from "./numbering.js";
 import { legsOf, seatsOf } from "./slots.js";
@@ -52,9 +52,24 @@ export const panelText = (panel) =>
     layoutText(panel),
   );
 
-/** "breaker 9", with its panel where the house has several. */
-export const breakerName = (house, { slotName, panel }) =>
-  house.panels.length > 1 ? `breaker ${slotName} (${panel.name})` : `breaker ${slotName}`;
+/** "9 (Main)" or "1 and 3 (Main) and 2 (Garage)", from each one's `slotName` and `panelName`. */
+export const slotsByPanel = (breakers) =>
+  listOf(
+    [...groupBy(breakers, ({ panelName }) => panelName)].map(
+      ([panelName, own]) => `${listOf(own.map(({ slotName }) => slotName))} (${panelName})`,
+    ),
+  );
+
+/** "breakers 9 and 11", with their panels where the house has several. */
+export function breakersName(house, circuits) {
+  const slots =
+    house.panels.length > 1
+      ? slotsByPanel(circuits.map(({ slotName, panel }) => ({ slotName, panelName: panel.name })))
+      : listOf(circuits.map(({ slotName }) => slotName));
+  return `${circuits.length > 1 ? "breakers" : "breaker"} ${slots}`;
+}
+
+export const breakerName = (house, circuit) => breakersName(house, [circuit]);
 
 /** "9", or "Main 9" where the house has several panels. */
 export const shortName = (house, { slotName, panel }) =>

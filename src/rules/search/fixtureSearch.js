@@ -11,8 +11,9 @@ const indexOf = oncePerHouse((house) =>
 
 /** How far a word is from naming the fixture outright; NaN where it does not match at all. */
 function distance({ named, described }, word) {
-  if (isIn(named, word)) return startsWordOf(named, word) ? 0 : 1;
-  return isIn(described, word) ? 2 : NaN;
+  if (startsWordOf(named, word.typed) && isIn(named, word)) return 0;
+  if (isIn(named, word)) return word.spellings.some((one) => startsWordOf(named, one)) ? 1 : 2;
+  return isIn(described, word) ? 3 : NaN;
 }
 
 /** The fixtures that every word matches, the closest first, and of those the one with least else to it. */
@@ -32,7 +33,7 @@ const SHORTEST_ROOM_QUERY = 3;
 export function findRooms(house, words) {
   if (sumOf(words, ({ typed }) => typed.length) < SHORTEST_ROOM_QUERY) return [];
   const named = house.rooms.filter(({ name }) =>
-    words.every((word) => startsWordOf(textKey(name), word)),
+    words.every(({ typed }) => startsWordOf(textKey(name), typed)),
   );
   return sortBy(named, ({ name }) => name.length);
 }

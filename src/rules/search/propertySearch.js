@@ -1,4 +1,4 @@
-import { groupBy, sumOf } from "../collections.js";
+import { groupBy, sortBy, sumOf } from "../collections.js";
 import { findCircuits, RANKS } from "./circuitSearch.js";
 import { byBreaker, findFixtures, findRooms } from "./fixtureSearch.js";
 import { wordsOf } from "./query.js";
@@ -34,4 +34,15 @@ export function searchProperty(house, text) {
     })),
     stayedOn: ranked(RANKS.stayedOn),
   };
+}
+
+/** For a query that finds nothing: the most telling one that has a word less. Offered, never assumed. */
+export function shorterQuery(house, text) {
+  const typed = wordsOf(text).map((word) => word.typed);
+  const parts = typed.map((_, leftOut) => typed.filter((__, at) => at !== leftOut).join(" "));
+  const counted = parts.map((part) => ({ part, count: searchProperty(house, part).count }));
+  return sortBy(
+    counted.filter(({ count }) => count > 0),
+    ({ count }) => count,
+  )[0]?.part;
 }

@@ -1,7 +1,7 @@
 import { unique } from "../collections.js";
 import { isConfirmed } from "../evidence/answers.js";
 import { answerHeadline } from "../evidence/answerText.js";
-import { shortName } from "../panel/circuitText.js";
+import { panelTitle, shortName, slotsByPanel } from "../panel/circuitText.js";
 import { listOf } from "../text/text.js";
 import { isUnsure } from "./breakersOff.js";
 import { nextToTest } from "./plan.js";
@@ -35,14 +35,23 @@ export function unsureText(off) {
   return `If you switched ${names} off yourself, switch it back on.`;
 }
 
-export const maybeOffText = (breakers) =>
-  `${breakers.length > 1 ? "Breakers" : "Breaker"} ${handleNames(breakers, breakers)} may still be off.`;
+/** `house` is null once the property is deleted. */
+export function maybeOffText(house, breakers) {
+  const slots =
+    house?.panels.length === 1 ? handleNames(breakers, breakers) : slotsByPanel(breakers);
+  return `${breakers.length > 1 ? "Breakers" : "Breaker"} ${slots} may still be off.`;
+}
+
+/** Where to go for an instruction that names its breakers by their slots alone. */
+export function whichPanelText(house, breakers) {
+  const [name, ...others] = unique(breakers.map(({ panelName }) => panelName));
+  return house.panels.length > 1 && name && others.length === 0
+    ? `At the ${panelTitle({ name })}.`
+    : null;
+}
 
 export const withoutPowerText = (names) =>
   names.length > 0 ? `${listOf(names)} may be without power.` : null;
-
-export const panelsText = (breakers) =>
-  `Panel: ${listOf(unique(breakers.map(({ panelName }) => panelName)))}`;
 
 export function nextBreakerText({ house, draft, circuit }) {
   const next = nextToTest(house, draft, circuit);

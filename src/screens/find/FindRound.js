@@ -79,7 +79,7 @@ export function FindRound({ walk, menu }) {
   const { page, pace } = useFindPage(walk, menu);
   const isCramped = useIsCramped();
   const changes = changesFor(walk);
-  const { instruction, staying } = changeLines(house, changes);
+  const { instruction, aside } = changeLines(house, changes);
 
   const answer = (result) =>
     attempt(async () => {
@@ -118,7 +118,7 @@ export function FindRound({ walk, menu }) {
             </Heading>
           ),
         )}
-        {staying && <BodyText tone="onFill">{staying}</BodyText>}
+        {aside !== "" && <BodyText tone="onFill">{aside}</BodyText>}
       </View>
       <LeftWithoutPower off={changes.switchOn} />
       <Sketches house={house} changes={changes} />

@@ -18,8 +18,14 @@ import { useOffReminder } from "../../components/Walkdown/useOffReminder.js";
 import { useStartWalkdown } from "../../components/Walkdown/useStartWalkdown.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
+import { isSplitOutlet, ownFixtures } from "../../rules/evidence/answers.js";
 import { newestFirst } from "../../rules/evidence/observations.js";
-import { hasNothingLeft, isTested, needsRetest } from "../../rules/evidence/progress.js";
+import {
+  hasNothingLeft,
+  isTested,
+  needsRetest,
+  testedFixtures,
+} from "../../rules/evidence/progress.js";
 import { notOnText, pathReasonText, STATUS_NAMES } from "../../rules/evidence/statusText.js";
 import { legsText, positionText, ratingText } from "../../rules/panel/circuitText.js";
 import { isFeeder } from "../../rules/panel/feeders.js";
@@ -29,7 +35,8 @@ import { useDeleteCircuit } from "./useDeleteCircuit.js";
 
 function StatusCard({ circuit }) {
   const house = useHouse();
-  const { paths, fixtures, testedFixtures } = circuit;
+  const { paths } = circuit;
+  const fixtures = ownFixtures(circuit);
   return (
     <Card testID="circuit-status" title="Status" corner={<StatusPill of={circuit} />}>
       {paths.map((path) => (
@@ -45,7 +52,7 @@ function StatusCard({ circuit }) {
       <QuietText>
         {dotted(
           fixtures.length > 0 &&
-            `${testedFixtures} of ${countOf(fixtures.length, "fixture")} tested`,
+            `${testedFixtures(circuit).length} of ${countOf(fixtures.length, "fixture")} tested`,
           notOnText(house, circuit),
           hasNothingLeft(circuit) && "Nothing left to do",
         )}
@@ -95,11 +102,15 @@ function sectionsOf(house, circuit, walk) {
     { items: circuit.feeds, render: (panel) => <SubPanelLink panel={panel} /> },
     {
       title: "Fixtures",
-      items: circuit.fixtures,
+      items: ownFixtures(circuit),
       empty: !isFeeder(circuit) && "No fixtures are linked yet.",
       render: renderFixture,
     },
-    { title: "Also seen losing power", items: circuit.alsoCuts, render: renderFixture },
+    {
+      title: "Also seen losing power",
+      items: circuit.alsoCuts.filter((fixture) => !isSplitOutlet(fixture)),
+      render: renderFixture,
+    },
     conflicts("shared_room"),
     one(() => <CircuitLoadCard circuit={circuit} />),
     one(

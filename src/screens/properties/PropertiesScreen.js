@@ -64,11 +64,11 @@ export function PropertiesScreen({ navigation }) {
         </>
       }
     >
+      <ResumeReminder properties={records.properties} onResume={(id) => open(id, "Walkdown")} />
       <Banner
         title="Know what every breaker controls"
         text="Switch one off, tick what went dark, print the legend."
       />
-      <ResumeReminder properties={records.properties} onResume={(id) => open(id, "Walkdown")} />
       <SectionHeading>Properties</SectionHeading>
     </Page>
   );

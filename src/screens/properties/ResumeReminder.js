@@ -9,6 +9,7 @@ import { openWalkdown } from "../../store/walkdownThunks.js";
 export function ResumeReminder({ properties, onResume }) {
   const dispatch = useDispatch();
   const property = properties.get(useSelector((state) => selectDraft(state)?.propertyId));
+  const isSearch = useSelector((state) => Boolean(selectDraft(state)?.find));
   const hasReminder = useBreakersToRemindOf((id) => id === property?.id).length > 0;
 
   function resume(propertyId) {
@@ -21,7 +22,7 @@ export function ResumeReminder({ properties, onResume }) {
       <OffReminders onResume={resume} />
       {property && !hasReminder && (
         <Notice icon="power" onPress={() => resume(property.id)}>
-          {`Resume the walkdown at ${property.name}.`}
+          {`Resume the ${isSearch ? "search" : "walkdown"} at ${property.name}.`}
         </Notice>
       )}
     </>

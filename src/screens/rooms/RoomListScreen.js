@@ -11,9 +11,9 @@ import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { groupBy } from "../../rules/collections.js";
 import { pathReasonText } from "../../rules/evidence/statusText.js";
-import { shortName } from "../../rules/panel/circuitText.js";
+import { breakersName } from "../../rules/panel/circuitText.js";
 import { fixturesIn, NO_ROOM } from "../../rules/rooms/fixtures.js";
-import { countOf, dotted, listOf } from "../../rules/text/text.js";
+import { countOf, dotted } from "../../rules/text/text.js";
 import { useAskRoomName, useDeleteRoom } from "./useRoomActions.js";
 
 function RoomHeading({ room, conflicts }) {
@@ -59,7 +59,10 @@ function RoomHeading({ room, conflicts }) {
               : openDetail("CircuitDetail", { circuitId: alike[0].circuit.id })
           }
         >
-          {`on ${alike.length > 1 ? "breakers" : "breaker"} ${listOf(alike.map(({ circuit }) => shortName(house, circuit)))}: ${pathReasonText({ reason })}`}
+          {`on ${breakersName(
+            house,
+            alike.map(({ circuit }) => circuit),
+          )}: ${pathReasonText({ reason })}`}
         </StatusNotice>
       ))}
     </View>

@@ -59,7 +59,7 @@ export function useAskRoomName() {
       const inherited = room ? observationsLeftTo(house, cleanLine(name)) : [];
       if (inherited.length === 0) return { id: await saveAs(name)(db) };
       const source = inherited.some(({ roomId }) => roomId) ? "deleted room" : "area";
-      const message = `${room.name} will take over ${countOf(inherited.length, "observation")} of the ${source} of that name. This cannot be undone.\n\n${await statusNews(db, house, saveAs(name))}`;
+      const message = `${room.name} will take over ${countOf(inherited.length, "observation")} of the ${source} of that name, but no fixtures. This cannot be undone.\n\n${await statusNews(db, house, saveAs(name))}`;
       return {
         name,
         question: { title: `Rename to ${cleanLine(name)}?`, message, confirm: "Rename" },

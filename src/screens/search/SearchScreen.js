@@ -16,7 +16,7 @@ import { useAppearance } from "../../context/AppearanceContext.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { matchLines } from "../../rules/search/circuitSearch.js";
-import { searchProperty } from "../../rules/search/propertySearch.js";
+import { searchProperty, shorterQuery } from "../../rules/search/propertySearch.js";
 import { countOf } from "../../rules/text/text.js";
 import { searchTyped, selectSearchText } from "../../store/listsSlice.js";
 import { BreakerGroup } from "./BreakerGroup.js";
@@ -99,6 +99,7 @@ export function SearchScreen() {
     dispatch(searchTyped({ propertyId: house.id, text: typed }));
   }
 
+  const shorter = found.count === 0 && shorterQuery(house, text);
   const nothing = (
     <>
       <EmptyState
@@ -110,6 +111,9 @@ export function SearchScreen() {
             : "Ask as you would aloud: “hall light”, “kitchen” or “breaker 7”."
         }
       />
+      {shorter ? (
+        <Button label={`Search “${shorter}”`} icon="search" onPress={() => search(shorter)} />
+      ) : null}
       {query && house.circuits.length > 0 && (
         <Button
           label="Find its breaker"

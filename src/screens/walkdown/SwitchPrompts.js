@@ -13,8 +13,8 @@ import { StepPage } from "../../components/Walkdown/StepPage.js";
 import { useMayDropTicks } from "../../components/Walkdown/useMayDropTicks.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { useIsCramped } from "../../context/PaneContext.js";
-import { breakerName, whereText } from "../../rules/panel/circuitText.js";
-import { capitalise, countOf, dotted, listOf } from "../../rules/text/text.js";
+import { breakerName, shortName, whereText } from "../../rules/panel/circuitText.js";
+import { capitalise, countOf, dotted, listOf, sentences } from "../../rules/text/text.js";
 import { circuitAt, isUnsure } from "../../rules/walkdown/breakersOff.js";
 import { foundOffAbove, toSwitchOn } from "../../rules/walkdown/stage.js";
 import {
@@ -22,6 +22,7 @@ import {
   backOnText,
   switchText,
   unsureText,
+  whichPanelText,
 } from "../../rules/walkdown/walkdownText.js";
 import {
   confirmBackOn,
@@ -63,9 +64,10 @@ function Handles({ off, next }) {
 }
 
 function Instruction({ off, next }) {
+  const where = whichPanelText(useHouse(), next ? [...off, next] : off);
   return (
     <>
-      <Banner title={switchText(off, next)} text={unsureText(off)} />
+      <Banner title={switchText(off, next)} text={sentences(where, unsureText(off))} />
       <LeftWithoutPower off={off} />
       <Handles off={off} next={next} />
       <SaveNotice />
@@ -124,7 +126,7 @@ export function DidYouSwitchPrompt({ walk }) {
       }
     >
       <Banner
-        title={`Did you switch ${breaker.slotName} off?`}
+        title={`Did you switch ${shortName(walk.house, walk.circuit)} off?`}
         text={
           others.length > 0
             ? `If you did, first make sure that ${backOnText(others, breaker)}.`

@@ -1,3 +1,4 @@
+import { describeHouse } from "../../../src/rules/records/house.js";
 import { isReminder } from "../../../src/rules/walkdown/breakersOff.js";
 import { stageOf, toSwitchOn } from "../../../src/rules/walkdown/stage.js";
 import { maybeOffText, switchText } from "../../../src/rules/walkdown/walkdownText.js";
@@ -52,7 +53,7 @@ export function createWalker({ db, propertyId }) {
     circuit: () => walk().circuit,
     warnings: () => Object.values(warningsFor(walk().house, walk().circuit)).flat(),
     instruction: () => switchText(toSwitchOn(walk()), draft().next?.breaker),
-    reminder: () => maybeOffText(reminded()),
+    reminder: () => maybeOffText(describeHouse(db.records, propertyId), reminded()),
 
     open: (target) => press(openWalkdown({ propertyId, ...target })),
     choose: (id) => press(chooseBreaker(id)),
