@@ -94,7 +94,7 @@ export default defineConfig([
     },
   },
   { ignores: ["App.js", "src/**"], languageOptions: { globals: globals.node } },
-  { files: ["bench/stopwatch.js"], languageOptions: { globals: globals.browser } },
+  { files: ["bench/{stopwatch,renderCount}.js"], languageOptions: { globals: globals.browser } },
   {
     files: ["tests/**"],
     ignores: ["tests/browser/**"],

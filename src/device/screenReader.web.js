@@ -10,3 +10,6 @@ export function moveFocusTo(element) {
   element.tabIndex = -1;
   element.focus({ preventScroll: true });
 }
+
+// A browser reads an alert by its role.
+export const useSpokenAlert = () => {};

@@ -8,7 +8,7 @@ import { DeletedRecord } from "../components/Common/DeletedRecord.js";
 import { EmptyState } from "../components/Common/Surfaces.js";
 import { useAppearance } from "../context/AppearanceContext.js";
 import { useRecords } from "../context/DatabaseContext.js";
-import { AboveTabsContext, FillPaneContext } from "../context/DetailContext.js";
+import { AboveTabsContext, FillPaneContext, OpenDetailContext } from "../context/DetailContext.js";
 import { HouseContext } from "../context/HouseContext.js";
 import { ListWidthContext } from "../context/PaneContext.js";
 import { describeHouse } from "../rules/records/house.js";
@@ -76,9 +76,11 @@ function Panes({ tab, tabs, propertyId, state, stack, children }) {
           <CrashGuard navigation={tabs}>
             <HouseScope propertyId={propertyId}>
               <FillPaneContext value={fillPane}>
-                <ListWithBar tab={tab} tabs={tabs}>
-                  <List />
-                </ListWithBar>
+                <OpenDetailContext value={state.routes[1]}>
+                  <ListWithBar tab={tab} tabs={tabs}>
+                    <List />
+                  </ListWithBar>
+                </OpenDetailContext>
               </FillPaneContext>
             </HouseScope>
           </CrashGuard>

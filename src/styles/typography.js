@@ -1,5 +1,9 @@
-// One family per weight: on Android, fontWeight drops a loaded font.
-export const FONTS = { regular: "Atkinson500", heavy: "Atkinson800" };
+// One family per weight: on Android, fontWeight drops a loaded font. Its picker looks a family up by
+// the name of the file that app.json copies to the assets.
+export const FONTS = {
+  regular: "AtkinsonHyperlegibleNext_500Medium",
+  heavy: "AtkinsonHyperlegibleNext_800ExtraBold",
+};
 
 const SCALE = {
   answer: [FONTS.heavy, 40, 46],

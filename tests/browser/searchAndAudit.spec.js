@@ -116,7 +116,12 @@ test("acceptance 11: search finds a note's circuit under its panel", async ({ ap
   });
   const box = app.named("searchbox", "Search this property");
   await box.pressSequentially("fr");
-  await expect(listed(app)).toHaveText([/^Fridge.*Breaker unknown/, "Garage", /^2 · Back wall/]);
+  await expect(listed(app)).toHaveText([
+    /^Fridge.*Breaker unknown/,
+    "Find its breaker",
+    "Garage",
+    /^2 · Back wall/,
+  ]);
   await box.pressSequentially("eez");
   await expect(listed(app)).toHaveText(["Garage", /^Back wall.*Breaker 2.*Notes: freezer/]);
   await app.tap(/^Back wall/);

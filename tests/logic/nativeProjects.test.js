@@ -1,10 +1,19 @@
 import { AndroidConfig } from "expo/config-plugins";
 import { execFileSync } from "node:child_process";
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
 import { PALETTES } from "../../src/styles/palettes.js";
+import { FONTS } from "../../src/styles/typography.js";
 
 const copy = mkdtempSync(path.join(tmpdir(), "breaker-mapper-prebuild-"));
 const read = (file) => readFileSync(path.join(copy, file), "utf8");
@@ -14,9 +23,10 @@ beforeAll(() => {
     cpSync(source, path.join(copy, source), { recursive: true });
   }
   symlinkSync(path.resolve("node_modules"), path.join(copy, "node_modules"), "junction");
-  execFileSync(process.execPath, ["scripts/expo.js", "prebuild", copy, "--no-install"], {
-    stdio: "pipe",
-  });
+  for (const platform of ["android", "ios"]) {
+    const script = path.resolve("scripts/nativeProject.js");
+    execFileSync(process.execPath, [script, platform], { cwd: copy, stdio: "pipe" });
+  }
 });
 
 afterAll(() => rmSync(copy, { recursive: true }));
@@ -45,7 +55,50 @@ async function permissionsOf(buildType) {
   return [...permissions].sort();
 }
 
+describe("the manifest", () => {
+  const manifest = JSON.parse(readFileSync("package.json"));
+
+  function autolinked(command, platform) {
+    const args = ["expo-modules-autolinking", command, "-p", platform, "--json"];
+    return JSON.parse(execFileSync("npx", args));
+  }
+
+  test("gives the command only its server, also once the projects are generated", () => {
+    expect(Object.keys(manifest.dependencies)).toEqual(["sirv"]);
+    expect(JSON.parse(read("package.json"))).toEqual(manifest);
+  });
+
+  test.each([
+    ["android", "android"],
+    ["ios", "apple"],
+  ])("links on %s every library that has native code", (platform, expoPlatform) => {
+    const linked = [
+      ...autolinked("resolve", expoPlatform).modules.map(({ packageName }) => packageName),
+      ...Object.keys(autolinked("react-native-config", platform).dependencies),
+    ];
+    const native = Object.keys(manifest.devDependencies).filter((name) =>
+      ["", platform]
+        .map((folder) => path.join("node_modules", name, folder))
+        .filter(existsSync)
+        .flatMap((folder) => readdirSync(folder))
+        .some((file) => file.endsWith(platform === "ios" ? ".podspec" : "build.gradle")),
+    );
+    expect(native).toContain("expo-sqlite");
+    expect(native.filter((name) => name !== "react-native" && !linked.includes(name))).toEqual([]);
+  });
+
+  test("starts Metro without the development client that it lacks", () => {
+    expect(manifest.devDependencies).not.toHaveProperty("expo-dev-client");
+    expect(manifest.scripts.dev).not.toContain("--dev-client");
+  });
+});
+
 describe("Android", () => {
+  test("the picker finds the app’s font where it looks for one", () => {
+    const file = `android/app/src/main/assets/fonts/${FONTS.regular}.ttf`;
+    expect(existsSync(path.join(copy, file))).toBe(true);
+  });
+
   test("a release asks for nothing but vibration, whatever its libraries ask for", async () => {
     expect(libraryManifests()).toContainEqual(expect.stringContaining("expo-file-system"));
     expect(await permissionsOf("release")).toEqual(["VIBRATE"]);
@@ -85,8 +138,16 @@ describe("iOS", () => {
       'documentDirectory?.appendingPathComponent("SQLite")',
     );
     expect(project("/AppDelegate.swift")).toMatch(
-      /didFinishLaunching[^]*documentsDirectory\.appendingPathComponent\("SQLite"[^]*isExcludedFromBackup = true\s+try databaseFolder\.setResourceValues[^]*startReactNative/,
+      /didFinishLaunching[^]*documentsDirectory\.appendingPathComponent\("SQLite"[^]*isExcludedFromBackup = true\s+try databaseFolder\.setResourceValues[^]*reactNativeFactory = factory/,
     );
+  });
+
+  test("it adopts scenes, without which iOS 27 stops it at launch", () => {
+    expect(project("/Info.plist")).toMatch(
+      /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/,
+    );
+    expect(project("/AppDelegate.swift")).toContain("ExpoReactNativeFactoryProvider");
+    expect(project("/AppDelegate.swift")).not.toContain("UIWindow(frame:");
   });
 
   test("there is no iCloud, no permission prompt, no shared Documents folder and no updates", () => {

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
+import { useDetailLink } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { answerGrounds, answerHeadline, answerPlaces } from "../../rules/evidence/answerText.js";
 import { roomsFed } from "../../rules/evidence/places.js";
@@ -67,7 +68,8 @@ export function AnswerCard({ fixture, isNamed, ...card }) {
 }
 
 /** A breaker that was asked for by its number, or that is all a search found. */
-export function BreakerCard({ circuit, grounds, ...card }) {
+export function BreakerCard({ circuit, grounds }) {
+  const link = useDetailLink("CircuitDetail", { circuitId: circuit.id });
   const house = useHouse();
   const feeds = [...circuit.feeds.map(panelTitle), ...roomsFed(house, circuit)];
   return (
@@ -82,7 +84,7 @@ export function BreakerCard({ circuit, grounds, ...card }) {
           {circuit.looks.length > 0 && <LookPill />}
         </>
       }
-      {...card}
+      {...link}
     />
   );
 }

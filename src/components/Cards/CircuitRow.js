@@ -1,4 +1,4 @@
-import { useOpenDetail } from "../../context/DetailContext.js";
+import { useDetailLink } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { notOnText } from "../../rules/evidence/statusText.js";
 import { positionText, ratingText } from "../../rules/panel/circuitText.js";
@@ -9,7 +9,7 @@ import { ListRow } from "../Common/Rows.js";
 /** A circuit in a list, always with its status. It opens Circuit detail unless given `onPress`. */
 export function CircuitRow({ circuit, detail, mark, ...row }) {
   const house = useHouse();
-  const openDetail = useOpenDetail();
+  const link = useDetailLink("CircuitDetail", { circuitId: circuit.id });
   return (
     <ListRow
       title={dotted(circuit.slotName, circuit.label)}
@@ -25,7 +25,7 @@ export function CircuitRow({ circuit, detail, mark, ...row }) {
           {mark}
         </>
       }
-      onPress={() => openDetail("CircuitDetail", { circuitId: circuit.id })}
+      {...link}
       {...row}
     />
   );

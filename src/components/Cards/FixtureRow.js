@@ -1,5 +1,5 @@
 import { useUnits } from "../../context/DatabaseContext.js";
-import { useOpenDetail } from "../../context/DetailContext.js";
+import { useDetailLink } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { answerText } from "../../rules/evidence/answerText.js";
 import { powerText } from "../../rules/load/loadText.js";
@@ -11,9 +11,9 @@ import { BodyText, QuietText } from "../Common/Texts.js";
 /** A fixture in a list, with its answer; it opens the fixture's own page. */
 export function FixtureRow({ fixture, underRoom, ...row }) {
   const house = useHouse();
-  const openDetail = useOpenDetail();
+  const link = useDetailLink("FixtureEditor", { fixtureId: fixture.id });
   const units = useUnits();
-  const { id, name, room, watts, important } = fixture;
+  const { name, room, watts, important } = fixture;
   // That its room is shared is news about the room, and casts no doubt on its answer.
   const conflict = (underRoom || fixture.conflict === "disagree") && fixture.conflict;
   const needsNotice = ["in_doubt", "two_breakers"].includes(fixture.answer.kind);
@@ -31,7 +31,7 @@ export function FixtureRow({ fixture, underRoom, ...row }) {
           </>
         )
       }
-      onPress={() => openDetail("FixtureEditor", { fixtureId: id })}
+      {...link}
       {...row}
     >
       <QuietText>{fixture.note}</QuietText>

@@ -9,6 +9,7 @@ export function LookRow({ look, opensCircuit }) {
   const open = () => openDetail("CircuitDetail", { circuitId: look.circuits[0].id });
   return (
     <Notice
+      testID="look"
       tone="warn"
       icon="eye"
       {...(opensCircuit ? { onPress: open } : { title: "Needs a look:" })}

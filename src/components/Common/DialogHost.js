@@ -1,12 +1,13 @@
 import { useCallback, useRef, useState } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
+import { Keyboard, KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { DialogContext } from "../../context/DialogContext.js";
+import { DialogLayer } from "../../device/DialogLayer";
 import { useSinglePress } from "./useSinglePress.js";
 
-/** The app's one Modal, since iOS cannot present a second while the first is showing or leaving. */
+/** Shows the app's dialogs, one at a time. */
 export function DialogHost({ children }) {
   const { sheet } = useAppearance();
   const insets = useSafeAreaInsets();
@@ -16,6 +17,7 @@ export function DialogHost({ children }) {
   const show = useCallback(
     ({ title, holdsTyping }, render) =>
       new Promise((resolve) => {
+        Keyboard.dismiss();
         const key = (count.current += 1);
         const close = (answer) => {
           setDialogs((open) => open.filter((dialog) => dialog.key !== key));
@@ -35,34 +37,31 @@ export function DialogHost({ children }) {
 
   return (
     <DialogContext value={show}>
-      {children}
-      <Modal
-        transparent
-        statusBarTranslucent
-        navigationBarTranslucent
-        supportedOrientations={["portrait", "landscape"]}
-        visible={Boolean(dialog)}
-        aria-label={dialog?.title}
-        onRequestClose={dismiss}
+      <DialogLayer
+        title={dialog?.title}
+        onDismiss={dismiss}
+        dialog={
+          dialog && (
+            <KeyboardAvoidingView key={dialog.key} behavior="padding" style={sheet.scrim}>
+              <View
+                style={sheet.overlay}
+                onStartShouldSetResponder={() => dismissesOnTap}
+                onResponderRelease={tapBeside}
+              />
+              <View style={[sheet.dialog, { paddingBottom: insets.bottom }]}>
+                <ScrollView
+                  contentContainerStyle={sheet.dialogBody}
+                  keyboardShouldPersistTaps="handled"
+                >
+                  {dialog.element}
+                </ScrollView>
+              </View>
+            </KeyboardAvoidingView>
+          )
+        }
       >
-        {dialog && (
-          <KeyboardAvoidingView key={dialog.key} behavior="padding" style={sheet.scrim}>
-            <View
-              style={sheet.overlay}
-              onStartShouldSetResponder={() => dismissesOnTap}
-              onResponderRelease={tapBeside}
-            />
-            <View style={[sheet.dialog, { paddingBottom: insets.bottom }]}>
-              <ScrollView
-                contentContainerStyle={sheet.dialogBody}
-                keyboardShouldPersistTaps="handled"
-              >
-                {dialog.element}
-              </ScrollView>
-            </View>
-          </KeyboardAvoidingView>
-        )}
-      </Modal>
+        {children}
+      </DialogLayer>
     </DialogContext>
   );
 }

@@ -11,12 +11,15 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { AboveTabsContext } from "../../context/DetailContext.js";
+import { useKeyboardHeight } from "../../device/keyboard";
 import { useTextScale } from "../../device/textSize";
 import { PageHeader } from "./PageHeader.js";
 
 // To leave room for the work, the header scrolls away on a screen shorter than this (counted in
 // normal-sized text). So does a header or footer that long names or large text make too tall.
 const ROOMY_HEIGHT = 480;
+// Above a keyboard the header gives way in the same room, and in less than this the footer too.
+const TYPING_HEIGHT = 280;
 const HEADER_SHARE = 0.3;
 const FOOTER_SHARE = 0.4;
 
@@ -57,7 +60,7 @@ const keyOf = (item) => item.key ?? item.id;
  * Every screen's frame.
  * - `menu`: `{ label, icon, onPress }` items; falsy ones are left out.
  * - `onBack`: replaces going back; null leaves the button out.
- * - `pinned` stays under the header and `footer` at the bottom.
+ * - `pinned` stays under the header and `footer` at the bottom. So does `search`, even while typing.
  * - `list`: FlatList's props. Children then come before its items, which need a `key` or an `id`.
  * - `readFirst`: the footer comes after the children, so that it cannot be answered unread.
  * - `still`: the children fill the page and do not scroll.
@@ -68,6 +71,7 @@ export function Page({
   menu,
   onBack,
   pinned,
+  search,
   footer,
   list,
   still,
@@ -81,15 +85,22 @@ export function Page({
   const { height } = useWindowDimensions();
   const [headerIsTall, measureHeader] = useIsTallerThan(height * HEADER_SHARE);
   const [footerIsTall, measureFooter] = useIsTallerThan(height * FOOTER_SHARE);
-  const headerScrolls = (height / useTextScale() < ROOMY_HEIGHT || headerIsTall) && !still;
+  const textScale = useTextScale();
+  const keyboardHeight = useKeyboardHeight();
+  const isLeftLessThan = (room) =>
+    keyboardHeight > 0 && (height - keyboardHeight) / textScale < room;
+  const headerScrolls = (height / textScale < ROOMY_HEIGHT || headerIsTall) && !still;
   // The end of a list may be far away, so a list's footer always stays.
   const footerScrolls = (readFirst || footerIsTall) && !list && !still;
 
   const back = onBack === undefined ? () => navigation.goBack() : onBack;
   const top = (
     <View style={headerScrolls && sheet.scrollingHeader} onLayout={measureHeader}>
-      <PageHeader title={title} subtitle={subtitle} menu={menu} onBack={back} />
-      {pinned}
+      <View style={isLeftLessThan(ROOMY_HEIGHT) && sheet.hidden}>
+        <PageHeader title={title} subtitle={subtitle} menu={menu} onBack={back} />
+        {pinned}
+      </View>
+      {search && <View style={sheet.underHeader}>{search}</View>}
     </View>
   );
   const content = (
@@ -100,7 +111,10 @@ export function Page({
   );
   const bottom = footer ? (
     <View
-      style={[sheet.pageFooter, footerScrolls && sheet.scrollingFooter]}
+      style={[
+        sheet.pageFooter,
+        footerScrolls ? sheet.scrollingFooter : isLeftLessThan(TYPING_HEIGHT) && sheet.hidden,
+      ]}
       onLayout={measureFooter}
     >
       <View style={sheet.footerBody}>{footer}</View>

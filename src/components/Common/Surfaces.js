@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
+import { useSpokenAlert } from "../../device/screenReader";
 import { statusIcon, statusTone } from "../../styles/palettes.js";
 import { Icon } from "./Icon.js";
 import { Tappable } from "./Tappable.js";
@@ -69,6 +70,7 @@ export function StatusNotice({ of, ...notice }) {
 }
 
 export function ErrorNotice({ message }) {
+  useSpokenAlert(message);
   return message ? (
     <Notice tone="bad" role="alert">
       {message}

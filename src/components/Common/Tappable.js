@@ -11,6 +11,7 @@ export function Tappable({
   disabled,
   exclusive,
   repeats,
+  isOpen,
   ...props
 }) {
   const { sheet } = useAppearance();
@@ -28,8 +29,14 @@ export function Tappable({
       role={role}
       disabled={disabled}
       onPress={press}
+      aria-current={isOpen || undefined}
       onKeyDown={pressOnSpace}
-      style={({ pressed }) => [style, pressed && sheet.pressed, disabled && sheet.dimmed]}
+      style={({ pressed }) => [
+        style,
+        isOpen && sheet.chosen,
+        pressed && sheet.pressed,
+        disabled && sheet.dimmed,
+      ]}
       {...props}
     />
   );

@@ -25,7 +25,12 @@ function OptionPicker({ label, options, value, onChange, style }) {
       style={style && [{ fontFamily, fontSize }, style]}
     >
       {options.map((option) => (
-        <Picker.Item key={String(option.value)} label={option.label} value={String(option.value)} />
+        <Picker.Item
+          key={String(option.value)}
+          label={option.label}
+          value={String(option.value)}
+          style={Platform.OS === "android" ? { fontFamily, fontSize } : undefined}
+        />
       ))}
     </Picker>
   );

@@ -1,11 +1,13 @@
 import { View } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
+import { useSpokenAlert } from "../../device/screenReader";
 import { BodyText, QuietText } from "../Common/Texts.js";
 
 /** A field's label above it and its error or hint below. `beside` is a field that shares both. */
 export function FieldFrame({ label, hint, error, beside, children }) {
   const { sheet } = useAppearance();
+  useSpokenAlert(error);
   return (
     <View style={sheet.field}>
       <View style={sheet.sideBySide}>

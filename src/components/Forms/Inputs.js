@@ -17,6 +17,8 @@ function Input({ label, invalid, onSubmitEditing, ...props }) {
       aria-invalid={invalid}
       autoComplete="off"
       onSubmitEditing={onSubmitEditing && submit}
+      // A multiline input grows, or iOS would scroll it and leave the page behind the keyboard.
+      scrollEnabled={!props.multiline}
       placeholderTextColor={palette.quiet}
       style={[
         { fontFamily, fontSize },

@@ -105,3 +105,7 @@ export function readDraft(text) {
   const draft = readStoredJson(draftShape, text);
   return draft && (draft.step === 1 || draft.circuitId) ? draft : null;
 }
+
+/** Whether there is anything to resume. */
+export const hasBegun = ({ circuitId, savedIds, passed, find }) =>
+  Boolean(circuitId || find?.hasPower) || savedIds.length + passed.length > 0;

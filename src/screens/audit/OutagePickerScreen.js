@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useCallback, useEffect, useState } from "react";
+import { useDispatch, useSelector } from "react-redux";
 
 import { Button } from "../../components/Common/Buttons.js";
 import { Page } from "../../components/Common/Page.js";
@@ -12,14 +13,30 @@ import { toggled } from "../../rules/collections.js";
 import { circuitTitle } from "../../rules/panel/circuitText.js";
 import { filterCircuits } from "../../rules/search/circuitSearch.js";
 import { countOf } from "../../rules/text/text.js";
+import { outageTicked, selectOutageTicks } from "../../store/listsSlice.js";
 import { PlanningBanner } from "./PlanningBanner.js";
 
-export function OutagePickerScreen() {
+export function OutagePickerScreen({ navigation }) {
+  const dispatch = useDispatch();
   const house = useHouse();
   const openDetail = useOpenDetail();
   const [query, setQuery] = useState("");
-  const [tickedIds, setTickedIds] = useState([]);
+  const tickedIds = useSelector((state) => selectOutageTicks(state, house.id)) ?? [];
   const circuitIds = tickedIds.filter((id) => house.circuitById.has(id));
+  const setTickedIds = useCallback(
+    (ids) => dispatch(outageTicked({ propertyId: house.id, circuitIds: ids })),
+    [dispatch, house.id],
+  );
+
+  // Going back ends the choice. A tablet's list that takes the pane, by a reset, only interrupts it.
+  useEffect(
+    () =>
+      navigation.addListener(
+        "beforeRemove",
+        ({ data }) => data.action.type !== "RESET" && setTickedIds([]),
+      ),
+    [navigation, setTickedIds],
+  );
 
   return (
     <Page

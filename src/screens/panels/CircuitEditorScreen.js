@@ -8,7 +8,7 @@ import { FormPage } from "../../components/Forms/FormPage.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { hapticTick } from "../../device/haptics.js";
-import { announce } from "../../device/screenReader";
+import { announce, useSpokenAlert } from "../../device/screenReader";
 import { ratingText, UNLABELLED } from "../../rules/panel/circuitText.js";
 import { canMoveTo } from "../../rules/panel/feeders.js";
 import { polesFor } from "../../rules/panel/voltage.js";
@@ -21,6 +21,8 @@ import { CircuitPlaceFields } from "./CircuitPlaceFields.js";
 import { CircuitRatingFields } from "./CircuitRatingFields.js";
 import { useCircuitForm } from "./useCircuitForm.js";
 import { useDeleteCircuit } from "./useDeleteCircuit.js";
+
+const PROPOSAL = "Set to 2 poles";
 
 const MOVE_HINT =
   "It takes its fixtures and history along. Its tests then count as old until it is tested again.";
@@ -51,6 +53,8 @@ function CircuitForm({ navigation, ...start }) {
   const [lastSaved, setLastSaved] = useState(null);
   // After "Save and add next" the fields hold only an offer, which finishing must not store.
   const isOnlyOffer = Boolean(lastSaved) && editor.isUntouched;
+
+  useSpokenAlert(editor.isProposed && PROPOSAL);
 
   const save = (then, options) =>
     form.submit(async (values) =>
@@ -95,7 +99,7 @@ function CircuitForm({ navigation, ...start }) {
         onEdit={editor.labelEdited}
       />
       {editor.isProposed && (
-        <Notice role="status" title="Set to 2 poles,">
+        <Notice role="status" title={`${PROPOSAL},`}>
           as is usual for this label. If the breaker takes one slot, choose 1 pole.
         </Notice>
       )}

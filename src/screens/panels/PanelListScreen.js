@@ -29,9 +29,7 @@ export function PanelListScreen() {
       subtitle={dotted(countOf(panels.length, "panel"), countOf(tally.circuits, "circuit"))}
       list={{
         data: panels,
-        renderItem: ({ item }) => (
-          <PanelCard panel={item} onPress={() => openDetail("Schedule", { panelId: item.id })} />
-        ),
+        renderItem: ({ item }) => <PanelCard panel={item} />,
         ListFooterComponent: canWalk ? (
           <ListRow
             icon="crosshair"

@@ -13,7 +13,7 @@ import { BodyText } from "../../components/Common/Texts.js";
 import { FindButton } from "../../components/Find/FindButton.js";
 import { SearchBox } from "../../components/Forms/Inputs.js";
 import { useAppearance } from "../../context/AppearanceContext.js";
-import { useOpenDetail } from "../../context/DetailContext.js";
+import { useDetailLink, useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { matchLines } from "../../rules/search/circuitSearch.js";
 import { searchProperty, shorterQuery } from "../../rules/search/propertySearch.js";
@@ -34,35 +34,24 @@ const FixtureHit = memo(FixtureRow);
 
 function LeadAnswer({ fixture }) {
   const { sheet } = useAppearance();
-  const openDetail = useOpenDetail();
+  const link = useDetailLink("FixtureEditor", { fixtureId: fixture.id });
   return (
     <View style={sheet.stack}>
-      <AnswerCard
-        isNamed
-        fixture={fixture}
-        onPress={() => openDetail("FixtureEditor", { fixtureId: fixture.id })}
-      />
+      <AnswerCard isNamed fixture={fixture} {...link} />
       <FindButton fixture={fixture} />
     </View>
   );
 }
 
-function sectionsOf(house, found, openDetail) {
+function sectionsOf(house, found) {
   const { words, numbered, rooms, fixtures, panels, stayedOn } = found;
   const matched = (circuit) => matchLines(house, circuit, words).join("\n");
-  const breakerCard = (circuit, grounds) => (
-    <BreakerCard
-      circuit={circuit}
-      grounds={grounds}
-      onPress={() => openDetail("CircuitDetail", { circuitId: circuit.id })}
-    />
-  );
   const circuitRow = (circuit) => <CircuitHit circuit={circuit} matched={matched(circuit)} />;
 
   // Whatever comes first is the answer, and is set large.
   const lead = numbered[0] ?? rooms[0] ?? fixtures[0] ?? panels[0]?.circuits[0];
   return [
-    { items: numbered, render: (circuit) => breakerCard(circuit) },
+    { items: numbered, render: (circuit) => <BreakerCard circuit={circuit} /> },
     ...rooms.map(({ room, groups }) => ({
       title: room.name,
       items: groups.map((group) => ({ id: group.circuit?.id ?? "unknown", ...group })),
@@ -78,14 +67,17 @@ function sectionsOf(house, found, openDetail) {
       title: panel.name,
       items: circuits,
       render: (circuit) =>
-        circuit === lead ? breakerCard(circuit, matched(circuit)) : circuitRow(circuit),
+        circuit === lead ? (
+          <BreakerCard circuit={circuit} grounds={matched(circuit)} />
+        ) : (
+          circuitRow(circuit)
+        ),
     })),
     { title: "Stayed on with these off", items: stayedOn, render: circuitRow },
   ];
 }
 
 export function SearchScreen() {
-  const { sheet } = useAppearance();
   const house = useHouse();
   const dispatch = useDispatch();
   const openDetail = useOpenDetail();
@@ -128,13 +120,9 @@ export function SearchScreen() {
   return (
     <TabPage
       subtitle={query ? countOf(found.count, "result") : "Search"}
-      pinned={
-        <View style={sheet.underHeader}>
-          <SearchBox label="Search this property" value={text} onChangeText={search} />
-        </View>
-      }
+      search={<SearchBox label="Search this property" value={text} onChangeText={search} />}
       list={{
-        ...sectionList(sectionsOf(house, found, openDetail)),
+        ...sectionList(sectionsOf(house, found)),
         ref: results,
         ListEmptyComponent: nothing,
         // A keystroke may redraw every row that is mounted.
