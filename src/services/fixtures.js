@@ -2,7 +2,7 @@ import { fixtureFields, namedFixtureFields, readFields } from "../rules/records/
 import { fixturesIn } from "../rules/rooms/fixtures.js";
 import { deviceDefaults, fixtureToAdd } from "../rules/rooms/suggestions.js";
 import { findByName, nameKey } from "../rules/text/text.js";
-import { houseIn, houseOfCircuit, mustFind, putRow } from "./guards.js";
+import { houseIn, houseOfCircuit, mustFind, putRow, refuseTakenName } from "./guards.js";
 import { putRoom } from "./rooms.js";
 
 async function putFixture(tx, house, { id, ...input }) {
@@ -77,10 +77,10 @@ export const linkFixtures = (db, fixtureIds, circuitId) =>
 /** Changes a fixture's `name` and `note`, and nothing else. */
 export const describeFixture = (db, id, changes) =>
   db.write((tx) => {
-    const { name, note } = readFields(fixtureFields, {
-      ...mustFind(tx.records.fixtures, id, "fixture"),
-      ...changes,
-    });
+    const stored = mustFind(tx.records.fixtures, id, "fixture");
+    const { name, note } = readFields(fixtureFields, { ...stored, ...changes });
+    const house = houseIn(tx, stored.propertyId);
+    refuseTakenName(fixturesIn(house, house.fixtureById.get(id).roomId), { id, name }, "fixture");
     return putRow(tx, "fixtures", { id, name, note });
   });
 

@@ -1,16 +1,16 @@
 import { isGroupRound } from "../rules/find/findStage.js";
 import { changesFor, roundKey } from "../rules/find/rounds.js";
-import { breakerOf } from "../rules/walkdown/breakersOff.js";
+import { asUnsure, breakerOf } from "../rules/walkdown/breakersOff.js";
 import { offEntry, warningsFor } from "../rules/walkdown/warnings.js";
 import { recordObservations } from "../services/observations.js";
 import { breakersOff } from "./breakersOffSlice.js";
-import { onWalk, saveWithDraft } from "./onWalk.js";
+import { doubtLastStep, onWalk, saveWithDraft } from "./onWalk.js";
 import { draftAfterSave, walkdown } from "./walkdownSlice.js";
 
 const breakersOf = (house, circuits) => circuits.map((circuit) => breakerOf(house, circuit));
 
-const entries = (house, circuits, state) =>
-  circuits.map((circuit) => offEntry(house, circuit, state));
+const entries = ({ house, round }, circuits, state) =>
+  circuits.map((circuit) => offEntry(house, circuit, state, round.fixture));
 
 export const agreeToRound = onWalk(({ house, round, dispatch }) => {
   const { cut, possible } = warningsFor(house, round.group);
@@ -27,19 +27,12 @@ export const skipRound = onWalk(({ house, round, dispatch }) =>
 /** From here on, any handle that the round names may be either way. */
 export const showRound = onWalk((walk) => {
   const { switchOn, switchOff } = changesFor(walk);
-  const unsure = switchOn.map((breaker) => ({ ...breaker, state: "asked" }));
-  walk.dispatch(breakersOff.noted([...unsure, ...entries(walk.house, switchOff, "asked")]));
+  walk.dispatch(breakersOff.noted([...asUnsure(switchOn), ...entries(walk, switchOff, "asked")]));
 });
 
 export const markFoundOff = onWalk(({ house, dispatch }, circuitIds) =>
   dispatch(
-    breakersOff.noted(
-      entries(
-        house,
-        circuitIds.map((id) => house.circuitById.get(id)),
-        "found",
-      ),
-    ),
+    breakersOff.noted(circuitIds.map((id) => offEntry(house, house.circuitById.get(id), "found"))),
   ),
 );
 
@@ -49,9 +42,13 @@ export const forgetFoundOff = onWalk(({ foundOff, dispatch }) =>
 
 /** Only a loss of power with one breaker off alone is saved. Resolves to its receipt, if so. */
 export const answerRound = onWalk((walk, result) => {
-  const { house, draft, off, round, dispatch, db } = walk;
-  dispatch(breakersOff.backOn(off));
-  dispatch(breakersOff.noted(entries(house, round.group, "off")));
+  const { house, round, dispatch, db } = walk;
+  // “Not sure” may be about the handles as well, so it leaves their reminders as they are.
+  const switchedOn = result === "not_sure" ? [] : changesFor(walk).switchOn;
+  const draft = { ...walk.draft, assumedOn: [...walk.draft.assumedOn, switchedOn] };
+  dispatch(breakersOff.noted(entries(walk, round.group, "off")));
+  dispatch(breakersOff.backOn(switchedOn));
+  dispatch(walkdown.assumed(draft.assumedOn));
   if (!round.isLast || result !== "lost_power") {
     return void dispatch(
       walkdown.roundAnswered({ breakers: breakersOf(house, round.group), result }),
@@ -70,6 +67,8 @@ export const answerRound = onWalk((walk, result) => {
   );
 });
 
-export const stepBackInFind = onWalk(({ draft: { find }, dispatch }) =>
-  dispatch(find.rounds.length > 0 ? walkdown.answerTakenBack() : walkdown.powerConfirmed(false)),
-);
+export const stepBackInFind = onWalk(({ draft: { find }, dispatch }) => {
+  if (find.rounds.length === 0) return void dispatch(walkdown.powerConfirmed(false));
+  dispatch(doubtLastStep());
+  dispatch(walkdown.answerTakenBack());
+});

@@ -1,6 +1,7 @@
 import { describeHouse } from "../rules/records/house.js";
+import { asUnsure, isSameBreaker } from "../rules/walkdown/breakersOff.js";
 import { walkOf } from "../rules/walkdown/stage.js";
-import { selectBreakersOff } from "./breakersOffSlice.js";
+import { breakersOff, selectBreakersOff } from "./breakersOffSlice.js";
 import { selectDraft, walkdown } from "./walkdownSlice.js";
 
 export function selectWalk(state, db) {
@@ -28,3 +29,14 @@ export async function saveWithDraft({ draft, dispatch }, draftAfter, write) {
     dispatch(walkdown.saveEnded(receipt ? draftAfter(receipt) : draft));
   }
 }
+
+/**
+ * A step that is taken back no longer shows that the user switched anything on before it, nor in a
+ * search that they switched anything off.
+ */
+export const doubtLastStep = onWalk(({ draft: { assumedOn, find }, off, dispatch }) => {
+  const isNoted = (breaker) => off.some((other) => isSameBreaker(breaker, other));
+  const cleared = (assumedOn.at(-1) ?? []).filter((breaker) => !isNoted(breaker));
+  dispatch(breakersOff.noted(asUnsure(find ? [...off, ...cleared] : cleared)));
+  dispatch(walkdown.assumed(assumedOn.slice(0, -1)));
+});

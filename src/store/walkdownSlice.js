@@ -82,6 +82,7 @@ const draftChanges = {
       droppedSomething: false,
     });
   },
+  assumed: (draft, steps) => void (draft.assumedOn = steps),
   movedOn: moveOn,
   foundAlreadyOff(draft, { circuitIds, following }) {
     forgetFoundOff(draft, circuitIds);

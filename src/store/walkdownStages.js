@@ -2,7 +2,7 @@ import { stageOf } from "../rules/walkdown/stage.js";
 import { showRound, stepBackInFind } from "./findThunks.js";
 import { selectWalk } from "./onWalk.js";
 import { walkdown } from "./walkdownSlice.js";
-import { pause, showInstruction } from "./walkdownThunks.js";
+import { leaveFixtureStep, pause, showInstruction } from "./walkdownThunks.js";
 
 const PROMPT = { back: walkdown.promptCancelled() };
 const IN_FIND = { back: stepBackInFind() };
@@ -13,7 +13,7 @@ const IN_FIND = { back: stepBackInFind() };
  */
 export const STAGES = {
   circuit: { back: walkdown.leaving("summary") },
-  fixture: { back: walkdown.leaving("list") },
+  fixture: { back: leaveFixtureStep() },
   result: { back: walkdown.entered({ step: 2 }) },
   relink: { back: walkdown.relinkDismissed() },
   didYouSwitch: PROMPT,

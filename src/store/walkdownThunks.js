@@ -3,12 +3,12 @@ import { breakerOf } from "../rules/walkdown/breakersOff.js";
 import { newDraft } from "../rules/walkdown/draft.js";
 import { breakerAfter, roomToOpen } from "../rules/walkdown/plan.js";
 import { aimedAt, resumed } from "../rules/walkdown/resume.js";
-import { foundOffAbove } from "../rules/walkdown/stage.js";
+import { foundOffAbove, toSwitchOn } from "../rules/walkdown/stage.js";
 import { offEntry, warningsFor } from "../rules/walkdown/warnings.js";
 import { addNamedFixture, linkFixtures, markFedByBoth } from "../services/fixtures.js";
 import { recordEmptyTest, recordObservations, undoObservations } from "../services/observations.js";
 import { breakersOff } from "./breakersOffSlice.js";
-import { onWalk, saveWithDraft, selectWalk } from "./onWalk.js";
+import { doubtLastStep, onWalk, saveWithDraft, selectWalk } from "./onWalk.js";
 import { draftAfterSave, selectDraft, walkdown } from "./walkdownSlice.js";
 
 /**
@@ -51,10 +51,18 @@ export const showInstruction = onWalk(({ house, circuit, dispatch }) => {
 });
 
 /** The user has done what the prompt asked: the others are back on, and this one is off. */
-export const confirmOff = onWalk(({ house, draft, circuit, off, dispatch }) => {
+export const confirmOff = onWalk((walk) => {
+  const { house, draft, circuit, off, dispatch } = walk;
+  dispatch(walkdown.assumed([toSwitchOn(walk)]));
   dispatch(breakersOff.backOn(off));
   dispatch(breakersOff.noted([offEntry(house, circuit, "off")]));
   dispatch(walkdown.switchedOff(roomToOpen(house, circuit, draft.next.ticks)));
+});
+
+/** Back from step 2 with nothing entered may mean that “I switched it off” was a slip. */
+export const leaveFixtureStep = onWalk(({ draft, dispatch }) => {
+  if (!draft.receipt && draft.ticks.length === 0) dispatch(doubtLastStep());
+  dispatch(walkdown.leaving("list"));
 });
 
 export const denyOff = onWalk(({ draft, dispatch }) =>
@@ -62,6 +70,7 @@ export const denyOff = onWalk(({ draft, dispatch }) =>
 );
 
 export const confirmBackOn = onWalk(({ off, dispatch }) => {
+  dispatch(walkdown.assumed([]));
   dispatch(walkdown.switchedBackOn());
   dispatch(breakersOff.backOn(off));
 });
@@ -128,9 +137,11 @@ export const addTicked = onWalk(async ({ house, draft, dispatch, db }, { name, r
   return fixtureId;
 });
 
-export const undoSave = onWalk(async ({ draft: { receipt }, dispatch, getState, db }) => {
+export const undoSave = onWalk(async ({ draft: { receipt, find }, dispatch, getState, db }) => {
   await undoObservations(db, receipt);
-  if (selectDraft(getState())?.receipt === receipt) dispatch(walkdown.undone());
+  if (selectDraft(getState())?.receipt !== receipt) return;
+  if (find) dispatch(doubtLastStep());
+  dispatch(walkdown.undone());
 });
 
 /** `answer` is "keep", "move" or "both". */

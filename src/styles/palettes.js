@@ -51,15 +51,25 @@ export const TONES = ["brand", "good", "warn", "bad"];
 
 const STATUS_TONES = { observed: "good", unverified: "warn", conflict: "bad" };
 
-// What a faultless walkdown leaves behind must not look like a failure.
-const CALM_REASONS = ["shared_room", "still_on", "nothing_lost"];
+// What a faultless walkdown leaves behind must not look like a failure, nor an old test like a success.
+const REASON_TONES = {
+  shared_room: "brand",
+  still_on: "brand",
+  nothing_lost: "brand",
+  old_test: "warn",
+};
+
+const ICONS = {
+  shared_room: "layers",
+  old_test: "clock",
+  observed: "check",
+  conflict: "alert-triangle",
+};
 
 /** Takes a circuit or a path. */
-export const statusTone = ({ status, reason }) =>
-  CALM_REASONS.includes(reason) ? "brand" : STATUS_TONES[status];
+export const statusTone = ({ status, reason }) => REASON_TONES[reason] ?? STATUS_TONES[status];
 
-export const statusIcon = ({ status, reason }) =>
-  reason === "shared_room" ? "layers" : { observed: "check", conflict: "alert-triangle" }[status];
+export const statusIcon = ({ status, reason }) => ICONS[reason] ?? ICONS[status];
 
 /** A count of conflicts is red only where results disagree. */
 export const tallyStatus = ({ conflicts, sharedRooms }) => ({

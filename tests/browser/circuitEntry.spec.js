@@ -82,7 +82,7 @@ test("a label proposes two poles, a slot can be skipped, and finishing adds noth
 test("a quad goes in from top to bottom", async ({ app }) => {
   await openPanelWith(app, {});
   await app.press(await app.scrollTo(app.button("Slot 15, empty")));
-  await app.choose("Part of slot", "A (upper half)");
+  await app.choose("Part of slot", "A (upper)");
   await app.tap("Save and add next");
   await takes(app, "15B on L2");
   await app.choose("Poles", "2 poles");
@@ -99,7 +99,7 @@ test("a missed tandem on a full panel names the breaker in the way, and halves i
   });
   await app.tap("Add circuit");
   await app.field("Start slot").fill("3");
-  await app.choose("Part of slot", "B (lower half)");
+  await app.choose("Part of slot", "B (lower)");
   await expect(app.text("Slot 3B overlaps slot 3 (Room 3)")).toBeVisible();
   await app.tap("Save and make 3 into 3A");
   await expect(app.breaker("3A")).toHaveAccessibleName(/Room 3/);

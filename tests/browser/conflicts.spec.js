@@ -39,7 +39,7 @@ test("results that disagree stand side by side, and a retest does not end the co
   await app.tap("I’m ready");
   await app.tap("I switched 7 off");
   await expect(app.named("checkbox", /^Toaster/)).toBeChecked();
-  await app.tap("Continue with 1");
+  await app.tap("Continue (1)");
   await app.pick("Lost power");
   await app.tap("Done");
   await expect(app.text("Both observations are kept").first()).toBeVisible();

@@ -132,7 +132,7 @@ test("a double tap ticks once, and on Undo chooses no result", async ({ app }) =
   await app.launchWith(smallHome());
   await switchNineOff(app);
   await doubleTap(app, app.named("checkbox", /^Toaster/));
-  await app.tap("Continue with 1");
+  await app.tap("Continue (1)");
   await app.pick("Lost power");
   await app.tap("Next breaker: 11");
   await doubleTap(app, app.button("Undo"));
@@ -172,5 +172,5 @@ test("quick taps on different rows all count", async ({ app }) => {
   await switchNineOff(app);
   const names = ["Toaster", "Lamp", "Kettle", "Counter outlet", "Ceiling light"];
   await tapQuickly(app, ...names.map((name) => app.named("radio", `Lost power: ${name}`)));
-  await expect(app.button("Continue with 5")).toBeVisible();
+  await expect(app.button("Continue (5)")).toBeVisible();
 });

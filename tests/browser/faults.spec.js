@@ -131,7 +131,7 @@ test.describe("a failed write", () => {
     await app.tap("I’m ready");
     await app.tap("I switched 9 off");
     await app.tick(/^Toaster/);
-    await app.tap("Continue with 1");
+    await app.tap("Continue (1)");
     await app.pick("Lost power");
     await app.field("Note (optional)").fill("Flickered");
     await app.tap("Save and next");

@@ -128,3 +128,15 @@ test("one at a time is on offer, and a breaker that was already off is left out"
   await expect(app.part("round-instruction")).toHaveText("Switch 11 off");
   await expect(app.text("28 breakers left")).toBeVisible();
 });
+
+test("Back from a search’s last page asks before it takes the saved answer back", async ({
+  app,
+}) => {
+  await startOnNewFixture(app, "Wall light", "Loft");
+  await searchTruthfully(app, ["Main 9"]);
+  await expect(app.button("Undo")).toBeInViewport({ ratio: 1 });
+  await app.tap("Back");
+  await app.tapInDialog("Take it back");
+  await expect(app.named("heading", /^Round/)).toBeVisible();
+  expect((await storedRecords(app)).observations.size).toBe(0);
+});

@@ -22,7 +22,7 @@ async function recordStillOn(app) {
   await app.tap("I’m ready");
   await app.tap("I switched 9 off");
   await app.tick(/^Toaster/);
-  await app.tap("Continue with 1");
+  await app.tap("Continue (1)");
   await app.pick("Still on");
   await app.tap("Done");
   await app.tap("It is back on");
@@ -119,7 +119,7 @@ test("a new user maps a circuit, and finds it all after a restart", async ({ app
   await app.tap("I switched 1 off");
   await app.tap("Add Kitchen");
   await app.tap("Add Counter outlet");
-  await app.tap("Continue with 1");
+  await app.tap("Continue (1)");
   await app.pick("Lost power");
   await app.tap("Done");
   await app.tap("It is back on");

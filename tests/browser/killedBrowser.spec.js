@@ -59,7 +59,7 @@ async function kitchenToWalk(db) {
 
 async function chooseLostPower(app, names) {
   for (const name of names) await app.tick(new RegExp(`^${name}`));
-  await app.tap("Continue with 2");
+  await app.tap("Continue (2)");
   await app.pick("Lost power");
 }
 

@@ -61,7 +61,7 @@ test("a 2-pole, a tandem, a quad and a sub-panel go in as they are", async ({ ap
   await expect(app.field("Start slot")).toHaveValue("5");
   await expect(app.picker("Amps")).toHaveValue("60");
 
-  await app.choose("Part of slot", "B (lower half)");
+  await app.choose("Part of slot", "B (lower)");
   await app.choose("Amps", "30 A");
   await expect(app.named("img", "Takes slot 5B on L1 and 7A on L2")).toBeVisible();
   await app.tap("Save and add next");
@@ -71,7 +71,7 @@ test("a 2-pole, a tandem, a quad and a sub-panel go in as they are", async ({ ap
   await app.tap("Done");
 
   await app.tap("Slot 2, empty");
-  await app.choose("Part of slot", "A (upper half)");
+  await app.choose("Part of slot", "A (upper)");
   await app.tap("Save and add next");
   await expect(app.named("img", "Takes slot 2B on L1")).toBeVisible();
   await app.pick("15 A");

@@ -48,7 +48,7 @@ test("step 2 lists linked, unknown, then other fixtures, and takes areas", async
   await app.tap("An area");
   await app.field("Area").fill(" Back porch ");
   await app.tapInDialog("Add");
-  await app.tap("Continue with 3");
+  await app.tap("Continue (3)");
 
   await expect(app.page.getByRole("radio", { checked: true })).toHaveCount(0);
   await app.tap("Save and next");
@@ -119,7 +119,7 @@ test("the summary says what was learned and what is left, and offers a label", a
   await app.tap("I switched 13 off");
   await app.tap("Add Laundry");
   await app.tap("Add Washer");
-  await app.tap("Continue with 1");
+  await app.tap("Continue (1)");
   await app.pick("Lost power");
   await app.tap("Save and next");
   await app.button("Undo").waitFor();
@@ -163,7 +163,7 @@ test("the whole walkdown works by keyboard, each page starting at its title", as
   await reach(app.button("I switched 9 off"));
   await expect(app.named("heading", "What did you check?")).toBeFocused();
   await reach(app.named("checkbox", /^Toaster/), "Space");
-  await reach(app.button("Continue with 1"));
+  await reach(app.button("Continue (1)"));
   await expect(app.named("heading", "What did you see?")).toBeFocused();
   await reach(app.named("radio", "Lost power"), "Space");
   await reach(app.button("Done"));

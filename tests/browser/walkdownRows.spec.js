@@ -28,10 +28,10 @@ test.describe(() => {
     await app.pick("Lost power: Counter outlet");
     await app.tick(/^Kettle/);
     await app.tap("Add Ceiling light");
-    await app.button("Continue with 4").waitFor();
+    await app.button("Continue (4)").waitFor();
     expect((await placesOfRows(app)).slice(0, 9)).toEqual(before);
 
-    await app.tap("Continue with 4");
+    await app.tap("Continue (4)");
     await expect(app.part("subject")).toHaveText([
       /^Kettle/,
       /^Ceiling light/,
@@ -81,7 +81,7 @@ test.describe(() => {
     await app.tapInDialog("Add");
     await expect(app.dialog.getByRole("button")).toHaveText(["Add Kettle 2", "Tick that one"]);
     await app.tapInDialog("Tick that one");
-    await app.tap("Continue with 1");
+    await app.tap("Continue (1)");
     await app.pick("Lost power");
     await app.tap("Save and next");
     await expect(app.button("Keep on 11")).toBeVisible();
@@ -137,13 +137,15 @@ test("a label that the evidence does not fit is offered a better one, then and i
   await app.tap("Add Living room");
   await app.pick("Lost power: Outlet");
   await app.pick("Still on: Ceiling light");
-  await app.tap("Continue with 2");
+  await app.tap("Continue (2)");
   await app.tap("Next breaker: 9");
   await expect(app.button("Label 13 “Living room outlets”")).toBeInViewport();
   await app.tap("Skip");
   await app.tap("Skip");
   await app.tap("It is back on");
-  await expect(app.named("checkbox", /^13 · Living room outlets/)).toContainText("Now “Dining”");
+  await expect(app.named("checkbox", /^13 · Living room outlets/)).toContainText(
+    "In place of “Dining”",
+  );
   await app.tap("Accept 1 label");
   await expect(app.named("heading", "Better labels")).toHaveCount(0);
   expect((await stored(app, "circuits")).at(-1)).toMatchObject({

@@ -72,7 +72,7 @@ test.describe(() => {
 
     await resume();
     await expect(app.page.getByRole("checkbox", { checked: true })).toHaveText([/Lamp/]);
-    await app.tap("Continue with 1");
+    await app.tap("Continue (1)");
     await app.pick("Not sure");
     await app.field("Note (optional)").fill("Bulb may be out");
 

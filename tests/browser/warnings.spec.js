@@ -144,7 +144,7 @@ test("what the briefing declares is warned of, and moves into the room where it 
   await app.tap("Go ahead");
   await app.tap("I switched 9 off");
   await app.tap("Add Medical equipment");
-  await app.tap("Continue with 1");
+  await app.tap("Continue (1)");
   await app.pick("Lost power");
   await app.tap("Next breaker: 11");
   await expect(app.text("Medical equipment (Kitchen) may be without power.")).toBeVisible();

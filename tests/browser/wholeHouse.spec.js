@@ -36,7 +36,7 @@ async function walkEveryBreaker(app, user, circuits, visit) {
     if (isWarned) await user.tap("Go ahead");
     await user.tap(switched);
     await visit(breakerKey(circuit));
-    await user.tap(/^Continue with/);
+    await user.tap(/^Continue \(/);
     await app.button("Save and next").waitFor();
     await user.tap(/^(Next breaker|Finish)/);
   }

@@ -102,6 +102,12 @@ const MOVES = {
   pace: ({ walker }, draw) => walker.press(walkdown.paceChosen(draw % 2 === 0)),
   halfDoneThenKilled: (search, draw) => (doAsTold(search, 0.5), reopen(search, draw)),
   halfDoneThenBack: (search) => (doAsTold(search, 0.5), search.walker.back()),
+  async slipThenBack({ walker, user }, draw) {
+    await walker.answer(pick([LOST, STILL, UNSURE], draw));
+    if (walker.stage() === "relink") await walker.back();
+    user.agreedNow.clear();
+    await (walker.draft().receipt ? walker.undo() : walker.back());
+  },
   alreadyOff({ walker, user }, draw) {
     const found = pick(
       changesFor(walker.walk()).switchOff.filter(({ id }) => !user.off.has(id)),
@@ -126,6 +132,7 @@ const MOVES_AT = {
     "pace",
     "halfDoneThenKilled",
     "halfDoneThenBack",
+    "slipThenBack",
     "alreadyOff",
     "stop",
   ],

@@ -7,6 +7,7 @@ import {
   withoutWattsText,
 } from "../../src/rules/load/loadText.js";
 import { defaultVoltage, voltageNotes } from "../../src/rules/panel/voltage.js";
+import { recordEmptyTest } from "../../src/services/observations.js";
 import { openTestDatabase, openTestHome } from "../support/records.js";
 import { seedSampleHouse } from "../support/sampleHouse.js";
 import { isAccepted, refusalOf } from "./support/helpers.js";
@@ -194,4 +195,43 @@ test("the sample house gives its known figures", async () => {
   expect(legLoad(panels[0], "L1")).toMatchObject({ percent: 104.6, high: false });
   expect(loadText(panels[1].feeder.load)).toBe("at least 9328 W · 42.2 A");
   expect(panels[1].feeder.load.percent).toBe(70.3);
+});
+
+describe("what a total cannot vouch for", () => {
+  async function subPanel(feederFields, panelFields) {
+    const feederCircuitId = await home.circuit(home.panelId, 2, { poles: 2, ...feederFields });
+    const panelId = await home.panel({ name: "Shed", feederCircuitId, ...panelFields });
+    return {
+      panelId,
+      feeder: () => home.house().circuitById.get(feederCircuitId),
+      panel: () => home.house().panelById.get(panelId),
+    };
+  }
+
+  test("a circuit with nothing linked makes its feeder read “at least”, unless it cut nothing", async () => {
+    const { panelId, feeder } = await subPanel({ amps: 30 });
+    await loaded(1, [1200], {}, panelId);
+    const bare = await home.circuit(panelId, 3);
+    expect(loadText(feeder().load)).toBe("at least 1200 W · 10.0 A");
+    expect(withoutWattsText(feeder().load)).toBe("1 circuit with nothing linked");
+    await recordEmptyTest(home.db, bare);
+    expect(loadText(feeder().load)).toBe("1200 W · 10.0 A");
+  });
+
+  test("behind a feeder of unknown amps, the main can only show a load to be High", async () => {
+    const { panelId, panel } = await subPanel({ amps: null }, { mainAmps: 100 });
+    await loaded(1, [7560], {}, panelId);
+    expect(legLoad(panel(), "L1")).toMatchObject({ percent: null, high: false });
+    await loaded(2, [2400], {}, panelId);
+    expect(legLoad(panel(), "L1")).toMatchObject({ percent: 83, high: true });
+  });
+
+  test("a multi-wire circuit’s worst case reaches its feeder, and shows without amps", async () => {
+    const { panelId, feeder } = await subPanel({ amps: 30 });
+    await loaded(1, [120], {}, panelId);
+    const pair = await loaded(2, [3600], { poles: 2, amps: null, multiWire: true }, panelId);
+    expect(oneLegText(pair.load)).toBe("up to 30.0 A on one leg");
+    expect(feeder().load.percent).toBe(53.3);
+    expect(oneLegText(feeder().load)).toBe("up to 103.3% on one leg, High");
+  });
 });

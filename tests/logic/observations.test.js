@@ -1,8 +1,13 @@
 import { filedRoomText, subjectText, testedAsText } from "../../src/rules/evidence/historyText.js";
-import { deleteFixture } from "../../src/services/fixtures.js";
+import { traceOutage } from "../../src/rules/evidence/outage.js";
+import { isUnresolved, testedFixtures } from "../../src/rules/evidence/progress.js";
+import { statusLabel } from "../../src/rules/evidence/statusText.js";
+import { circuitPathsText } from "../../src/rules/map/paths.js";
+import { deleteFixture, describeFixture, markFedByBoth } from "../../src/services/fixtures.js";
 import { recordObservations, undoObservations } from "../../src/services/observations.js";
 import { deleteRoom } from "../../src/services/rooms.js";
-import { startProperty } from "../support/records.js";
+import { statusTone } from "../../src/styles/palettes.js";
+import { openTestHome, startProperty } from "../support/records.js";
 import { editCircuit, editFixture, editRoom } from "./support/edits.js";
 import { LOST, refusalOf, STILL, tickTheClock, UNSURE } from "./support/helpers.js";
 import { addSubPanel, openKitchen } from "./support/kitchen.js";
@@ -132,4 +137,42 @@ describe("linking from the walkdown", () => {
     expect(db.records.observations.size).toBe(0);
     expect(linkOf(toaster)).toBe(nine);
   });
+});
+
+test("a circuit whose losses are all old reads so, and counts no fixture as tested", async () => {
+  const home = await openTestHome();
+  const circuitId = await home.circuit(home.panelId, 1);
+  await home.observe(circuitId, await home.fixture("Heater", "Den", { circuitId }), "lost_power");
+  await editCircuit(home.db, circuitId, { startSlot: 16 });
+  const circuit = home.house().circuitById.get(circuitId);
+  expect([statusLabel(circuit), statusTone(circuit)]).toEqual(["Observed · old test", "warn"]);
+  expect(circuitPathsText(circuit)).toMatch(/Den: observed \(old test\)$/);
+  expect([isUnresolved(circuit), testedFixtures(circuit)]).toEqual([true, []]);
+});
+
+test("a split outlet is a fixture of both its breakers", async () => {
+  const home = await openTestHome();
+  const outlet = await home.fixture("Outlet", "Den");
+  for (const slot of [1, 3])
+    await home.observe(await home.circuit(home.panelId, slot), outlet, "lost_power", {
+      link: true,
+    });
+  await markFedByBoth(home.db, outlet);
+  const house = home.house();
+  for (const circuit of house.circuits) {
+    expect(testedFixtures(circuit)).toMatchObject([{ id: outlet }]);
+    expect(traceOutage(house, [circuit])).toMatchObject({
+      ordinary: [{ id: outlet }],
+      alsoPossible: [],
+    });
+  }
+});
+
+test("a fixture is not renamed to a neighbour’s name from its row", async () => {
+  const home = await openTestHome();
+  await home.fixture("Fridge", "Kitchen");
+  const outlet = await home.fixture("Outlet", "Kitchen");
+  expect((await refusalOf(describeFixture(home.db, outlet, { name: "fridge" }))).name).toMatch(
+    /already a fixture named Fridge/,
+  );
 });

@@ -173,3 +173,10 @@ describe("swapping in a full panel", () => {
     expect(home.layout()).toEqual(before);
   });
 });
+
+test("a 1-pole breaker swaps with the 2-pole one beside it, from either side", async () => {
+  const home = await openTestHome();
+  await home.circuit(home.panelId, 1, { poles: 2 });
+  await editCircuit(home.db, await home.circuit(home.panelId, 5), { startSlot: 1 }, { swap: true });
+  expect(home.house().circuits.map(({ slotName }) => slotName)).toEqual(["1", "3/5"]);
+});

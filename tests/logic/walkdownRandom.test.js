@@ -69,6 +69,8 @@ async function startWalk() {
     off: new Map(),
     asked: new Map(),
     foundOff: new Set(),
+    // Those that the last “I switched it off” only implied to be back on.
+    implied: [],
     warnedHere: [],
     warnedEver: [],
   };
@@ -105,6 +107,15 @@ async function pressButton({ walker, user }, rolls) {
       for (const entry of handles) if (isMeant(entry)) handles.delete(entry[0]);
     }
   };
+  if (button === "switchedOff") {
+    user.implied = [...user.off, ...user.asked].filter(
+      ([name, where]) => where === propertyId && name !== nameOf(circuit),
+    );
+  }
+  const { receipt, ticks } = walker.draft();
+  if (button === "back" && stage === "fixture" && !receipt && ticks.length === 0) {
+    for (const [name, where] of user.implied.splice(0)) user.asked.set(name, where);
+  }
   if (["switchedOff", "backOn"].includes(button)) forget(([, where]) => where === propertyId);
   if (["alreadyOff", "notSwitched"].includes(button)) forget(([name]) => name === nameOf(circuit));
   if (button === "alreadyOff") user.foundOff.add(nameOf(circuit));

@@ -90,7 +90,7 @@ test("reminders are kept for several properties, and outlive theirs", async () =
   ]);
   await walker.done();
   await walker.backOn();
-  expect(walker.reminder()).toBe("Breaker 7 may still be off.");
+  expect(walker.reminder()).toBe("Breaker 7 (Main) may still be off.");
 });
 
 test.each([

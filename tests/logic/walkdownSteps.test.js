@@ -144,7 +144,7 @@ describe("the next breaker", () => {
     await walker.skip();
     expect(walker.instruction()).toBe("Switch 7 off");
     await walker.skip();
-    expect(walker.instruction()).toBe("Check 9 and 7");
+    expect(walker.instruction()).toBe("Check 7 and 9");
     await walker.backOn();
     expect(walker.stage()).toBe("closed");
   });

@@ -129,3 +129,11 @@ test("a fixture that became important meanwhile is warned of on resuming", async
   await walker.notSwitched();
   expect(warnedOf()).toEqual(["Lamp"]);
 });
+
+test("the reminder of a search names the important fixture that is being sought", async () => {
+  await walker.open({ findId: await addOxygen() });
+  await walker.hasPower();
+  await walker.agree();
+  await walker.restart();
+  expect(importantNamesOn(home.house(), walker.reminded())).toEqual(["Oxygen (Den)"]);
+});

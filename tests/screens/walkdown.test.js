@@ -16,7 +16,7 @@ async function switchNineOff(device) {
 
 async function record(result, button) {
   await tap(/Toaster/, "checkbox");
-  await tap("Continue with 1");
+  await tap("Continue (1)");
   await tap(result, "radio");
   await tap(button);
 }
@@ -52,7 +52,7 @@ test("the second tap of a double tap is ignored, by the touches’ own place and
   await touch(/Toaster/, 300, 5000);
   await touch(/Toaster/, 305, 5140);
   await touch(/Lamp/, 364, 5200);
-  expect(await find("button", "Continue with 2")).toBeOnTheScreen();
+  expect(await find("button", "Continue (2)")).toBeOnTheScreen();
 });
 
 test("a killed app says which breaker may be off, and resumes with the same ticks", async () => {
@@ -68,7 +68,7 @@ test("the system's back button goes back a step, then reminds before it leaves",
   const listen = jest.spyOn(BackHandler, "addEventListener");
   await switchNineOff();
   await tap(/Toaster/, "checkbox");
-  await tap("Continue with 1");
+  await tap("Continue (1)");
   const pressBack = async () => {
     await act(async () =>
       listen.mock.calls.findLast(([event]) => event === "hardwareBackPress")[1](),

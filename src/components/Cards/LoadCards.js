@@ -37,8 +37,10 @@ function Notes({ lines }) {
 }
 
 /** A circuit's share of its rating, where both are known. */
-export function LoadMeter({ load: { percent, high } }) {
-  return percent === null ? null : <Meter fraction={percent / 100} high={high} />;
+export function LoadMeter({ load: { percent, oneLegPercent, high } }) {
+  return percent === null ? null : (
+    <Meter fraction={(oneLegPercent ?? percent) / 100} high={high} />
+  );
 }
 
 export function CircuitLoadCard({ circuit }) {
@@ -51,13 +53,18 @@ export function CircuitLoadCard({ circuit }) {
       title="Load"
       corner={
         load.percent !== null && (
-          <Figure text={atLeast(load, percentText(load.percent))} high={load.high} />
+          <Figure text={atLeast(load, percentText(load.percent))} high={load.high && !oneLeg} />
         )
       }
     >
       <LoadMeter load={load} />
       <BodyText>{dotted(loadText(load, units), withoutWattsText(load))}</BodyText>
-      {oneLeg && <BodyText>{`Feeds 120 V loads: ${oneLeg}`}</BodyText>}
+      {oneLeg && (
+        <BodyText
+          kind={load.high ? "strong" : "body"}
+          tone={load.high ? "bad" : "ink"}
+        >{`${circuit.multiWire ? "Feeds 120 V loads" : "With its multi-wire circuits"}: ${oneLeg}`}</BodyText>
+      )}
       <Notes lines={[...loadNotes(circuit, units), PLANNING_DISCLAIMER]} />
     </Card>
   );

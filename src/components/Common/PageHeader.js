@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { moveFocusTo } from "../../device/screenReader";
 import { useTextScale } from "../../device/textSize";
+import { keepUnitsOnLine } from "../../rules/text/text.js";
 import { LARGE_TEXT } from "../../styles/views.js";
 import { SquareButton } from "./Buttons.js";
 import { BodyText, QuietText } from "./Texts.js";
@@ -11,8 +12,6 @@ import { useDialogs } from "./useDialogs.js";
 import { useIsNarrow } from "./useIsNarrow.js";
 
 const LONG_TITLE = 30;
-
-const keepUnitsOnLine = (text) => text.replace(/(\d) ([AV]\b)/g, "$1\u00A0$2");
 
 export function PageHeader({ title, subtitle, onBack, menu }) {
   const { sheet } = useAppearance();

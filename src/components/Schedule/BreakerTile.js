@@ -8,7 +8,7 @@ import { roomsFed } from "../../rules/evidence/places.js";
 import { notOnText, statusLabel } from "../../rules/evidence/statusText.js";
 import { ratingText } from "../../rules/panel/circuitText.js";
 import { seatName } from "../../rules/panel/slots.js";
-import { dotted, listOf, nameKey } from "../../rules/text/text.js";
+import { dotted, keepUnitsOnLine, listOf, nameKey } from "../../rules/text/text.js";
 import { ImportantPill, LookPill, StatusPill } from "../Common/Pills.js";
 import { Tappable } from "../Common/Tappable.js";
 import { BodyText, QuietText } from "../Common/Texts.js";
@@ -59,7 +59,7 @@ const TileBody = memo(function TileBody({ tile, reach, legs, onMeasure }) {
           {circuit?.slotName ?? seatName(seat)}
         </BodyText>
         <BodyText kind="fine" tone="quiet">
-          {dotted(legs, circuit ? ratingText(circuit) : "Empty")}
+          {dotted(legs, circuit ? keepUnitsOnLine(ratingText(circuit)) : "Empty")}
         </BodyText>
       </View>
       {circuit && (

@@ -6,10 +6,10 @@ import { useHouse } from "../../context/HouseContext.js";
 import { useIsCramped } from "../../context/PaneContext.js";
 import { progressText } from "../../rules/evidence/statusText.js";
 import { whereText } from "../../rules/panel/circuitText.js";
-import { fixtureAndRoom } from "../../rules/rooms/fixtures.js";
 import { dotted } from "../../rules/text/text.js";
+import { breakerOf, isReminder } from "../../rules/walkdown/breakersOff.js";
 import { unsureText, withoutPowerText } from "../../rules/walkdown/walkdownText.js";
-import { warningsFor } from "../../rules/walkdown/warnings.js";
+import { importantNamesOn } from "../../rules/walkdown/warnings.js";
 import { selectBreakersOff } from "../../store/breakersOffSlice.js";
 import { selectDraft } from "../../store/walkdownSlice.js";
 import { Icon } from "../Common/Icon.js";
@@ -25,7 +25,9 @@ function OffBar({ circuit }) {
   const house = useHouse();
   const others = useSelector(selectBreakersOff).filter(({ propertyId }) => propertyId === house.id);
   const important = [
-    withoutPowerText(warningsFor(house, circuit).cut.map(fixtureAndRoom)),
+    withoutPowerText(
+      importantNamesOn(house, [breakerOf(house, circuit), ...others.filter(isReminder)]),
+    ),
     unsureText(others),
   ]
     .filter(Boolean)

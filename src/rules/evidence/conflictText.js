@@ -67,6 +67,8 @@ export function lookText(house, look) {
     case "joined_room":
       return `${look.lost.subjectName} lost power and ${look.stayed.subjectName} stayed on. They were recorded apart, but are now both in ${look.room.name}.`;
     default:
+      if (look.testedAs.length === 0)
+        return `Every loss of power on ${breakers(look.circuits)} was seen before a change to its panel’s layout or to what it feeds.`;
       return `Every loss of power here was tested as slot ${listOf(look.testedAs)}, and this is now ${breakers(look.circuits)}.`;
   }
 }

@@ -79,7 +79,8 @@ function joinedRoomLooks(circuit, house) {
 function otherSlotLooks(circuit) {
   const losses = circuit.observations.filter(lostPower);
   if (losses.length === 0 || !losses.every((loss) => isOld(loss, circuit))) return [];
-  const testedAs = unique(losses.map((loss) => formerSlot(loss, circuit)));
+  const moved = losses.filter((loss) => isOld({ ...loss, revision: circuit.revision }, circuit));
+  const testedAs = unique(moved.map((loss) => formerSlot(loss, circuit)));
   return [{ key: `slot:${circuit.id}`, kind: "other_slot", circuits: [circuit], testedAs }];
 }
 

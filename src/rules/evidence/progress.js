@@ -32,10 +32,11 @@ export const cutNothing = (circuit) =>
 
 const disagrees = ({ conflicts }) => conflicts.some(({ reason }) => reason === "disagree");
 
-/** What sets a status's tone: disagree, shared_room, nothing_lost, still_on where that is all, or null. */
+/** What sets a status's tone: disagree, shared_room, old_test, nothing_lost, still_on where that is all, or null. */
 export function statusReason(circuit) {
   const { status, paths, looks } = circuit;
   if (status === "conflict") return disagrees(circuit) ? "disagree" : "shared_room";
+  if (status === "observed" && paths.some(({ reason }) => reason === "old_test")) return "old_test";
   if (cutNothing(circuit) && circuit.fixtures.length === 0) return "nothing_lost";
   const onlyStayedOn =
     status === "unverified" &&
@@ -57,8 +58,8 @@ export const hasNothingLeft = (circuit) =>
   !disagrees(circuit) &&
   circuit.looks.length === 0;
 
-export const isUnresolved = ({ status, fixtures }) =>
-  status !== "observed" || fixtures.length === 0;
+export const isUnresolved = ({ status, reason, fixtures }) =>
+  status !== "observed" || reason === "old_test" || fixtures.length === 0;
 
 /** Those with something left to do: disagreements first, and those that only stayed on last. */
 export const leftToDo = (circuits) =>

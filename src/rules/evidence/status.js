@@ -2,7 +2,7 @@ import { groupBy, sortBy, unique } from "../collections.js";
 import { NO_ROOM } from "../rooms/fixtures.js";
 import { nameKey } from "../text/text.js";
 import { findConflicts } from "./conflicts.js";
-import { findingOf, placeKey } from "./observations.js";
+import { findingOf, isOld, lostPower, placeKey } from "./observations.js";
 import { byCurrentPlace, isRoom, placeNameIn, placeOfFixture } from "./places.js";
 
 export const WORST_FIRST = ["conflict", "unverified", "observed"];
@@ -10,10 +10,13 @@ export const WORST_FIRST = ["conflict", "unverified", "observed"];
 const worstStatus = (statuses) =>
   WORST_FIRST.find((status) => statuses.includes(status)) ?? "unverified";
 
-function pathStatus(observations, conflictReason, hasTestedFixture) {
+function pathStatus(circuit, observations, conflictReason, hasTestedFixture) {
   if (conflictReason) return { status: "conflict", reason: conflictReason };
   const finding = findingOf(observations);
-  if (finding === "lost_power") return { status: "observed", reason: null };
+  if (finding === "lost_power") {
+    const isCurrent = observations.some((one) => lostPower(one) && !isOld(one, circuit));
+    return { status: "observed", reason: isCurrent ? null : "old_test" };
+  }
   const isTestedElsewhere = finding === "never_tested" && hasTestedFixture;
   return { status: "unverified", reason: isTestedElsewhere ? "moved_in" : finding };
 }
@@ -25,6 +28,7 @@ const WORST_REASON_FIRST = [
   "not_sure",
   "moved_in",
   "still_on",
+  "old_test",
   null,
 ];
 
@@ -40,7 +44,8 @@ function joinRoomless(paths) {
  * The one derivation of a circuit's paths, status and conflicts, from its linked fixtures and
  * these observations. A path is `{ key, name, status, reason }`.
  */
-export function circuitEvidence(house, { fixtures }, observations) {
+export function circuitEvidence(house, circuit, observations) {
+  const { fixtures } = circuit;
   const conflicts = findConflicts(observations);
   const byPlace = byCurrentPlace(house, observations, conflicts);
 
@@ -64,7 +69,7 @@ export function circuitEvidence(house, { fixtures }, observations) {
     return {
       key,
       name,
-      ...pathStatus(here, reasonByPlace.get(key), linked.get(key)?.some(isTestedHere)),
+      ...pathStatus(circuit, here, reasonByPlace.get(key), linked.get(key)?.some(isTestedHere)),
     };
   });
 

@@ -27,6 +27,7 @@ export const NOTHING_LOST = "Nothing lost power";
 const FINDING_WORDS = {
   disagree: "results disagree",
   shared_room: "shared room",
+  old_test: "old test",
   lost_power: "lost power",
   still_on: "stayed on",
   not_sure: "not sure",
@@ -34,15 +35,18 @@ const FINDING_WORDS = {
   moved_in: "tested while it was in another room",
 };
 
-/** Why a path is unverified or in conflict; null when it is observed. */
+/** Why a path is unverified or in conflict, or observed only by an old test; otherwise null. */
 export const pathReasonText = ({ reason }) =>
   reason === "still_on"
     ? "stayed on, so it may not be on this breaker"
     : (FINDING_WORDS[reason] ?? null);
 
+/** The reason that always goes with a status, if it has one. */
+export const statusQualifier = ({ reason }) =>
+  ["shared_room", "old_test"].includes(reason) && FINDING_WORDS[reason];
+
 /** "Conflict · shared room", for a circuit or a path. */
-export const statusLabel = ({ status, reason }) =>
-  dotted(STATUS_NAMES[status], reason === "shared_room" && FINDING_WORDS[reason]);
+export const statusLabel = (of) => dotted(STATUS_NAMES[of.status], statusQualifier(of));
 
 /** "4 conflicts, 3 of them shared rooms" */
 export function conflictCountText({ conflicts, sharedRooms }) {

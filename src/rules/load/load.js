@@ -1,4 +1,5 @@
 import { sortBy, sumOf } from "../collections.js";
+import { cutNothing } from "../evidence/progress.js";
 import { legOf } from "../panel/numbering.js";
 
 const HIGH_PERCENT = 80;
@@ -11,32 +12,60 @@ const percentOf = (current, rating) => (rating ? toTenth((current / rating) * 10
 
 const isHigh = (percent) => percent !== null && percent >= HIGH_PERCENT;
 
-// A draw is watts, counts of fixtures, and the unrounded current on each leg. A circuit's draw has
-// its first slot as L1, and so has that of a panel which it feeds.
-const NO_DRAW = { watts: 0, withWatts: 0, withoutWatts: 0, L1: 0, L2: 0 };
+// A draw is watts, counts of fixtures and of `bare` circuits with nothing recorded, the unrounded
+// current on each leg, and the most that multi-wire circuits could put there. A circuit's draw has its
+// first slot as L1, and so has that of a panel which it feeds.
+const NO_DRAW = {
+  watts: 0,
+  withWatts: 0,
+  withoutWatts: 0,
+  bare: 0,
+  multiWire: 0,
+  L1: 0,
+  L2: 0,
+  mostL1: 0,
+  mostL2: 0,
+};
 
 const addedUp = (draws) =>
   Object.fromEntries(Object.keys(NO_DRAW).map((key) => [key, sumOf(draws, (draw) => draw[key])]));
 
-function ownDraw({ fixtures, poles }, voltage) {
+function ownDraw({ fixtures, poles, voltage, multiWire }) {
   const watts = sumOf(fixtures, (fixture) => fixture.watts ?? 0);
   const withoutWatts = fixtures.filter((fixture) => fixture.watts === null).length;
-  const current = watts / voltage;
-  const withWatts = fixtures.length - withoutWatts;
-  return { watts, withWatts, withoutWatts, L1: current, L2: poles > 1 ? current : 0 };
+  const [L1, mostL1] = [watts / voltage, watts / (multiWire ? LEG_VOLTS : voltage)];
+  return {
+    ...NO_DRAW,
+    watts,
+    withWatts: fixtures.length - withoutWatts,
+    withoutWatts,
+    multiWire: Number(multiWire),
+    L1,
+    mostL1,
+    ...(poles > 1 && { L2: L1, mostL2: mostL1 }),
+  };
 }
 
 /** A circuit's own fixtures with `below(panel)` for each panel that it feeds. */
-const circuitDraw = (circuit, below, voltage = circuit.voltage) =>
-  addedUp([ownDraw(circuit, voltage), ...circuit.feeds.map(below)]);
+const circuitDraw = (circuit, below) => addedUp([ownDraw(circuit), ...circuit.feeds.map(below)]);
+
+const isBare = (circuit) =>
+  circuit.fixtures.length === 0 &&
+  !cutNothing(circuit) &&
+  circuit.feeds.every(({ circuits }) => circuits.length === 0);
 
 const panelDraw = (panel, circuits, below) =>
   addedUp(
     circuits.map((circuit) => {
       const draw = circuitDraw(circuit, below);
-      return legOf(panel, circuit.startSlot) === "L1"
-        ? draw
-        : { ...draw, L1: draw.L2, L2: draw.L1 };
+      const { L1, L2, mostL1, mostL2 } = draw;
+      const crossed = legOf(panel, circuit.startSlot) !== "L1" && {
+        L1: L2,
+        L2: L1,
+        mostL1: mostL2,
+        mostL2: mostL1,
+      };
+      return { ...draw, ...crossed, bare: draw.bare + Number(isBare(circuit)) };
     }),
   );
 
@@ -53,15 +82,16 @@ export const hasWatts = ({ withWatts }) => withWatts > 0;
  */
 export function circuitLoad(circuit) {
   const draw = circuitDraw(circuit, carriedBy);
-  const share = (some) => (hasWatts(draw) ? percentOf(busierLeg(some), circuit.amps) : null);
-  const percent = share(draw);
-  const oneLegPercent = circuit.multiWire
-    ? share(circuitDraw(circuit, carriedBy, LEG_VOLTS))
-    : null;
+  const share = (current) => (hasWatts(draw) ? percentOf(current, circuit.amps) : null);
+  const percent = share(busierLeg(draw));
+  const mostOnOneLeg =
+    draw.multiWire > 0 && hasWatts(draw) ? Math.max(draw.mostL1, draw.mostL2) : null;
+  const oneLegPercent = mostOnOneLeg === null ? null : share(mostOnOneLeg);
   return {
     ...draw,
     amps: toTenth(busierLeg(draw)),
     percent,
+    mostOnOneLeg,
     oneLegPercent,
     high: isHigh(oneLegPercent ?? percent),
   };
@@ -85,8 +115,12 @@ export function panelLoads(panel) {
   };
 }
 
-/** The lower of a panel's main and its feeder as `{ amps, name }`, or null if neither is known. */
-export function supplyLimit({ mainAmps, feeder }) {
+/**
+ * The lower of a panel's main and its feeder as `{ amps, name }`, or null if that is not known. Behind
+ * a feeder of unknown amps, the main can show a load to be High but not to be low.
+ */
+export function supplyLimit({ mainAmps, feeder, totals }) {
+  if (feeder?.amps === null && !isHigh(percentOf(busierLeg(totals), mainAmps))) return null;
   const limits = [
     { amps: feeder?.amps, name: "feeder" },
     { amps: mainAmps, name: "main" },

@@ -17,11 +17,14 @@ export const currentText = (current) => `${toTenth(current).toFixed(1)} A`;
 export const percentText = (percent) => `${percent.toFixed(1)}%`;
 
 /** Takes a circuit's load or a panel's totals. */
-export const atLeast = ({ withoutWatts }, figure) =>
-  withoutWatts > 0 ? `at least ${figure}` : figure;
+export const atLeast = ({ withoutWatts, bare }, figure) =>
+  withoutWatts + bare > 0 ? `at least ${figure}` : figure;
 
-export const withoutWattsText = ({ withoutWatts }) =>
-  withoutWatts > 0 ? `${countOf(withoutWatts, "fixture")} without watts` : null;
+export const withoutWattsText = ({ withoutWatts, bare }) =>
+  dotted(
+    withoutWatts > 0 && `${countOf(withoutWatts, "fixture")} without watts`,
+    bare > 0 && `${countOf(bare, "circuit")} with nothing linked`,
+  ) || null;
 
 export const NO_WATTS = "No watts recorded";
 
@@ -43,10 +46,11 @@ export const loadNotes = (circuit, units) =>
     ...voltageNotes(circuit),
   ].filter(Boolean);
 
-export const oneLegText = ({ oneLegPercent, high }) =>
-  oneLegPercent === null
-    ? null
-    : `up to ${percentText(oneLegPercent)} on one leg${high ? ", High" : ""}`;
+export function oneLegText({ mostOnOneLeg, oneLegPercent, high }) {
+  if (mostOnOneLeg === null) return null;
+  const most = oneLegPercent === null ? currentText(mostOnOneLeg) : percentText(oneLegPercent);
+  return `up to ${most} on one leg${high ? ", High" : ""}`;
+}
 
 /** What stands in for the totals when there are none. 3-pole circuits may have watts all the same. */
 export const noTotalsText = ({ carried }) => (hasWatts(carried) ? "No leg totals" : NO_WATTS);
@@ -59,14 +63,17 @@ export function totalsText(panel, units) {
 }
 
 export function totalsNotes(panel) {
-  const { carriesSubPanels, leftOut } = panel.totals;
+  const { carriesSubPanels, leftOut, multiWire } = panel.totals;
   const hasFigures = hasWatts(panel.totals);
   const limit = supplyLimit(panel);
   return [
     hasFigures &&
       !limit &&
       legsIn(panel).length > 1 &&
-      "No rating is recorded for this panel, so a full bar is only its busier leg.",
+      `${panel.feeder ? "Its feeder’s amps are unknown" : "No rating is recorded for this panel"}, so a full bar is only its busier leg.`,
+    hasFigures &&
+      multiWire > 0 &&
+      "Multi-wire circuits are counted as evenly split between the legs.",
     hasFigures &&
       limit &&
       !panel.feeder &&

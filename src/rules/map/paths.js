@@ -1,7 +1,7 @@
 import { groupBy, sortBy } from "../collections.js";
 import { isOld, lostPower, stayedOn } from "../evidence/observations.js";
 import { WORST_FIRST } from "../evidence/status.js";
-import { STATUS_NAMES } from "../evidence/statusText.js";
+import { STATUS_NAMES, statusQualifier } from "../evidence/statusText.js";
 import { ampsText, panelTitle } from "../panel/circuitText.js";
 import { withCircuitsBelow } from "../panel/feeders.js";
 import { listOf } from "../text/text.js";
@@ -36,8 +36,10 @@ export function linesOf(circuit) {
   return lines.length > 0 ? lines : [{ key: null, name: NOWHERE, status: circuit.status }];
 }
 
-const statusWord = ({ status, reason }) =>
-  `${STATUS_NAMES[status].toLowerCase()}${reason === "shared_room" ? " (shared room)" : ""}`;
+function statusWord(line) {
+  const qualifier = statusQualifier(line);
+  return `${STATUS_NAMES[line.status].toLowerCase()}${qualifier ? ` (${qualifier})` : ""}`;
+}
 
 /** "Slot 7, Kitchen counters, 20 A → Kitchen: observed; Dining: conflict" */
 export function circuitPathsText(circuit) {

@@ -69,7 +69,7 @@ function placeProblem(panel, circuit, circuits) {
   return {
     field: "startSlot",
     cause: `slot ${slotName(panel, circuit)} overlaps slot ${namedSlots(panel, blockers)}`,
-    advice: "Choose a free slot.",
+    advice: "Choose another slot, or make room for it.",
   };
 }
 

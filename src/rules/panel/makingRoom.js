@@ -1,3 +1,4 @@
+import { slotFurther } from "./numbering.js";
 import { circuitsInTheWay, HALVES, hasRoomFor, inSlotOrder, seatsOf } from "./slots.js";
 
 // Two ways to clear a circuit's place. Each returns the circuits that were in the way, as they
@@ -24,12 +25,18 @@ function resettle(panel, circuits, circuit, positionsFor) {
 export function planSwap(panel, circuits, moved) {
   const before = circuits.find(({ id }) => id === moved.id);
   if (!before) return null;
-  return resettle(panel, circuits, moved, ({ startHalf }) =>
-    seatsOf(panel, before).map(({ slot, half }) => ({
-      startSlot: slot,
-      startHalf: startHalf && (half ?? startHalf),
-    })),
-  );
+  const left = seatsOf(panel, before);
+  return resettle(panel, circuits, moved, (blocker) => {
+    const { startHalf, poles } = blocker;
+    const shifted = (rows) =>
+      left.map(({ slot, half }) => ({
+        startSlot: slotFurther(panel, slot, rows),
+        startHalf: startHalf && (half ?? startHalf),
+      }));
+    // A wider neighbour only moves along, and so ends on the place that is left.
+    const isOwn = ({ startSlot }) => seatsOf(panel, blocker).some(({ slot }) => slot === startSlot);
+    return [...(poles > 1 ? shifted(1 - poles).filter(isOwn) : []), ...shifted(0)];
+  });
 }
 
 /** Whole breakers become the halves beside `circuit`, for a tandem or quad that was missed. */

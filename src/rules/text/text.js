@@ -36,3 +36,5 @@ export function listOf(names, limit = Infinity, joiner = "and") {
 export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
 
 export const sentences = (...parts) => parts.filter(Boolean).join(" ");
+
+export const keepUnitsOnLine = (text) => text.replace(/(\d) ([AV]\b)/g, "$1\u00A0$2");

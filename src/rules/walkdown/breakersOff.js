@@ -25,9 +25,16 @@ const state = v.fallback(v.picklist(["off", "asked", "found"]), "asked");
 
 const importantNames = v.fallback(v.array(v.string()), () => []);
 
-const recordShape = v.array(v.object({ ...breakerShape.entries, state, importantNames }));
+// The important fixture whose breaker was being sought, which any breaker of a round may have cut.
+const soughtName = v.fallback(v.nullable(v.string()), null);
 
-export const readBreakersOff = (text) => readStoredJson(recordShape, text) ?? [];
+export const entriesShape = v.array(
+  v.object({ ...breakerShape.entries, state, importantNames, soughtName }),
+);
+
+export const readBreakersOff = (text) => readStoredJson(entriesShape, text) ?? [];
+
+export const asUnsure = (breakers) => breakers.map((breaker) => ({ ...breaker, state: "asked" }));
 
 export const breakerOf = (house, { id, slotName, panel }) => ({
   propertyId: house.id,

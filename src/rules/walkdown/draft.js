@@ -2,7 +2,7 @@ import * as v from "valibot";
 
 import { RESULTS } from "../evidence/observations.js";
 import { readStoredJson } from "../records/storedJson.js";
-import { breakerShape } from "./breakersOff.js";
+import { breakerShape, entriesShape } from "./breakersOff.js";
 
 export const NOTHING_ENTERED = { ticks: [], note: "", link: true };
 
@@ -84,6 +84,8 @@ const draftShape = v.object({
   exit: v.nullish(v.picklist(["list", "detail", "summary"]), null),
   // The last save, while it can be undone.
   receipt: v.fallback(v.nullable(receiptShape), null),
+  // For each step that can be taken back, the breakers that it took to be back on.
+  assumedOn: list(entriesShape),
   // What this walkdown has saved, by id, since a clock can be set back.
   savedIds: ids,
   passed: ids,

@@ -1,4 +1,4 @@
-import { unique } from "../collections.js";
+import { groupBy, sortBy, unique } from "../collections.js";
 import { isConfirmed } from "../evidence/answers.js";
 import { answerHeadline } from "../evidence/answerText.js";
 import { panelTitle, shortName, slotsByPanel } from "../panel/circuitText.js";
@@ -8,10 +8,17 @@ import { nextToTest } from "./plan.js";
 
 const fullName = ({ panelName, slotName }) => `${panelName} ${slotName}`;
 
+const inOrder = (breakers) =>
+  [...groupBy(breakers, ({ panelName }) => panelName).values()].flatMap((own) =>
+    sortBy(own, ({ slotName }) => parseInt(slotName, 10)),
+  );
+
 /** Slot names, in full unless the breakers in `among` are all on one panel. */
 export function handleNames(breakers, among) {
   const isPlain = among.every(({ panelName }) => panelName === among[0].panelName);
-  return listOf(breakers.map((breaker) => (isPlain ? breaker.slotName : fullName(breaker))));
+  return listOf(
+    inOrder(breakers).map((breaker) => (isPlain ? breaker.slotName : fullName(breaker))),
+  );
 }
 
 /** "Switch 9 back on, then 11 off". A breaker that may never have been switched is left to unsureText. */
@@ -38,7 +45,7 @@ export function unsureText(off) {
 /** `house` is null once the property is deleted. */
 export function maybeOffText(house, breakers) {
   const slots =
-    house?.panels.length === 1 ? handleNames(breakers, breakers) : slotsByPanel(breakers);
+    house?.panels.length === 1 ? handleNames(breakers, breakers) : slotsByPanel(inOrder(breakers));
   return `${breakers.length > 1 ? "Breakers" : "Breaker"} ${slots} may still be off.`;
 }
 

@@ -26,12 +26,16 @@ export const importantNamesOn = (house, breakers) =>
   unique(
     breakers.flatMap((breaker) => {
       const circuit = circuitAt(house, breaker);
-      return circuit ? warningsFor(house, circuit).cut.map(fixtureAndRoom) : breaker.importantNames;
+      const names = circuit
+        ? warningsFor(house, circuit).cut.map(fixtureAndRoom)
+        : breaker.importantNames;
+      return breaker.soughtName ? [breaker.soughtName, ...names] : names;
     }),
   );
 
 /** An entry for the record of breakers that may be off. */
-export function offEntry(house, circuit, state) {
+export function offEntry(house, circuit, state, sought) {
   const breaker = breakerOf(house, circuit);
-  return { ...breaker, state, importantNames: importantNamesOn(house, [breaker]) };
+  const soughtName = sought?.important ? fixtureAndRoom(sought) : null;
+  return { ...breaker, state, importantNames: importantNamesOn(house, [breaker]), soughtName };
 }

@@ -13,14 +13,14 @@ import { breakerName } from "../../rules/panel/circuitText.js";
 import { fixtureAndRoom } from "../../rules/rooms/fixtures.js";
 import { listOf } from "../../rules/text/text.js";
 import { circuitAt } from "../../rules/walkdown/breakersOff.js";
-import { handleNames } from "../../rules/walkdown/walkdownText.js";
+import { backOnText, handleNames } from "../../rules/walkdown/walkdownText.js";
 import { warningsFor } from "../../rules/walkdown/warnings.js";
 import { agreeToRound, forgetFoundOff, skipRound } from "../../store/findThunks.js";
 import { walkdown } from "../../store/walkdownSlice.js";
 import { useFindPage } from "./useFindPage.js";
 
 export function FindStartPrompt({ walk, menu }) {
-  const { house, round, foundOff } = walk;
+  const { house, round, off, foundOff } = walk;
   const dispatch = useDispatch();
   const { page } = useFindPage(walk, menu);
   const [lacksPower, setLacksPower] = useState(false);
@@ -32,7 +32,9 @@ export function FindStartPrompt({ walk, menu }) {
       notice={
         lacksPower && (
           <Notice tone="warn" title="A search needs power to begin with.">
-            Try its switch, another bulb or another lamp. If it still has none, ask an electrician.
+            {off.length > 0
+              ? `First make sure that ${backOnText(off)}.`
+              : "Try its switch, another bulb or another lamp. If it still has none, ask an electrician."}
           </Notice>
         )
       }

@@ -11,6 +11,7 @@ import { hapticTick } from "../../device/haptics.js";
 import { announce, useSpokenAlert } from "../../device/screenReader";
 import { ratingText, UNLABELLED } from "../../rules/panel/circuitText.js";
 import { canMoveTo } from "../../rules/panel/feeders.js";
+import { nextFreePosition } from "../../rules/panel/freePlaces.js";
 import { polesFor } from "../../rules/panel/voltage.js";
 import { describeHouse } from "../../rules/records/house.js";
 import { CIRCUIT_LABELS } from "../../rules/rooms/homeNames.js";
@@ -65,10 +66,11 @@ function CircuitForm({ navigation, ...start }) {
   function addNext(savedId) {
     const saved = describeHouse(db.records, house.id).circuitById.get(savedId);
     const message = `Saved ${dotted(saved.slotName, saved.label, ratingText(saved))}`;
-    editor.startNext(saved);
-    setLastSaved(message);
     announce(message);
     hapticTick();
+    if (!nextFreePosition(saved.panel, saved.panel.circuits, 1)) return close();
+    editor.startNext(saved);
+    setLastSaved(message);
   }
 
   return (

@@ -19,7 +19,7 @@ const halfOptions = (panel) => [
   { value: "", label: "Whole slot" },
   ...HALVES.map((half) => ({
     value: half,
-    label: `${half} (${half === upperHalf(panel) ? "upper" : "lower"} half)`,
+    label: `${half} (${half === upperHalf(panel) ? "upper" : "lower"})`,
   })),
 ];
 

@@ -26,7 +26,7 @@ export function BetterLabels({ offers }) {
         <TickRow
           key={id}
           title={dotted(shortName(house, circuit), label)}
-          detail={circuit.label === UNLABELLED ? UNLABELLED : `Now “${circuit.label}”`}
+          detail={circuit.label === UNLABELLED ? UNLABELLED : `In place of “${circuit.label}”`}
           ticked={!declinedIds.includes(id)}
           onPress={() => setDeclinedIds(toggled(declinedIds, id))}
         />

@@ -42,7 +42,7 @@ function StepButtons({ walk }) {
         />
       )}
       <Button
-        label={`Continue with ${ticks.length}`}
+        label={`Continue (${ticks.length})`}
         kind="main"
         onPress={() => dispatch(walkdown.entered({ step: 3, droppedSomething: false }))}
       />

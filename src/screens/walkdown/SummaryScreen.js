@@ -3,6 +3,7 @@ import { WalkdownSummaryCard } from "../../components/Cards/WalkdownSummaryCard.
 import { Button } from "../../components/Common/Buttons.js";
 import { sectionList } from "../../components/Common/sectionList.js";
 import { QuietText } from "../../components/Common/Texts.js";
+import { useOffReminder } from "../../components/Walkdown/useOffReminder.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { leftToDo } from "../../rules/evidence/progress.js";
 import { unresolvedText } from "../../rules/evidence/statusText.js";
@@ -18,6 +19,7 @@ import { BetterLabels } from "./BetterLabels.js";
 export function SummaryScreen({ navigation, route }) {
   const house = useHouse();
   const task = useFileTask({});
+  const offReminder = useOffReminder();
   const { walk } = route.params;
   const walked = circuitsWalked(house, walk);
   const offers = walked
@@ -49,6 +51,7 @@ export function SummaryScreen({ navigation, route }) {
         },
       ])}
     >
+      {offReminder}
       <WalkdownSummaryCard walk={walk}>
         <LegendButton task={task} house={house} label="Print the legend" />
         <Button label="Save a backup" icon="lock" onPress={() => navigation.navigate("Backup")} />

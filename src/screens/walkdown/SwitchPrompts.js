@@ -39,7 +39,7 @@ function BreakerRow({ breaker, icon, instruction }) {
   return (
     <ListRow
       icon={icon}
-      title={dotted(`${instruction}: ${breaker.slotName}`, circuit?.label)}
+      title={dotted(`Switch ${breaker.slotName} ${instruction}`, circuit?.label)}
       detail={circuit ? whereText(circuit) : breaker.panelName}
     />
   );
@@ -55,10 +55,10 @@ function Handles({ off, next }) {
             key={`${breaker.circuitId}:${breaker.slotName}`}
             breaker={breaker}
             icon="toggle-right"
-            instruction="Back on"
+            instruction="back on"
           />
         ))}
-      {next && <BreakerRow breaker={next} icon="toggle-left" instruction="Off" />}
+      {next && <BreakerRow breaker={next} icon="toggle-left" instruction="off" />}
     </>
   );
 }
@@ -70,7 +70,6 @@ function Instruction({ off, next }) {
       <Banner title={switchText(off, next)} text={sentences(where, unsureText(off))} />
       <LeftWithoutPower off={off} />
       <Handles off={off} next={next} />
-      <SaveNotice />
     </>
   );
 }
@@ -100,6 +99,7 @@ export function SwitchOffPrompt({ walk }) {
     >
       <ImportantNames circuits={[walk.circuit]} />
       <Instruction off={toSwitchOn(walk)} next={walk.draft.next.breaker} />
+      <SaveNotice />
       <LabelOffer circuit={walk.house.circuitById.get(walk.draft.circuitId)} />
       <QuietText>{`If ${slotName} is already off, tripped or tagged, someone may have had a reason. Leave it as it is.`}</QuietText>
     </StepPage>
@@ -180,6 +180,7 @@ export function SwitchBackPrompt({ walk: { draft, off, circuit, round }, onPause
     <StepPage
       title="Before you go"
       {...(round && { subtitle: round.fixture.name })}
+      notice={<SaveNotice />}
       footer={
         <>
           <Button
@@ -198,6 +199,9 @@ export function SwitchBackPrompt({ walk: { draft, off, circuit, round }, onPause
     >
       {round && draft.receipt && <AnswerCard fixture={round.fixture} isNamed />}
       <Instruction off={off} />
+      {round && draft.receipt && (
+        <BodyText>{`Then check that ${round.fixture.name} has power again. If not, undo this answer.`}</BodyText>
+      )}
       {draft.ticks.length > 0 && (
         <Notice tone="warn" title={`${countOf(draft.ticks.length, "tick")} not saved.`}>
           Go back to save first.

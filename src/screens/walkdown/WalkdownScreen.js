@@ -2,6 +2,7 @@ import { useFocusEffect, usePreventRemove } from "@react-navigation/native";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
+import { useDialogs } from "../../components/Common/useDialogs.js";
 import { useSetting } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { keepScreenAwake } from "../../device/keepAwake";
@@ -12,7 +13,7 @@ import { briefedSetting } from "../../services/settings.js";
 import { selectBreakersOff } from "../../store/breakersOffSlice.js";
 import { selectDraft, walkdown } from "../../store/walkdownSlice.js";
 import { goBack, STAGES } from "../../store/walkdownStages.js";
-import { pause } from "../../store/walkdownThunks.js";
+import { pause, undoSave } from "../../store/walkdownThunks.js";
 import {
   FindExhaustedPrompt,
   FindRepeatPrompt,
@@ -50,6 +51,13 @@ const PAGES = {
   findExhausted: FindExhaustedPrompt,
 };
 
+const TAKE_BACK = {
+  title: "Take the last answer back?",
+  message: "That deletes the Lost power that was just saved.",
+  confirm: "Take it back",
+  cancel: "Keep it and leave",
+};
+
 function leaveFinished(navigation, house, { exit, circuitId, savedIds, foundOff, find, receipt }) {
   if (find)
     return receipt
@@ -70,6 +78,7 @@ export function WalkdownScreen({ navigation }) {
   const dispatch = useDispatch();
   const briefed = useSetting(briefedSetting(house.id));
   const [rereading, setRereading] = useState(false);
+  const { ask, attempt } = useDialogs();
   const mayLeave = useRef(false);
 
   const walk = draft && walkOf(house, draft, breakers);
@@ -97,9 +106,15 @@ export function WalkdownScreen({ navigation }) {
     dispatch(walkdown.closed());
   }, [stage, navigation, house, draft, dispatch]);
 
-  usePreventRemove(true, ({ data }) => {
-    if (rereading) setRereading(false);
-    else if (mayLeave.current || !Stage || dispatch(goBack())) navigation.dispatch(data.action);
+  usePreventRemove(true, async ({ data }) => {
+    if (rereading) return setRereading(false);
+    // Back takes a search's answer back, but its last one is an observation by now.
+    if (stage === "switchBack" && draft.find && draft.receipt && !mayLeave.current) {
+      const takesBack = await ask(TAKE_BACK);
+      if (takesBack) await attempt(() => dispatch(undoSave()));
+      if (takesBack !== false) return;
+    }
+    if (mayLeave.current || !Stage || dispatch(goBack())) navigation.dispatch(data.action);
   });
 
   /** The draft, and the reminder, stay in place. */

@@ -101,7 +101,7 @@ async function walkdown({ app, open, back }) {
   await open(/^Rename Kettle/, /^Kettle/);
   await app.tapInDialog("Cancel");
   await app.press(await app.scrollTo(app.named("radio", /^Still on: Counter outlet/)));
-  await open("Continue with 2", "What did you see?");
+  await open("Continue (2)", "What did you see?");
   await app.pick("Lost power");
   await open("Save and next", "Keep or move?");
   await open("Keep on 3A", "What did you check?");

@@ -13,7 +13,7 @@ export async function switchNineOff(app) {
 /** From step 2 to step 3, with a result chosen. */
 export async function report(app, fixture, result) {
   await app.tick(new RegExp(`^${fixture}`));
-  await app.tap("Continue with 1");
+  await app.tap("Continue (1)");
   await app.pick(result);
 }
 
