@@ -34,8 +34,8 @@ export async function saveWithDraft({ draft, dispatch }, draftAfter, write) {
  * A step that is taken back no longer shows that the user switched anything on before it, nor in a
  * search that they switched anything off.
  */
-export const doubtLastStep = onWalk(({ draft: { assumedOn, find }, off, dispatch }) => {
-  const isNoted = (breaker) => off.some((other) => isSameBreaker(breaker, other));
+export const doubtLastStep = onWalk(({ draft: { assumedOn, find }, off, foundOff, dispatch }) => {
+  const isNoted = (breaker) => [...off, ...foundOff].some((other) => isSameBreaker(breaker, other));
   const cleared = (assumedOn.at(-1) ?? []).filter((breaker) => !isNoted(breaker));
   dispatch(breakersOff.noted(asUnsure(find ? [...off, ...cleared] : cleared)));
   dispatch(walkdown.assumed(assumedOn.slice(0, -1)));
