@@ -1,7 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
-import { createContext, useCallback, useContext, useSyncExternalStore } from "react";
+import { createContext, useContext, useSyncExternalStore } from "react";
 
 import { readSetting } from "../services/settings.js";
+import { useWhileShown } from "./useWhileShown.js";
 
 export const DatabaseContext = createContext(null);
 
@@ -14,20 +14,8 @@ export function useSetting(key) {
 
 export const useUnits = () => useSetting("units") ?? "watts";
 
-/** The committed records. A covered screen waits until it shows again, so a save redraws only one. */
+/** The committed records. */
 export function useRecords() {
   const db = useDatabase();
-  const navigation = useNavigation();
-  const subscribe = useCallback(
-    (refresh) => {
-      const stopCommits = db.subscribe(() => navigation.isFocused() && refresh());
-      const stopFocus = navigation.addListener("focus", refresh);
-      return () => {
-        stopCommits();
-        stopFocus();
-      };
-    },
-    [db, navigation],
-  );
-  return useSyncExternalStore(subscribe, () => db.records);
+  return useWhileShown(db, () => db.records);
 }

@@ -6,31 +6,29 @@ import { loadAsync } from "expo-font";
 import { openDatabase } from "../database/database.js";
 import { drawListsPromptly } from "../device/listScheduling";
 import { openConnection } from "../device/storage";
-import { createAppStore } from "../store/appStore.js";
 import { FONTS } from "../styles/typography.js";
 
 const DATABASE_NAME = "breaker-mapper.db";
 
-async function openEverything() {
-  drawListsPromptly();
-  // Without the fonts the system's own are used, which is no reason to keep the user out.
-  const fonts = loadAsync({
+/** Without the fonts the system's own are used, which is no reason to keep the user out. */
+export const loadFonts = () =>
+  loadAsync({
     [FONTS.regular]: AtkinsonHyperlegibleNext_500Medium,
     [FONTS.heavy]: AtkinsonHyperlegibleNext_800ExtraBold,
     ...Feather.font,
   }).catch(() => {});
+
+async function openEverything() {
+  drawListsPromptly();
   try {
-    const db = await openDatabase(await openConnection(DATABASE_NAME));
-    return { db, store: createAppStore(db) };
+    return { db: await openDatabase(await openConnection(DATABASE_NAME)) };
   } catch (error) {
     return { error };
-  } finally {
-    await fonts;
   }
 }
 
 /**
- * Resolves to `{ db, store }`, or to `{ error }` when the data cannot be opened. Android remounts
+ * Resolves to `{ db }`, or to `{ error }` when the data cannot be opened. Android remounts
  * the app on a change of font size or language, and a second open could close the first connection.
  * The global makes it once per runtime, also where Fast Refresh runs this module again.
  */

@@ -16,7 +16,6 @@ async function readStored(connection) {
       "PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -32768;",
     );
     await migrate(connection);
-    await connection.execAsync(`PRAGMA foreign_keys = ON; ${WATCH_CHANGES}`);
     return await readTables(connection);
   } catch (error) {
     if (await isDamaged(connection))
@@ -34,11 +33,14 @@ async function readStored(connection) {
  */
 export async function openDatabase(connection) {
   let { settings, ...records } = await readStored(connection);
-  let queue = Promise.resolve();
+  // Only writes need these, so the first screen does not wait for them. If they fail, every write does.
+  const readyToWrite = connection.execAsync(`PRAGMA foreign_keys = ON; ${WATCH_CHANGES}`);
+  let queue = readyToWrite.catch(() => {});
   const listeners = new Set();
   const statements = statementsOn(connection);
 
   async function transact(work, ending) {
+    await readyToWrite;
     // A transaction's `records` and `settings` are as they stood when it began.
     const transaction = {
       ...statements,

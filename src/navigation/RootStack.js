@@ -1,19 +1,19 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useEffect, useMemo } from "react";
+import { useMemo } from "react";
 
 import { CrashGuard } from "../components/Common/CrashGuard.js";
-import { useSetting } from "../context/DatabaseContext.js";
 import { useAppearance } from "../context/AppearanceContext.js";
+import { useSetting } from "../context/DatabaseContext.js";
 import { SafetyScreen } from "../screens/onboarding/SafetyScreen.js";
 import { SetupScreen } from "../screens/onboarding/SetupScreen.js";
 import { PropertiesScreen } from "../screens/properties/PropertiesScreen.js";
-import { loadOnFirstUse } from "./loadOnFirstUse.js";
+import { MapScreen, PropertyTabs } from "./lateScreens.js";
+import { loadOnFirstUse, usePreloading } from "./loadOnFirstUse.js";
 import { STACK_OPTIONS } from "./stackOptions.js";
 
 const Stack = createNativeStackNavigator();
 
-const PropertyTabs = loadOnFirstUse(() => import("./PropertyTabs.js"), "PropertyTabs");
 const SettingsScreen = loadOnFirstUse(
   () => import("../screens/settings/SettingsScreen.js"),
   "SettingsScreen",
@@ -22,6 +22,13 @@ const FILE_SCREENS = ["Files", "Import", "Backup", "Restore"].map((name) => ({
   name,
   component: loadOnFirstUse(() => import("../screens/files/index.js"), `${name}Screen`),
 }));
+
+const LIKELIEST_FIRST = [
+  PropertyTabs,
+  MapScreen,
+  SettingsScreen,
+  ...FILE_SCREENS.map(({ component }) => component),
+];
 
 const guardScreen = ({ navigation, children }) => (
   <CrashGuard navigation={navigation}>{children}</CrashGuard>
@@ -39,8 +46,7 @@ export function RootStack() {
     return { ...base, colors: { ...base.colors, background: palette.page } };
   }, [scheme, palette]);
 
-  // A property is nearly always the next tap. A failure here shows when it is opened.
-  useEffect(() => void PropertyTabs.preload().catch(() => {}), []);
+  usePreloading(LIKELIEST_FIRST);
 
   return (
     <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>

@@ -3,8 +3,10 @@ import { ActivityIndicator } from "react-native";
 
 import { useAppearance } from "../context/AppearanceContext.js";
 
+const PRELOAD_PAUSE_MS = 300;
+
 /**
- * A screen whose code is fetched when it first shows, or sooner through its `preload()`.
+ * A screen whose code is fetched when it first shows, or sooner through usePreloading.
  * React.lazy would hold each first showing back for Suspense's 300 ms.
  */
 export function loadOnFirstUse(importModule, exportName) {
@@ -28,4 +30,25 @@ export function loadOnFirstUse(importModule, exportName) {
     );
   }
   return Object.assign(LateScreen, { preload });
+}
+
+/**
+ * Fetches these screens' code one after the other, so that they open at once, and even if the server has
+ * stopped. A failure shows when its screen is opened.
+ */
+export function usePreloading(screens) {
+  useEffect(() => {
+    let isWanted = true;
+    let timer;
+    async function preloadFrom(index) {
+      await screens[index].preload().catch(() => {});
+      if (isWanted && screens[index + 1])
+        timer = setTimeout(preloadFrom, PRELOAD_PAUSE_MS, index + 1);
+    }
+    timer = setTimeout(preloadFrom, 0, 0);
+    return () => {
+      isWanted = false;
+      clearTimeout(timer);
+    };
+  }, [screens]);
 }

@@ -14,9 +14,7 @@ import { RoomListScreen } from "../screens/rooms/RoomListScreen.js";
 import { SearchScreen } from "../screens/search/SearchScreen.js";
 import { SummaryScreen } from "../screens/walkdown/SummaryScreen.js";
 import { WalkdownScreen } from "../screens/walkdown/WalkdownScreen.js";
-import { loadOnFirstUse } from "./loadOnFirstUse.js";
-
-const MapScreen = loadOnFirstUse(() => import("../screens/panels/MapScreen.js"), "MapScreen");
+import { MapScreen } from "./lateScreens.js";
 
 /** `prompt` fills a tablet's second pane until something is chosen. */
 export const TABS = {

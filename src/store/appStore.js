@@ -24,3 +24,8 @@ export const createAppStore = (db) =>
     },
     middleware: (defaults) => defaults({ thunk: { extraArgument: { db } } }).concat(keepStored(db)),
   });
+
+const stores = new WeakMap();
+
+/** One for each open database, so that it outlives a remount as the database does. */
+export const appStoreOf = (db) => stores.get(db) ?? stores.set(db, createAppStore(db)).get(db);

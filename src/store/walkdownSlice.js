@@ -168,3 +168,7 @@ export const selectDraft = (state) => state.walkdown.draft;
 
 export const selectTick = (state, subject) =>
   state.walkdown.draft && tickOf(state.walkdown.draft, subject);
+
+const NO_TICKS = [];
+
+export const selectTicks = (state) => selectDraft(state)?.ticks ?? NO_TICKS;

@@ -1,4 +1,5 @@
 import { describeHouse } from "../rules/records/house.js";
+import { findByName } from "../rules/text/text.js";
 import { breakerOf } from "../rules/walkdown/breakersOff.js";
 import { newDraft } from "../rules/walkdown/draft.js";
 import { breakerAfter, roomToOpen } from "../rules/walkdown/plan.js";
@@ -7,6 +8,7 @@ import { foundOffAbove, toSwitchOn } from "../rules/walkdown/stage.js";
 import { offEntry, warningsFor } from "../rules/walkdown/warnings.js";
 import { addNamedFixture, linkFixtures, markFedByBoth } from "../services/fixtures.js";
 import { recordEmptyTest, recordObservations, undoObservations } from "../services/observations.js";
+import { saveRoom } from "../services/rooms.js";
 import { breakersOff } from "./breakersOffSlice.js";
 import { doubtLastStep, onWalk, saveWithDraft, selectWalk } from "./onWalk.js";
 import { draftAfterSave, selectDraft, walkdown } from "./walkdownSlice.js";
@@ -124,6 +126,13 @@ export const saveResult = onWalk((walk, then) => {
 export const saveNothingLost = onWalk((walk) =>
   save(walk, "nextBreaker", (after) => recordEmptyTest(walk.db, walk.circuit.id, after)),
 );
+
+/** Opens the room of this name, which is added if it is new. */
+export const openRoomNamed = onWalk(async ({ house, dispatch, db }, name) => {
+  const roomId =
+    findByName(house.rooms, name)?.id ?? (await saveRoom(db, { propertyId: house.id, name }));
+  dispatch(walkdown.entered({ roomId }));
+});
 
 /** Adds a fixture by name to the open room, ticked and with any `result`. Resolves to its id. */
 export const addTicked = onWalk(async ({ house, draft, dispatch, db }, { name, result }) => {

@@ -90,21 +90,11 @@ export const controlStyles = (palette) => ({
   invalid: { borderColor: palette.bad, borderWidth: 2 },
 
   pill: {
-    ...centred,
     alignSelf: "flex-start",
     maxWidth: "100%",
-    gap: 4,
     paddingHorizontal: 9,
     paddingVertical: 3,
-    borderRadius: 999,
-  },
-
-  dashedRing: {
-    width: 12,
-    height: 12,
-    borderRadius: 6,
-    borderWidth: 2,
-    borderStyle: "dotted",
+    borderRadius: 12,
   },
   meter: { height: 10, borderRadius: 5, overflow: "hidden", backgroundColor: palette.outline },
   meterBar: { height: 10, borderRadius: 5 },

@@ -27,9 +27,7 @@ export const drawingStyles = (palette) => ({
   },
   conflictTile: { borderColor: palette.bad },
   tileBody: { paddingHorizontal: 10, paddingVertical: 8, gap: 2 },
-  tilePills: { flexDirection: "row", flexWrap: "wrap", gap: 3 },
   slotPreview: { flexShrink: 1, columnGap: 6 },
-  tileHead: { columnGap: 6, rowGap: 0 },
 
   conflictSide: { flexGrow: 1, flexBasis: 115, gap: 8 },
   sighting: { padding: 10, gap: 2, borderRadius: 18, borderWidth: 1, borderColor: palette.outline },

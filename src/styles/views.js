@@ -17,6 +17,17 @@ export const viewStyles = (palette) => ({
   },
   groupCard: { paddingTop: 14, paddingBottom: 6, gap: 0 },
   groupHead: { paddingBottom: 10, minHeight: TAP_TARGET },
+  mapRoom: { flex: 3, minWidth: 0 },
+  mapViewport: { flex: 1, overflow: "hidden" },
+  mapPicture: { flex: 1, minHeight: 0, alignItems: "center", justifyContent: "center" },
+  unshrunk: { flexShrink: 0 },
+  mapAside: {
+    flex: 2,
+    minWidth: 0,
+    borderLeftWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.surface,
+  },
   mapKey: {
     ...row,
     flexWrap: "wrap",
@@ -37,5 +48,6 @@ export const viewStyles = (palette) => ({
   },
   mapCaptionBody: { flexGrow: 1, justifyContent: "center" },
   mapCaptionScroll: { alignSelf: "stretch" },
-  mapTools: { ...row, gap: 8 },
+  mapTools: { ...row, flexWrap: "wrap", gap: 8 },
+  mapLeave: { flexGrow: 1 },
 });

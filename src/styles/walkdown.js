@@ -65,8 +65,8 @@ export const walkdownStyles = (palette) => ({
   },
   sketchColumn: { flex: 1, minWidth: 0, gap: 2 },
   sketchTile: {
-    alignItems: "center",
-    justifyContent: "center",
+    textAlign: "center",
+    flexShrink: 0,
     borderRadius: 6,
     borderWidth: 1,
     borderColor: palette.outline,

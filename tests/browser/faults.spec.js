@@ -181,3 +181,13 @@ test.describe("a crash", () => {
     await expect(heading(app, "Settings")).toBeVisible();
   });
 });
+
+test("a browser keeps no copy of the page, only of files named by their content", async ({
+  app,
+  page,
+}) => {
+  const script = page.waitForResponse(/\.js$/);
+  const headers = (await app.launch()).headers();
+  expect(headers["cache-control"]).toBe("no-store");
+  expect((await script).headers()["cache-control"]).toContain("immutable");
+});

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
+import { SPARE } from "../../src/components/Map/camera.js";
 import { startProperty } from "../support/records.js";
 import { find, findText, launchWith, settle, tap, type } from "./support/phone.js";
 
@@ -35,12 +36,25 @@ test("the map places its native group, answers a tap and turns into text", async
     .findAll(({ type }) => type === "RNSVGRect");
   const [zoom, , , , left, top] = screen.getByTestId("map-camera").props.matrix;
   expect(zoom).toBe(1);
-  const finger = { x: left + room.props.x + 10, y: top + room.props.y + 10 };
+  const finger = {
+    x: left - SPARE * layout.width + room.props.x + 10,
+    y: top - SPARE * layout.height + room.props.y + 10,
+  };
   await act(async () => fireGestureHandler(getByGestureTestId("map-tap"), [finger]));
   expect(await findText("Kitchen ← observed: slot 1")).toBeOnTheScreen();
 
   await tap("Text view");
   expect(await findText("Slot 1, Counters, 20 A → Kitchen: observed")).toBeOnTheScreen();
+});
+
+test("in landscape no scrolling page lies above the map, and its caption is beside it", async () => {
+  await openProperty({ width: 640, height: 360 });
+  await openMap();
+  const above = [];
+  for (let node = await screen.findByTestId("map-viewport"); node; node = node.parent)
+    above.push(node.type);
+  expect(above).not.toContain("RCTScrollView");
+  expect(screen.getByTestId("map-caption")).toBeVisible();
 });
 
 test("with doubled text the map opens as text", async () => {

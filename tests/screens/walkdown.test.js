@@ -1,10 +1,21 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { impactAsync } from "expo-haptics";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
-import { AccessibilityInfo, BackHandler } from "react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { smallHome } from "../support/smallHome.js";
-import { find, findText, launchWith, layOutLists, relaunch, settle, tap } from "./support/phone.js";
+import {
+  find,
+  findText,
+  launchWith,
+  layOutLists,
+  moveKeyboard,
+  relaunch,
+  settle,
+  tap,
+  type,
+  watchBackButton,
+} from "./support/phone.js";
 
 async function switchNineOff(device) {
   await launchWith(smallHome(), device);
@@ -65,16 +76,10 @@ test("a killed app says which breaker may be off, and resumes with the same tick
 });
 
 test("the system's back button goes back a step, then reminds before it leaves", async () => {
-  const listen = jest.spyOn(BackHandler, "addEventListener");
+  const pressBack = watchBackButton();
   await switchNineOff();
   await tap(/Toaster/, "checkbox");
   await tap("Continue (1)");
-  const pressBack = async () => {
-    await act(async () =>
-      listen.mock.calls.findLast(([event]) => event === "hardwareBackPress")[1](),
-    );
-    await settle();
-  };
 
   await pressBack();
   expect(await findText("What did you check?")).toBeOnTheScreen();
@@ -88,4 +93,43 @@ test("with doubled text the schedule is one column that still names each leg", a
   await tap(/^Main/);
   layOutLists();
   expect(await find("button", /^Breaker 9,/)).toHaveTextContent(/L1 · 20 A · 120 V/);
+});
+
+test("on a small phone the keyboard leaves room for step 3’s note, and Save stays above it", async () => {
+  await switchNineOff({ width: 360, height: 640 });
+  await tap(/Toaster/, "checkbox");
+  await tap("Continue (1)");
+  const note = screen.getByLabelText("Note (optional)");
+  await moveKeyboard(280);
+  expect(screen.queryByText("What did you see?")).toBeNull();
+  expect(screen.queryByText("Breaker 9 should be OFF")).toBeNull();
+  expect(screen.getByLabelText("Note (optional)")).toBe(note);
+  expect(screen.getByRole("button", { name: "Save and next" })).toBeVisible();
+  await moveKeyboard(0);
+  expect(screen.getByText("Breaker 9 should be OFF")).toBeVisible();
+});
+
+test("a walkdown that never began leaves nothing to resume", async () => {
+  await launchWith(smallHome(), { width: 1024 });
+  await tap(/^Maple Street/);
+  await tap("Start walkdown");
+  await findText("Which breaker?");
+  await relaunch();
+  await find("button", /^Maple Street/);
+  expect(screen.queryByText(/Resume/)).toBeNull();
+});
+
+test("a search for one breaker survives a kill, and ends on the fixture’s answer", async () => {
+  await launchWith(smallHome());
+  await tap(/^Maple Street/);
+  await tap("Search", "tab");
+  await type("Search this property", "kettle");
+  await tap("Find its breaker");
+  await tap("It has power");
+  await findText("Switch 11 off");
+  await relaunch();
+  await tap(/Breaker 11 may still be off.*Resume the search/);
+  await tap("Lost power");
+  await tap("It is back on");
+  expect(await screen.findByTestId("answer")).toHaveTextContent(/Breaker 11.*Confirmed/);
 });

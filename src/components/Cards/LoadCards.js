@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
@@ -88,7 +89,7 @@ function LegBar({ panel, leg }) {
 }
 
 /** A panel's current per leg. `title` replaces "Panel load" where several are listed. */
-export function PanelLoadCard({ panel, title = "Panel load" }) {
+export const PanelLoadCard = memo(function PanelLoadCard({ panel, title = "Panel load" }) {
   const units = useUnits();
   const { totals } = panel;
   const watts = hasWatts(totals)
@@ -101,4 +102,4 @@ export function PanelLoadCard({ panel, title = "Panel load" }) {
       <Notes lines={[...totalsNotes(panel), PLANNING_DISCLAIMER]} />
     </Card>
   );
-}
+});

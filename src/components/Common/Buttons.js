@@ -1,10 +1,9 @@
 import { createContext, useContext } from "react";
-import { View } from "react-native";
+import { Text, View } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { Icon } from "./Icon.js";
 import { Tappable } from "./Tappable.js";
-import { BodyText } from "./Texts.js";
 
 const InRowContext = createContext(false);
 
@@ -22,9 +21,7 @@ export function Button({ label, kind = "plain", icon, ...props }) {
   return (
     <Tappable exclusive style={[sheet.button, sheet[style], inRow && sheet.buttonInRow]} {...props}>
       {icon && <Icon name={icon} tone={tone} size={20} />}
-      <BodyText kind="strong" tone={tone} style={sheet.centredText}>
-        {label}
-      </BodyText>
+      <Text style={[sheet.strong, sheet[`${tone}Text`], sheet.centredText]}>{label}</Text>
     </Tappable>
   );
 }
@@ -60,9 +57,7 @@ export function Chip({ label, adds, icon = adds && "plus", chosen, ...props }) {
       {...props}
     >
       {icon && <Icon name={icon} tone={tone} size={16} />}
-      <BodyText kind="label" tone={tone}>
-        {label}
-      </BodyText>
+      <Text style={[sheet.label, sheet[`${tone}Text`]]}>{label}</Text>
     </Tappable>
   );
 }

@@ -47,7 +47,7 @@ function RowList({ renderItem, ...list }) {
     <FlatList
       keyExtractor={keyOf}
       initialNumToRender={6}
-      windowSize={5}
+      windowSize={3}
       renderItem={renderRow}
       {...list}
     />
@@ -63,6 +63,7 @@ const keyOf = (item) => item.key ?? item.id;
  * - `pinned` stays under the header and `footer` at the bottom. So does `search`, even while typing.
  * - `list`: FlatList's props. Children then come before its items, which need a `key` or an `id`.
  * - `readFirst`: the footer comes after the children, so that it cannot be answered unread.
+ * - `hidden`: it stays mounted while another page shows in its place.
  * - `still`: the children fill the page and do not scroll.
  */
 export function Page({
@@ -76,6 +77,7 @@ export function Page({
   list,
   still,
   readFirst,
+  hidden,
   children,
 }) {
   const { sheet, palette } = useAppearance();
@@ -97,7 +99,7 @@ export function Page({
   const top = (
     <View style={headerScrolls && sheet.scrollingHeader} onLayout={measureHeader}>
       <View style={isLeftLessThan(ROOMY_HEIGHT) && sheet.hidden}>
-        <PageHeader title={title} subtitle={subtitle} menu={menu} onBack={back} />
+        <PageHeader title={title} subtitle={subtitle} menu={menu} onBack={back} hidden={hidden} />
         {pinned}
       </View>
       {search && <View style={sheet.underHeader}>{search}</View>}
@@ -144,7 +146,7 @@ export function Page({
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={sheet.page}>
+    <KeyboardAvoidingView behavior="padding" style={[sheet.page, hidden && sheet.hidden]}>
       <View style={{ height: insets.top, backgroundColor: palette.surface }} />
       {!headerScrolls && top}
       {body}

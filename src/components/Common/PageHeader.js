@@ -13,13 +13,13 @@ import { useIsNarrow } from "./useIsNarrow.js";
 
 const LONG_TITLE = 30;
 
-export function PageHeader({ title, subtitle, onBack, menu }) {
+export function PageHeader({ title, subtitle, onBack, menu, hidden }) {
   const { sheet } = useAppearance();
   const { chooseFrom } = useDialogs();
 
   // Keyboards and screen readers start each page at its title.
   const heading = useRef(null);
-  useEffect(() => void (heading.current && moveFocusTo(heading.current)), []);
+  useEffect(() => void (!hidden && heading.current && moveFocusTo(heading.current)), [hidden]);
 
   const back = onBack && <SquareButton label="Back" icon="chevron-left" onPress={onBack} />;
   const more = menu && (

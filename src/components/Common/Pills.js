@@ -1,36 +1,28 @@
-import { View } from "react-native";
+import { Platform, Text } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { ANSWER_NAMES } from "../../rules/evidence/answerText.js";
 import { conflictCountText, statusLabel } from "../../rules/evidence/statusText.js";
 import { statusIcon, statusTone, tallyStatus } from "../../styles/palettes.js";
-import { Icon } from "./Icon.js";
-import { BodyText } from "./Texts.js";
+import { glyphOf } from "./Icon.js";
 
-export function Pill({ label, tone = "brand", icon, mark }) {
+/** One text with its icon inside, since a schedule has dozens. */
+export function Pill({ label, tone = "brand", icon }) {
   const { sheet } = useAppearance();
   return (
-    <View style={[sheet.pill, sheet[`${tone}Ground`]]}>
-      {icon ? <Icon name={icon} tone={tone} size={14} /> : mark}
-      <BodyText kind="tag" tone={tone}>
-        {label}
-      </BodyText>
-    </View>
+    <Text
+      accessibilityLabel={Platform.OS === "web" ? undefined : label}
+      style={[sheet.tag, sheet.pill, sheet[`${tone}Ground`], sheet[`${tone}Text`]]}
+    >
+      {icon && <Text aria-hidden style={sheet.icon}>{`${glyphOf(icon)}\u00A0`}</Text>}
+      {label}
+    </Text>
   );
 }
 
 /** The status `of` a circuit or a path: always a word and a shape as well as a colour. */
 export function StatusPill({ of, label = statusLabel(of) }) {
-  const { sheet, palette } = useAppearance();
-  const tone = statusTone(of);
-  return (
-    <Pill
-      label={label}
-      tone={tone}
-      icon={statusIcon(of)}
-      mark={<View style={[sheet.dashedRing, { borderColor: palette[tone] }]} />}
-    />
-  );
+  return <Pill label={label} tone={statusTone(of)} icon={statusIcon(of) ?? "circle"} />;
 }
 
 export function ConflictPill({ reason, label }) {

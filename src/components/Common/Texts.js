@@ -9,12 +9,9 @@ export function BodyText({ kind = "body", tone = "ink", style, ...props }) {
 }
 
 /** A quiet line that takes no room when it has nothing to say. */
-export function QuietText({ children, ...props }) {
-  return children ? (
-    <BodyText kind="detail" tone="quiet" {...props}>
-      {children}
-    </BodyText>
-  ) : null;
+export function QuietText({ kind = "detail", style, ...props }) {
+  const { sheet } = useAppearance();
+  return props.children ? <Text style={[sheet[kind], sheet.quietText, style]} {...props} /> : null;
 }
 
 export function Heading({ kind = "heading", ...props }) {

@@ -1,11 +1,10 @@
-import { View } from "react-native";
+import { Text, View } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { useTextScale } from "../../device/textSize";
 import { panelTitle } from "../../rules/panel/circuitText.js";
 import { panelTiles } from "../../rules/panel/grid.js";
 import { heightOver, trackHeights } from "../../rules/panel/tracks.js";
-import { BodyText } from "../Common/Texts.js";
 
 const MARKS = {
   switchOff: { word: "OFF", ground: "filled", tone: "onFill" },
@@ -16,7 +15,7 @@ const MARKS = {
 const LINE = 20;
 const GAP = 2;
 
-/** A small panel as it hangs, with `marks`, a Map of circuits to keys of MARKS. The words beside it say the same. */
+/** A small panel as it hangs, with `marks`, keys of MARKS by circuit id. The words beside it say the same. */
 export function PanelSketch({ panel, marks }) {
   const { sheet } = useAppearance();
   const line = LINE * useTextScale();
@@ -28,23 +27,25 @@ export function PanelSketch({ panel, marks }) {
       {tiles
         .filter((tile) => tile.left === left)
         .map((tile) => {
-          const { word, ground, tone = "quiet" } = MARKS[marks.get(tile.circuit)] ?? {};
+          const { word, ground, tone = "quiet" } = MARKS[marks[tile.circuit?.id]] ?? {};
           const height = heightOver(heights, tile) - GAP;
           return (
-            <View
+            <Text
               key={tile.key}
               testID={word && `mark:${word}`}
+              numberOfLines={1}
               style={[
+                word ? sheet.tag : sheet.fine,
+                sheet[`${tone}Text`],
                 sheet.sketchTile,
                 !tile.circuit && sheet.sketchGap,
                 sheet[ground],
-                { height },
+                // Padding centres the line, since a Text has no other way that all platforms share.
+                { height, paddingTop: (height - line) / 2 },
               ]}
             >
-              <BodyText kind={word ? "tag" : "fine"} tone={tone} numberOfLines={1}>
-                {[tile.circuit?.slotName, word].filter(Boolean).join(" ")}
-              </BodyText>
-            </View>
+              {[tile.circuit?.slotName, word].filter(Boolean).join(" ")}
+            </Text>
           );
         })}
     </View>

@@ -6,13 +6,16 @@ import { useTextScale } from "../../device/textSize";
 import { SquareButton } from "../Common/Buttons.js";
 import { BodyText } from "../Common/Texts.js";
 
-/** The singled-out paths in words. `fixed` gives it three lines, so that a tap never resizes the map. */
-export function MapCaption({ text, circuitId, subPanel, fixed }) {
+/**
+ * The singled-out paths in words, in a room of its own, so that a tap never resizes the map: three
+ * lines, or with `fills` all that is left. `children` follow the prompt while nothing is chosen.
+ */
+export function MapCaption({ text, circuitId, subPanel, fills, children }) {
   const { sheet } = useAppearance();
   const openDetail = useOpenDetail();
   const height = 5 + 60 * useTextScale();
   return (
-    <View style={[sheet.inline, fixed && [sheet.mapCaption, { height }]]}>
+    <View style={[sheet.inline, sheet.mapCaption, fills ? sheet.fill : { height }]}>
       <ScrollView
         key={text}
         tabIndex={0}
@@ -22,6 +25,7 @@ export function MapCaption({ text, circuitId, subPanel, fixed }) {
         <BodyText testID="map-caption" kind="detail" tone={text ? "ink" : "quiet"}>
           {text ?? "Tap a breaker or a room."}
         </BodyText>
+        {!text && children}
       </ScrollView>
       {circuitId && (
         <SquareButton

@@ -2,10 +2,9 @@ import { memo } from "react";
 import { G, Path, Rect, Text } from "react-native-svg";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
-import { sortBy } from "../../rules/collections.js";
 import { MAP_TEXT } from "../../rules/map/sizes.js";
 import { FONTS } from "../../styles/typography.js";
-import { PathLine } from "./PathLine.js";
+import { PathLines } from "./PathLines.js";
 
 const FADED = 0.2;
 const BASELINE = 11;
@@ -84,18 +83,9 @@ function singleOut({ breakers, places, lines }, choice) {
 }
 
 function Parts({ lines, boxes, choice }) {
-  // Conflicts go on top, so that no other line hides a "!".
-  const ordered = sortBy(lines, ({ status }) => Number(status === "conflict"));
   return (
     <>
-      {ordered.map(({ key, from, to, status, reason }) => (
-        <PathLine
-          key={key}
-          testID={`line:${key}`}
-          heavy={choice}
-          {...{ from, to, status, reason }}
-        />
-      ))}
+      <PathLines lines={lines} heavy={choice} />
       {boxes.map((box) => (
         <Box key={box.key} box={box} chosen={isChosen(choice, box)} />
       ))}

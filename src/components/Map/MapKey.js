@@ -1,29 +1,28 @@
+import { memo } from "react";
 import { View } from "react-native";
 import Svg from "react-native-svg";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { STATUS_NAMES } from "../../rules/evidence/statusText.js";
 import { BodyText } from "../Common/Texts.js";
-import { PathLine } from "./PathLine.js";
+import { PathLines } from "./PathLines.js";
 
 const [WIDTH, HEIGHT] = [40, 18];
 
-export function MapKey() {
+const SAMPLE = { key: "sample", from: { x: 0, y: HEIGHT / 2 }, to: { x: WIDTH, y: HEIGHT / 2 } };
+
+export const MapKey = memo(function MapKey() {
   const { sheet } = useAppearance();
   return (
     <View testID="map-key" style={sheet.mapKey}>
       {Object.entries(STATUS_NAMES).map(([status, name]) => (
         <View key={status} style={sheet.mapKeyEntry}>
           <Svg aria-hidden width={WIDTH} height={HEIGHT}>
-            <PathLine
-              status={status}
-              from={{ x: 0, y: HEIGHT / 2 }}
-              to={{ x: WIDTH, y: HEIGHT / 2 }}
-            />
+            <PathLines lines={[{ ...SAMPLE, status }]} />
           </Svg>
           <BodyText kind="fine">{name}</BodyText>
         </View>
       ))}
     </View>
   );
-}
+});

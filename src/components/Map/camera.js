@@ -40,3 +40,21 @@ export const fitted = (frame) => fromTheTop(frame, fittingZoom(frame));
 /** The map's full width, from the top. */
 export const opening = (frame) =>
   fromTheTop(frame, Math.min(frame.view.width / frame.map.width, 1));
+
+/** The share of the viewport that is drawn beyond each of its edges. */
+export const SPARE = 0.25;
+
+/** How to move the picture that was `drawn` for one camera, about its middle, so that it shows `camera`'s view. */
+export function shiftOf(drawn, camera, { view }) {
+  "worklet";
+  const scale = camera.zoom / drawn.zoom;
+  const x = camera.x - scale * drawn.x + ((scale - 1) * view.width) / 2;
+  const y = camera.y - scale * drawn.y + ((scale - 1) * view.height) / 2;
+  const reach = scale * (0.5 + SPARE) - 0.5;
+  return {
+    x,
+    y,
+    scale,
+    fillsView: Math.abs(x) <= reach * view.width && Math.abs(y) <= reach * view.height,
+  };
+}

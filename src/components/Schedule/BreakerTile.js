@@ -1,5 +1,5 @@
 import { memo, useMemo } from "react";
-import { View } from "react-native";
+import { Text, View } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { useHouse } from "../../context/HouseContext.js";
@@ -11,7 +11,6 @@ import { seatName } from "../../rules/panel/slots.js";
 import { dotted, keepUnitsOnLine, listOf, nameKey } from "../../rules/text/text.js";
 import { ImportantPill, LookPill, StatusPill } from "../Common/Pills.js";
 import { Tappable } from "../Common/Tappable.js";
-import { BodyText, QuietText } from "../Common/Texts.js";
 
 const MOST_ROOMS = 3;
 
@@ -44,47 +43,41 @@ function spokenName({ seat, circuit, continued }, reach) {
     .join(", ");
 }
 
-// Kept apart, so that a change of height does not draw the text again.
-const TileBody = memo(function TileBody({ tile, reach, legs, onMeasure }) {
+/**
+ * A breaker or an empty place. `legs` names its legs where no busbar is drawn beside it. It is made of
+ * bare texts, since a schedule has dozens.
+ */
+export const BreakerTile = memo(function BreakerTile({ tile, legs, height, onMeasure, onPress }) {
   const { sheet } = useAppearance();
   const house = useHouse();
   const { seat, circuit, continued } = tile;
-  return (
-    <View
-      style={sheet.tileBody}
-      onLayout={onMeasure && (({ nativeEvent }) => onMeasure(tile, nativeEvent.layout.height))}
-    >
-      <View style={[sheet.spread, sheet.tileHead]}>
-        <BodyText kind="strong" tone="brand">
-          {circuit?.slotName ?? seatName(seat)}
-        </BodyText>
-        <BodyText kind="fine" tone="quiet">
-          {dotted(legs, circuit ? keepUnitsOnLine(ratingText(circuit)) : "Empty")}
-        </BodyText>
-      </View>
-      {circuit && (
-        <>
-          <BodyText kind="label">{circuit.label}</BodyText>
-          <QuietText kind="fine">
-            {continued ? "Second pole" : dotted(reach.feeds, notOnText(house, circuit, 1))}
-          </QuietText>
-          <View style={sheet.tilePills}>
-            <StatusPill of={circuit} />
-            {circuit.looks.length > 0 && <LookPill />}
-            {reach.important.length > 0 && <ImportantPill />}
-          </View>
-        </>
-      )}
-    </View>
-  );
-});
-
-/** A breaker or an empty place. `legs` names its legs where no busbar is drawn beside it. */
-export function BreakerTile({ tile, legs, height, onMeasure, onPress }) {
-  const { sheet } = useAppearance();
-  const house = useHouse();
-  const { circuit } = tile;
   const reach = useMemo(() => circuit && reachOf(house, circuit), [house, circuit]);
+
+  // A change of height must not draw the text again.
+  const body = useMemo(() => {
+    const quiet = [sheet.fine, sheet.quietText];
+    const feeds =
+      circuit && (continued ? "Second pole" : dotted(reach.feeds, notOnText(house, circuit, 1)));
+    return (
+      <View
+        style={sheet.tileBody}
+        onLayout={onMeasure && (({ nativeEvent }) => onMeasure(tile, nativeEvent.layout.height))}
+      >
+        <Text style={[sheet.strong, sheet.brandText]}>
+          {`${circuit?.slotName ?? seatName(seat)}  `}
+          <Text style={quiet}>
+            {dotted(legs, circuit ? keepUnitsOnLine(ratingText(circuit)) : "Empty")}
+          </Text>
+        </Text>
+        {circuit && <Text style={[sheet.label, sheet.inkText]}>{circuit.label}</Text>}
+        {feeds ? <Text style={[quiet]}>{feeds}</Text> : null}
+        {circuit && <StatusPill of={circuit} />}
+        {circuit?.looks.length > 0 && <LookPill />}
+        {reach?.important.length > 0 && <ImportantPill />}
+      </View>
+    );
+  }, [sheet, house, tile, seat, circuit, continued, reach, legs, onMeasure]);
+
   return (
     <Tappable
       aria-label={spokenName(tile, reach)}
@@ -96,7 +89,7 @@ export function BreakerTile({ tile, legs, height, onMeasure, onPress }) {
       ]}
       onPress={() => onPress(tile)}
     >
-      <TileBody {...{ tile, reach, legs, onMeasure }} />
+      {body}
     </Tappable>
   );
-}
+});

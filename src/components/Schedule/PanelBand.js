@@ -1,12 +1,16 @@
-import { View } from "react-native";
+import { memo } from "react";
+import { Text, View } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { legInDrawnRow, rowsUnder, tracksOfRow } from "../../rules/panel/numbering.js";
-import { BodyText } from "../Common/Texts.js";
+import { heightOver } from "../../rules/panel/tracks.js";
+import { TILE_GAP } from "../../styles/drawings.js";
 import { BreakerTile } from "./BreakerTile.js";
 
-/** Some rows of the panel: its left side, the busbar's legs and its right side. */
-export function PanelBand({ panel, band, sizing: { heightOf, onMeasure }, onPress }) {
+/** Some rows of the panel: its left side, the busbar's legs and its right side. `heights` are its own tracks', joined. */
+export const PanelBand = memo(function PanelBand({ panel, band, heights, onMeasure, onPress }) {
+  const tracks = heights.split(",");
+  const heightOf = ({ top, span }) => heightOver(tracks, { top: top - band.top, span }) - TILE_GAP;
   const { sheet } = useAppearance();
   const side = (left) => (
     <View style={sheet.bandSide}>
@@ -34,13 +38,11 @@ export function PanelBand({ panel, band, sizing: { heightOf, onMeasure }, onPres
             testID="leg-mark"
             style={[sheet.leg, { height: heightOf(tracksOfRow(row)) }]}
           >
-            <BodyText kind="tag" tone="brand">
-              {legInDrawnRow(panel, row)}
-            </BodyText>
+            <Text style={[sheet.tag, sheet.brandText]}>{legInDrawnRow(panel, row)}</Text>
           </View>
         ))}
       </View>
       {side(false)}
     </View>
   );
-}
+});

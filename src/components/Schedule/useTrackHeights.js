@@ -1,6 +1,6 @@
 import { useCallback, useState } from "react";
 
-import { heightOver, trackHeights } from "../../rules/panel/tracks.js";
+import { trackHeights } from "../../rules/panel/tracks.js";
 import { TILE_GAP } from "../../styles/drawings.js";
 import { TAP_TARGET } from "../../styles/layout.js";
 
@@ -9,7 +9,7 @@ const USUAL_HEIGHT = 89;
 const BORDERS = 2;
 
 /**
- * `heightOf(tracks)` for a tile or row of these bands, stretched to what their text needs, and
+ * `heightsIn(band)`, those of a band's tracks as text, so that they compare by value, stretched to what their text needs, and
  * `onMeasure(tile, height)` for a tile to report that. They then line up at any text size.
  */
 export function useTrackHeights(bands) {
@@ -31,5 +31,5 @@ export function useTrackHeights(bands) {
         : { ...known, [key]: height },
     );
   }, []);
-  return { heightOf: (tracks) => heightOver(heights, tracks) - TILE_GAP, onMeasure };
+  return { heightsIn: ({ top, span }) => heights.slice(top, top + span).join(), onMeasure };
 }

@@ -1,6 +1,7 @@
-import { useDispatch, useSelector } from "react-redux";
+import { useDispatch } from "react-redux";
 
 import { useRecords } from "../../context/DatabaseContext.js";
+import { useSelectorWhileShown } from "../../context/useWhileShown.js";
 import { groupBy } from "../../rules/collections.js";
 import { describeHouse } from "../../rules/records/house.js";
 import { isReminder } from "../../rules/walkdown/breakersOff.js";
@@ -17,10 +18,10 @@ function Reminder({ breakers, onResume }) {
   const [{ propertyId, propertyName }] = breakers;
   const property = describeHouse(useRecords(), propertyId);
   // Resuming here would throw away a walkdown in another property.
-  const isBusyElsewhere = useSelector(
+  const isBusyElsewhere = useSelectorWhileShown(
     (state) => (selectDraft(state)?.propertyId ?? propertyId) !== propertyId,
   );
-  const isSearch = useSelector((state) => Boolean(selectDraft(state)?.find));
+  const isSearch = useSelectorWhileShown((state) => Boolean(selectDraft(state)?.find));
   const canResume = onResume && property && !isBusyElsewhere;
   const title = maybeOffText(property, breakers);
   const important = withoutPowerText(importantNamesOn(property, breakers));
@@ -47,7 +48,7 @@ function Reminder({ breakers, onResume }) {
 
 /** The breakers that may be off in each property that `showsIn(propertyId)`, a list per property. */
 export function useBreakersToRemindOf(showsIn = () => true) {
-  const breakers = useSelector(selectBreakersOff).filter(isReminder);
+  const breakers = useSelectorWhileShown(selectBreakersOff).filter(isReminder);
   return [...groupBy(breakers, ({ propertyId }) => propertyId)]
     .filter(([propertyId]) => showsIn(propertyId))
     .map(([, own]) => own);

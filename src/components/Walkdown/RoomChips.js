@@ -1,11 +1,12 @@
-import { useState } from "react";
+import { memo, useMemo, useState } from "react";
 import { FlatList, View } from "react-native";
-import { useDispatch } from "react-redux";
+import { useDispatch, useSelector, useStore } from "react-redux";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { groupBy, sortBy } from "../../rules/collections.js";
+import { sortBy } from "../../rules/collections.js";
+import { describeHouse } from "../../rules/records/house.js";
 import { fixturesIn, NO_ROOM } from "../../rules/rooms/fixtures.js";
 import {
   labelNames,
@@ -13,10 +14,10 @@ import {
   mentions,
   roomNames,
 } from "../../rules/rooms/suggestions.js";
-import { dotted, findByName } from "../../rules/text/text.js";
+import { dotted } from "../../rules/text/text.js";
 import { fixturesAmong } from "../../rules/walkdown/result.js";
-import { saveRoom } from "../../services/rooms.js";
-import { walkdown } from "../../store/walkdownSlice.js";
+import { selectDraft, selectTicks, walkdown } from "../../store/walkdownSlice.js";
+import { openRoomNamed } from "../../store/walkdownThunks.js";
 import { Chip, SquareButton } from "../Common/Buttons.js";
 import { Heading } from "../Common/Texts.js";
 import { useDialogs } from "../Common/useDialogs.js";
@@ -25,10 +26,11 @@ import { useAskName } from "../Forms/useAskName.js";
 
 const MOST_IN_GRID = 30;
 
+const placeOf = (fixture) => fixture.roomId ?? NO_ROOM;
+
 /** The house's rooms, the likeliest for this circuit first, then rooms that one tap creates. */
 function roomChoices(house, circuit, { roomId, ticks }) {
-  const placeOf = (fixture) => fixture.roomId ?? NO_ROOM;
-  const ticked = groupBy(fixturesAmong(house, ticks), placeOf);
+  const ticked = new Set(fixturesAmong(house, ticks).map(placeOf));
   const linked = new Set(circuit.fixtures.map(placeOf));
   const roomless = fixturesIn(house, null).length > 0 ? [{ id: NO_ROOM, name: "No room" }] : [];
   const suggested = roomNames(house).map((name) => ({ name }));
@@ -39,44 +41,65 @@ function roomChoices(house, circuit, { roomId, ticks }) {
     return id || labelNames(circuit.label, name) ? 2 : 3;
   };
   const likely = likelyRoomsFirst([...house.rooms, ...roomless, ...suggested], circuit.label);
-  return sortBy(likely, rank).map(({ id, name }) => ({ id, name, ticks: ticked.get(id)?.length }));
+  return sortBy(likely, rank);
 }
 
-/** A strip of rooms while one is open, and all of them laid out while none is. */
-export function RoomChips({ circuit, draft, besideHeading }) {
-  const { sheet } = useAppearance();
+const RoomChip = memo(function RoomChip({ id, name, isOpen }) {
   const db = useDatabase();
+  const dispatch = useDispatch();
+  const { attempt } = useDialogs();
+  const ticks = useSelector((state) => {
+    const house =
+      id && selectDraft(state) && describeHouse(db.records, selectDraft(state).propertyId);
+    return (
+      house &&
+      fixturesAmong(house, selectTicks(state)).filter((fixture) => placeOf(fixture) === id).length
+    );
+  });
+  return id ? (
+    <Chip
+      label={dotted(name, ticks)}
+      chosen={isOpen}
+      onPress={() => dispatch(walkdown.entered({ roomId: id }))}
+    />
+  ) : (
+    <Chip label={name} adds onPress={() => attempt(() => dispatch(openRoomNamed(name)))} />
+  );
+});
+
+/** A strip of rooms while one is open, and all of them laid out while none is. */
+export function RoomChips({ circuit, roomId, besideHeading }) {
+  const { sheet } = useAppearance();
   const house = useHouse();
+  const store = useStore();
   const dispatch = useDispatch();
   const askName = useAskName();
-  const { attempt } = useDialogs();
   const [query, setQuery] = useState("");
+  // As they were when the room opened, so that no chip moves.
+  const [ticks] = useState(() => selectTicks(store.getState()));
 
-  const open = (roomId) => dispatch(walkdown.entered({ roomId }));
-  const openNamed = async (name) =>
-    open(findByName(house.rooms, name)?.id ?? (await saveRoom(db, { propertyId: house.id, name })));
-
-  const chipFor = ({ id, name, ticks }) =>
-    id ? (
-      <Chip
-        key={id}
-        label={dotted(name, ticks)}
-        chosen={id === draft.roomId}
-        onPress={() => open(id)}
-      />
-    ) : (
-      <Chip key={name} label={name} adds onPress={() => attempt(() => openNamed(name))} />
-    );
+  const chipFor = ({ id, name }) => (
+    <RoomChip key={id ?? name} id={id} name={name} isOpen={id === roomId} />
+  );
   const otherRoom = (
     <Chip
       label="Other room"
       adds
-      onPress={() => askName({ title: "Add room", field: "Room name", save: openNamed })}
+      onPress={() =>
+        askName({
+          title: "Add room",
+          field: "Room name",
+          save: (name) => dispatch(openRoomNamed(name)),
+        })
+      }
     />
   );
-  const choices = roomChoices(house, circuit, draft);
+  const choices = useMemo(
+    () => roomChoices(house, circuit, { roomId, ticks }),
+    [house, circuit, roomId, ticks],
+  );
 
-  if (draft.roomId) {
+  if (roomId) {
     return (
       <FlatList
         horizontal
@@ -84,11 +107,16 @@ export function RoomChips({ circuit, draft, besideHeading }) {
         keyExtractor={({ id, name }) => id ?? name}
         renderItem={({ item }) => chipFor(item)}
         initialNumToRender={6}
+        windowSize={3}
         showsHorizontalScrollIndicator={false}
         style={sheet.edgeToEdge}
         contentContainerStyle={sheet.chipStrip}
         ListHeaderComponent={
-          <SquareButton label="All rooms" icon="grid" onPress={() => open(null)} />
+          <SquareButton
+            label="All rooms"
+            icon="grid"
+            onPress={() => dispatch(walkdown.entered({ roomId: null }))}
+          />
         }
         ListFooterComponent={otherRoom}
       />

@@ -19,14 +19,14 @@ export function announceSave(receipt) {
 
 /** The last save with its Undo, and any conflict that it is part of. */
 export function SaveNotice() {
-  const { receipt, ticks } = useSelector(selectDraft);
+  const receipt = useSelector((state) => selectDraft(state)?.receipt);
   const dispatch = useDispatch();
   const { attempt } = useDialogs();
   const mayDropTicks = useMayDropTicks();
   if (!receipt) return null;
 
   const undo = async () =>
-    (await mayDropTicks(ticks, "Undo brings back the last save in their place.")) &&
+    (await mayDropTicks("Undo brings back the last save in their place.")) &&
     (await attempt(() => dispatch(undoSave()))) &&
     announce("Undone.");
   const news = conflictNews(receipt);

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { Text, View } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { RESULTS } from "../../rules/evidence/observations.js";
@@ -27,13 +27,15 @@ function ResultButtons({ name, chosen, onChoose }) {
           style={[sheet.resultButton, result === chosen && sheet.filled]}
           onPress={() => onChoose(result)}
         >
-          <BodyText
-            kind="tag"
-            tone={result === chosen ? "onFill" : "brand"}
-            style={sheet.centredText}
+          <Text
+            style={[
+              sheet.tag,
+              result === chosen ? sheet.onFillText : sheet.brandText,
+              sheet.centredText,
+            ]}
           >
             {RESULT_NAMES[result].replace(" ", "\n")}
-          </BodyText>
+          </Text>
         </Tappable>
       ))}
     </View>

@@ -4,6 +4,7 @@ import { useStore } from "react-redux";
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { useShowDialog } from "../../context/DialogContext.js";
+import { describeHouse } from "../../rules/records/house.js";
 import { fixtureAndRoom } from "../../rules/rooms/fixtures.js";
 import { spotsFor } from "../../rules/walkdown/roomRows.js";
 import { deleteFixture, describeFixture } from "../../services/fixtures.js";
@@ -63,10 +64,10 @@ export function useQuickEdit() {
   const db = useDatabase();
   const store = useStore();
   const show = useShowDialog();
-  return (fixture) => {
-    const isRemovable =
-      selectDraft(store.getState()).addedIds.includes(fixture.id) &&
-      fixture.observations.length === 0;
+  return (fixtureId) => {
+    const { propertyId, addedIds } = selectDraft(store.getState());
+    const fixture = describeHouse(db.records, propertyId).fixtureById.get(fixtureId);
+    const isRemovable = addedIds.includes(fixture.id) && fixture.observations.length === 0;
     const remove = () => {
       store.dispatch(walkdown.unticked([{ fixtureId: fixture.id }]));
       return deleteFixture(db, fixture.id);

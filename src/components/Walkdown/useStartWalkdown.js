@@ -20,7 +20,7 @@ export function useStartWalkdown(open) {
     const dropped = draft.droppedSomething
       ? []
       : (earlier?.ticks ?? []).filter((tick) => !draft.ticks.includes(tick));
-    if (!(await mayDropTicks(dropped, "To keep that, resume it from Properties first."))) return;
+    if (!(await mayDropTicks("To keep that, resume it from Properties first.", dropped))) return;
     store.dispatch(walkdown.opened(draft));
     (open ?? openDetail)("Walkdown");
   };

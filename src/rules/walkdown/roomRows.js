@@ -1,5 +1,7 @@
 import { sortBy } from "../collections.js";
 import { CUTS, effectOn, isConfirmed } from "../evidence/answers.js";
+import { findingOf, isOld } from "../evidence/observations.js";
+import { CONFLICT_NAMES, RESULT_NAMES } from "../evidence/statusText.js";
 import { LIMITS } from "../records/limits.js";
 import { fixturesIn } from "../rooms/fixtures.js";
 import { DEVICES_BY_ROOM, SPOTS_BY_ROOM } from "../rooms/homeNames.js";
@@ -12,7 +14,8 @@ import {
   waitingFixture,
   withoutNumber,
 } from "../rooms/suggestions.js";
-import { findByName, nameKey, searchKey } from "../text/text.js";
+import { dotted, findByName, nameKey, searchKey } from "../text/text.js";
+import { briefAnswer } from "./walkdownText.js";
 
 // Step 2 lays a room out once, as it opens. From then on rows change only in place, or are added at
 // the end, so that nothing moves under the thumb.
@@ -86,13 +89,33 @@ export function withFixture(layout, { key, name, fixtureId }) {
   return isRepeatable(name) ? withOffers(taken, [name]) : taken;
 }
 
-/** The rows to draw. One whose fixture was removed is a suggestion again, unless that is on offer. */
-export function rowsToDraw(house, { rows }, roomId) {
+/** A fixture's answer in the few words that step 2 has room for, from the breaker under test. */
+function standingText(house, fixture, circuit, wasSuggested) {
+  const here = findingOf(
+    fixture.observations.filter((o) => o.circuitId === circuit.id && !isOld(o, circuit)),
+  );
+  const important = fixture.important && "Important";
+  if (here !== "never_tested")
+    return dotted(important, `${RESULT_NAMES[here] ?? CONFLICT_NAMES[here]} here`);
+  // A suggestion that was just taken keeps its one short line, and so its height.
+  return wasSuggested
+    ? important || "Added"
+    : dotted(important, briefAnswer(house, fixture, circuit));
+}
+
+/**
+ * The rows in words, each with a `label` and a `detail`. One whose fixture was removed is a suggestion
+ * again, unless that is on offer.
+ */
+export function rowsToDraw(house, { rows }, { roomId, circuit }) {
   const room = house.roomById.get(roomId);
   const offered = new Set();
-  return rows.flatMap((row) => {
-    if (house.fixtureById.has(row.fixtureId)) return row;
-    const { key, name } = row;
+  return rows.flatMap(({ key, name, fixtureId }) => {
+    const fixture = house.fixtureById.get(fixtureId);
+    if (fixture) {
+      const detail = dotted(standingText(house, fixture, circuit, Boolean(name)), fixture.note);
+      return { key, fixtureId, label: fixture.name, detail };
+    }
     const isTaken =
       name &&
       !isRepeatable(name) &&
@@ -100,7 +123,12 @@ export function rowsToDraw(house, { rows }, roomId) {
       !waitingFixture(house, name);
     if (!name || isTaken || offered.has(name)) return [];
     offered.add(name);
-    return { key, name, label: freeName(room.fixtures, name) };
+    return {
+      key,
+      name,
+      label: freeName(room.fixtures, name),
+      detail: waitingFixture(house, name) ? "Important" : "Suggestion",
+    };
   });
 }
 

@@ -1,6 +1,6 @@
-import { Fragment, useState } from "react";
+import { Fragment, memo, useState } from "react";
 import { View } from "react-native";
-import { useDispatch } from "react-redux";
+import { shallowEqual, useDispatch } from "react-redux";
 
 import { Button, ButtonRow, Chip } from "../../components/Common/Buttons.js";
 import { TickRow } from "../../components/Common/Rows.js";
@@ -13,6 +13,7 @@ import { announceSave } from "../../components/Walkdown/SaveNotice.js";
 import { StepPage } from "../../components/Walkdown/StepPage.js";
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { useShowDialog } from "../../context/DialogContext.js";
+import { useHouse } from "../../context/HouseContext.js";
 import { useIsCramped } from "../../context/PaneContext.js";
 import { toggled, unique } from "../../rules/collections.js";
 import { RESULTS } from "../../rules/evidence/observations.js";
@@ -55,20 +56,27 @@ function AlreadyOffForm({ circuits, close }) {
   );
 }
 
-function Sketches({ house, changes }) {
-  const marks = new Map(
-    Object.entries({
-      ...changes,
-      switchOn: changes.switchOn.flatMap((breaker) => circuitAt(house, breaker) ?? []),
-    }).flatMap(([mark, circuits]) => circuits.map((circuit) => [circuit, mark])),
+function marksOf(house, changes) {
+  const switchOn = changes.switchOn.flatMap((breaker) => circuitAt(house, breaker) ?? []);
+  return Object.fromEntries(
+    Object.entries({ ...changes, switchOn }).flatMap(([mark, circuits]) =>
+      circuits.map(({ id }) => [id, mark]),
+    ),
   );
-  return unique([...marks.keys()].map(({ panel }) => panel)).map((panel) => (
-    <Fragment key={panel.id}>
-      <BodyText kind="label">{panelPlace(panel)}</BodyText>
-      <PanelSketch panel={panel} marks={marks} />
-    </Fragment>
-  ));
 }
+
+const Sketches = memo(
+  function Sketches({ marks }) {
+    const { circuitById } = useHouse();
+    return unique(Object.keys(marks).map((id) => circuitById.get(id).panel)).map((panel) => (
+      <Fragment key={panel.id}>
+        <BodyText kind="label">{panelPlace(panel)}</BodyText>
+        <PanelSketch panel={panel} marks={marks} />
+      </Fragment>
+    ));
+  },
+  (before, after) => shallowEqual(before.marks, after.marks),
+);
 
 export function FindRound({ walk, menu }) {
   const { house, draft, round } = walk;
@@ -121,7 +129,7 @@ export function FindRound({ walk, menu }) {
         {aside !== "" && <BodyText tone="onFill">{aside}</BodyText>}
       </View>
       <LeftWithoutPower off={changes.switchOn} />
-      <Sketches house={house} changes={changes} />
+      <Sketches marks={marksOf(house, changes)} />
       <View style={sheet.wrap}>
         {changes.switchOff.length > 0 && (
           <Chip label="Some were already off" icon="slash" onPress={leaveSomeOut} />

@@ -13,7 +13,7 @@ import { MapKey } from "../../components/Map/MapKey.js";
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { useIsCramped } from "../../context/PaneContext.js";
+import { useIsCramped, usePaneWidth } from "../../context/PaneContext.js";
 import { useTextScale } from "../../device/textSize";
 import { circuitPathsText, placePathsText } from "../../rules/map/paths.js";
 import { layoutText } from "../../rules/panel/circuitText.js";
@@ -31,67 +31,66 @@ function choiceText(panel, choice) {
   return circuit ? circuitPathsText(circuit) : null;
 }
 
+function MapTools({ canvas, onLeave }) {
+  const { sheet } = useAppearance();
+  return (
+    <View style={sheet.mapTools}>
+      <View style={sheet.mapLeave}>
+        <Button label="Text view" onPress={onLeave} />
+      </View>
+      <SquareButton
+        label="Zoom out"
+        icon="zoom-out"
+        repeats
+        onPress={() => canvas.current?.zoomBy(1 / ZOOM_STEP)}
+      />
+      <SquareButton
+        label="Zoom in"
+        icon="zoom-in"
+        repeats
+        onPress={() => canvas.current?.zoomBy(ZOOM_STEP)}
+      />
+      <SquareButton label="Fit to screen" icon="maximize" onPress={() => canvas.current?.fit()} />
+    </View>
+  );
+}
+
+/** Its page never scrolls, since on Android a scrolling page takes the map's vertical drags. */
 function DrawnMap({ panel, onLeave }) {
   const { sheet } = useAppearance();
   const house = useHouse();
-  const windowHeight = useWindowDimensions().height;
-  const still = !useIsCramped();
+  const isCramped = useIsCramped();
+  const isLandscape = usePaneWidth() > useWindowDimensions().height;
+  const isBeside = isCramped && isLandscape;
   const canvas = useRef(null);
-  const [view, setView] = useState(null);
   const [tapped, setTapped] = useState(null);
   const text = choiceText(panel, tapped);
   const choice = text ? tapped : null;
 
-  // In a browser a covered screen measures 0, which must not undo the user's zoom.
-  const measure = ({ nativeEvent: { layout } }) => {
-    const { width, height } = layout;
-    if (height > 0 && (width !== view?.width || height !== view?.height))
-      setView({ width, height });
-  };
-
-  return (
-    <Page
-      {...headingOf(panel)}
-      still={still}
-      pinned={<MapKey />}
-      footer={
-        <View style={sheet.mapTools}>
-          <View style={sheet.grow}>
-            <Button label="Text view" onPress={onLeave} />
-          </View>
-          <SquareButton
-            label="Zoom out"
-            icon="zoom-out"
-            repeats
-            onPress={() => canvas.current?.zoomBy(1 / ZOOM_STEP)}
-          />
-          <SquareButton
-            label="Zoom in"
-            icon="zoom-in"
-            repeats
-            onPress={() => canvas.current?.zoomBy(ZOOM_STEP)}
-          />
-          <SquareButton
-            label="Fit to screen"
-            icon="maximize"
-            onPress={() => canvas.current?.fit()}
-          />
-        </View>
-      }
+  const tools = <MapTools canvas={canvas} onLeave={onLeave} />;
+  const caption = (
+    <MapCaption
+      fills={isCramped}
+      text={text}
+      circuitId={choice?.circuitId}
+      subPanel={house.panelById.get(choice?.placeKey)}
     >
-      <View
-        testID="map-viewport"
-        style={still ? sheet.fill : [sheet.edgeToEdge, { height: windowHeight * 0.6 }]}
-        onLayout={measure}
-      >
-        {view && <MapCanvas ref={canvas} {...{ panel, view, choice }} onChoose={setTapped} />}
+      {isCramped && <MapKey />}
+    </MapCaption>
+  );
+  return (
+    <Page {...headingOf(panel)} still pinned={!isCramped && <MapKey />} footer={!isBeside && tools}>
+      <View style={isBeside ? sheet.panes : sheet.fill}>
+        <MapCanvas ref={canvas} panel={panel} choice={choice} onChoose={setTapped} />
+        {isBeside ? (
+          <View style={sheet.mapAside}>
+            {caption}
+            <View style={sheet.footerBody}>{tools}</View>
+          </View>
+        ) : (
+          caption
+        )}
       </View>
-      <MapCaption
-        fixed={still}
-        text={text}
-        circuitId={choice?.circuitId}
-        subPanel={house.panelById.get(choice?.placeKey)}
-      />
     </Page>
   );
 }

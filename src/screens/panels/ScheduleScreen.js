@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useCallback, useMemo } from "react";
 
 import { PanelLoadCard } from "../../components/Cards/LoadCards.js";
 import { Button, ButtonRow } from "../../components/Common/Buttons.js";
@@ -46,7 +46,13 @@ const asPanel = ({ panel, bands, sizing, onPress }) => ({
   keyExtractor: ({ top }) => String(top),
 
   renderItem: ({ item }) => (
-    <PanelBand panel={panel} band={item} sizing={sizing} onPress={onPress} />
+    <PanelBand
+      panel={panel}
+      band={item}
+      heights={sizing.heightsIn(item)}
+      onMeasure={sizing.onMeasure}
+      onPress={onPress}
+    />
   ),
 });
 
@@ -60,11 +66,13 @@ function Schedule({ panel }) {
   const deletePanel = useDeletePanel();
   const layOut = usePaneWidth() / useTextScale() < TWO_COLUMN_WIDTH ? asOneColumn : asPanel;
 
-  const openCircuit = ({ id }) => openDetail("CircuitDetail", { circuitId: id });
-  const openTile = (tile) =>
-    tile.circuit
-      ? openCircuit(tile.circuit)
-      : openDetail("CircuitEditor", { panelId, position: positionOf(tile) });
+  const openTile = useCallback(
+    (tile) =>
+      tile.circuit
+        ? openDetail("CircuitDetail", { circuitId: tile.circuit.id })
+        : openDetail("CircuitEditor", { panelId, position: positionOf(tile) }),
+    [openDetail, panelId],
+  );
   const canWalk = panel.circuits.length > 0;
 
   return (
@@ -103,7 +111,11 @@ function Schedule({ panel }) {
         </Notice>
       )}
       {panel.feeder && (
-        <Notice icon="corner-left-up" title="Fed by" onPress={() => openCircuit(panel.feeder)}>
+        <Notice
+          icon="corner-left-up"
+          title="Fed by"
+          onPress={() => openTile({ circuit: panel.feeder })}
+        >
           {circuitTitle(panel.feeder)}
         </Notice>
       )}

@@ -1,7 +1,8 @@
-import { useDispatch, useSelector } from "react-redux";
+import { useDispatch } from "react-redux";
 
 import { Notice } from "../../components/Common/Surfaces.js";
 import { OffReminders, useBreakersToRemindOf } from "../../components/Walkdown/OffReminders.js";
+import { useSelectorWhileShown } from "../../context/useWhileShown.js";
 import { hasBegun } from "../../rules/walkdown/draft.js";
 import { selectDraft } from "../../store/walkdownSlice.js";
 import { openWalkdown } from "../../store/walkdownThunks.js";
@@ -9,7 +10,7 @@ import { openWalkdown } from "../../store/walkdownThunks.js";
 /** Breakers that may be off anywhere, and the way back to an unfinished walkdown. */
 export function ResumeReminder({ properties, onResume }) {
   const dispatch = useDispatch();
-  const draft = useSelector(selectDraft);
+  const draft = useSelectorWhileShown(selectDraft);
   const property = draft && hasBegun(draft) ? properties.get(draft.propertyId) : null;
   const hasReminder = useBreakersToRemindOf((id) => id === property?.id).length > 0;
 

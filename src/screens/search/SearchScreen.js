@@ -126,9 +126,7 @@ export function SearchScreen() {
         ref: results,
         ListEmptyComponent: nothing,
         // A keystroke may redraw every row that is mounted.
-        initialNumToRender: 6,
         maxToRenderPerBatch: 4,
-        windowSize: 3,
       }}
     />
   );

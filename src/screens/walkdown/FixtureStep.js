@@ -1,22 +1,25 @@
-import { useCallback, useRef, useState } from "react";
+import { memo, useCallback, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
-import { Button, ButtonRow, Chip } from "../../components/Common/Buttons.js";
-import { TickRow } from "../../components/Common/Rows.js";
 import { useDialogs } from "../../components/Common/useDialogs.js";
 import { AddSubjectChips } from "../../components/Walkdown/AddSubjectChips.js";
 import { LabelOffer } from "../../components/Walkdown/LabelOffer.js";
 import { RoomChips } from "../../components/Walkdown/RoomChips.js";
 import { RoomRow } from "../../components/Walkdown/RoomRow.js";
-import { announceSave, SaveNotice } from "../../components/Walkdown/SaveNotice.js";
+import { SaveNotice } from "../../components/Walkdown/SaveNotice.js";
 import { SpotOffer } from "../../components/Walkdown/SpotOffer.js";
 import { StepPage, useNoticeFitsFooter } from "../../components/Walkdown/StepPage.js";
-import { SubjectRow } from "../../components/Walkdown/SubjectRow.js";
+import {
+  AllLinked,
+  AreaRows,
+  NothingLostChip,
+  StepButtons,
+} from "../../components/Walkdown/TickControls.js";
 import { useMayDropTicks } from "../../components/Walkdown/useMayDropTicks.js";
 import { useAppearance } from "../../context/AppearanceContext.js";
-import { isOld, lostPower, subjectKey } from "../../rules/evidence/observations.js";
-import { NOTHING_LOST } from "../../rules/evidence/statusText.js";
+import { useHouse } from "../../context/HouseContext.js";
+import { isOld, lostPower } from "../../rules/evidence/observations.js";
 import { deviceDefaults } from "../../rules/rooms/suggestions.js";
 import {
   layOutRoom,
@@ -25,69 +28,12 @@ import {
   withFixture,
   withMoreOffers,
 } from "../../rules/walkdown/roomRows.js";
-import { ALREADY_OFF, nextBreakerText } from "../../rules/walkdown/walkdownText.js";
-import { walkdown } from "../../store/walkdownSlice.js";
-import { addTicked, findAlreadyOff, moveOn, saveNothingLost } from "../../store/walkdownThunks.js";
+import { ALREADY_OFF } from "../../rules/walkdown/walkdownText.js";
+import { addTicked, findAlreadyOff } from "../../store/walkdownThunks.js";
 
-function StepButtons({ walk }) {
-  const dispatch = useDispatch();
-  const { ticks, roomId } = walk.draft;
-  return ticks.length > 0 ? (
-    <ButtonRow>
-      {roomId && (
-        <Button
-          label="Rooms"
-          icon="grid"
-          onPress={() => dispatch(walkdown.entered({ roomId: null }))}
-        />
-      )}
-      <Button
-        label={`Continue (${ticks.length})`}
-        kind="main"
-        onPress={() => dispatch(walkdown.entered({ step: 3, droppedSomething: false }))}
-      />
-    </ButtonRow>
-  ) : (
-    <ButtonRow>
-      <Button label="Done" onPress={() => dispatch(walkdown.leaving("detail"))} />
-      <Button label={nextBreakerText(walk)} onPress={() => dispatch(moveOn())} />
-    </ButtonRow>
-  );
-}
-
-function AllLinked({ circuit, ticks }) {
-  const dispatch = useDispatch();
-  const linked = circuit.fixtures.map(({ id }) => ({ fixtureId: id }));
-  const tickedKeys = new Set(ticks.map(subjectKey));
-  const isTicked = linked.every(({ fixtureId }) => tickedKeys.has(fixtureId));
-  return linked.length > 1 ? (
-    <TickRow
-      title={`All ${linked.length} linked to breaker ${circuit.slotName}`}
-      ticked={isTicked}
-      onPress={() => dispatch(isTicked ? walkdown.unticked(linked) : walkdown.ticked(linked))}
-    />
-  ) : null;
-}
-
-function AreaRows({ ticks }) {
-  const dispatch = useDispatch();
-  return ticks
-    .filter(({ areaText }) => areaText)
-    .map((tick) => (
-      <SubjectRow
-        key={tick.areaText}
-        name={tick.areaText}
-        detail="Area"
-        tick={tick}
-        onToggle={() => dispatch(walkdown.unticked([tick]))}
-        onResult={(result) => dispatch(walkdown.ticked([{ ...tick, result }]))}
-      />
-    ));
-}
-
-function RoomPage({ walk, menu }) {
-  const { house, draft, circuit } = walk;
-  const { ticks, roomId } = draft;
+/** One room, laid out as it opens. */
+export const FixtureStep = memo(function FixtureStep({ circuit, roomId, menu, hidden }) {
+  const house = useHouse();
   const { sheet } = useAppearance();
   const dispatch = useDispatch();
   const { attempt } = useDialogs();
@@ -111,28 +57,25 @@ function RoomPage({ walk, menu }) {
     requestAnimationFrame(() => list.current?.scrollToEnd());
   }
   const renderItem = useCallback(
-    ({ item: { key, ...row } }) => (
-      <RoomRow rowKey={key} {...row} circuit={circuit} onAdd={addSuggested} />
-    ),
-    [circuit, addSuggested],
+    ({ item: { key, ...row } }) => <RoomRow rowKey={key} {...row} onAdd={addSuggested} />,
+    [addSuggested],
+  );
+  const rows = useMemo(
+    () => rowsToDraw(house, layout, { roomId, circuit }),
+    [house, layout, roomId, circuit],
   );
 
   const leaveOff = async () =>
-    (await mayDropTicks(ticks, "A breaker that was already off shows nothing.")) &&
+    (await mayDropTicks("A breaker that was already off shows nothing.")) &&
     dispatch(findAlreadyOff());
-  const nothingLost = () => attempt(async () => announceSave(await dispatch(saveNothingLost())));
   const spareChip = !circuit.observations.some((o) => lostPower(o) && !isOld(o, circuit)) && (
-    <Chip
-      label={NOTHING_LOST}
-      icon="circle"
-      exclusive
-      disabled={ticks.length > 0}
-      onPress={nothingLost}
-    />
+    <NothingLostChip />
   );
 
   // On a cramped screen the offer would have to go above the rows, and so move them.
   const unplaced = noticeFitsFooter && house.fixtureById.get(unplacedId);
+  // After step 3, the notice of its save takes the offer’s place.
+  if (hidden && unplacedId) setUnplacedId(null);
   const notice =
     unplaced && spotsFor(unplaced).length > 0 ? (
       <SpotOffer fixture={unplaced} onNamed={() => setUnplacedId(null)} />
@@ -143,18 +86,19 @@ function RoomPage({ walk, menu }) {
   return (
     <StepPage
       step={2}
+      hidden={hidden}
       title="What did you check?"
       menu={[{ label: ALREADY_OFF, icon: "slash", onPress: leaveOff }, ...menu]}
       notice={notice}
-      footer={<StepButtons walk={walk} />}
+      footer={<StepButtons circuit={circuit} roomId={roomId} />}
       list={{
         ref: list,
-        data: rowsToDraw(house, layout, roomId),
+        data: rows,
         renderItem,
         initialNumToRender: 8,
         ListFooterComponent: (
           <View style={sheet.stack}>
-            <AreaRows ticks={ticks} />
+            <AreaRows />
             <AddSubjectChips
               roomId={roomId}
               onMore={layout.more.length > 0 && (() => setLayout(withMoreOffers))}
@@ -167,13 +111,8 @@ function RoomPage({ walk, menu }) {
         ),
       }}
     >
-      <RoomChips circuit={circuit} draft={draft} besideHeading={spareChip} />
-      <AllLinked circuit={circuit} ticks={ticks} />
+      <RoomChips circuit={circuit} roomId={roomId} besideHeading={spareChip} />
+      <AllLinked circuit={circuit} />
     </StepPage>
   );
-}
-
-/** Each room is laid out afresh, and starts at its top. */
-export function FixtureStep(props) {
-  return <RoomPage key={props.walk.draft.roomId} {...props} />;
-}
+});

@@ -172,8 +172,7 @@ export function SwitchBackPrompt({ walk: { draft, off, circuit, round }, onPause
   const dispatch = useDispatch();
   const mayDropTicks = useMayDropTicks();
   const backOn = async () =>
-    (await mayDropTicks(draft.ticks, "To keep that, go back and save it first.")) &&
-    dispatch(confirmBackOn());
+    (await mayDropTicks("To keep that, go back and save it first.")) && dispatch(confirmBackOn());
   const onlyToCheck = off.every(isUnsure);
   const isSeveral = off.filter((breaker) => !isUnsure(breaker)).length > 1;
   return (

@@ -1,5 +1,5 @@
 import { useFocusEffect, usePreventRemove } from "@react-navigation/native";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import { useDialogs } from "../../components/Common/useDialogs.js";
@@ -36,7 +36,6 @@ import { WarningPrompt } from "./WarningPrompt.js";
 
 const PAGES = {
   circuit: CircuitStep,
-  fixture: FixtureStep,
   result: ResultStep,
   relink: RelinkPrompt,
   didYouSwitch: DidYouSwitchPrompt,
@@ -80,12 +79,16 @@ export function WalkdownScreen({ navigation }) {
   const [rereading, setRereading] = useState(false);
   const { ask, attempt } = useDialogs();
   const mayLeave = useRef(false);
+  const menu = useMemo(
+    () => [{ label: "Before you start", icon: "info", onPress: () => setRereading(true) }],
+    [],
+  );
 
   const walk = draft && walkOf(house, draft, breakers);
   const stage = walk ? stageOf(walk) : "closed";
-  const Stage = PAGES[stage];
+  const isOpen = stage in STAGES;
   // A reminder to switch a breaker back on comes even before the briefing.
-  const briefing = Stage && stage !== "switchBack" && (!briefed || rereading);
+  const briefing = isOpen && stage !== "switchBack" && (!briefed || rereading);
   const page = [
     stage,
     walk?.circuit?.id,
@@ -114,7 +117,7 @@ export function WalkdownScreen({ navigation }) {
       if (takesBack) await attempt(() => dispatch(undoSave()));
       if (takesBack !== false) return;
     }
-    if (mayLeave.current || !Stage || dispatch(goBack())) navigation.dispatch(data.action);
+    if (mayLeave.current || !isOpen || dispatch(goBack())) navigation.dispatch(data.action);
   });
 
   /** The draft, and the reminder, stay in place. */
@@ -124,9 +127,23 @@ export function WalkdownScreen({ navigation }) {
     navigation.goBack();
   }
 
-  if (!Stage) return null;
+  if (!isOpen) return null;
   if (briefing) return <BriefingCard onRead={() => setRereading(false)} />;
 
-  const menu = [{ label: "Before you start", icon: "info", onPress: () => setRereading(true) }];
-  return <Stage key={page} walk={walk} menu={menu} onPause={leaveForNow} />;
+  // Step 2 stays mounted under step 3, so that a save comes back to it at once, and to the same rows.
+  const Stage = PAGES[stage];
+  return (
+    <>
+      {["fixture", "result"].includes(stage) && (
+        <FixtureStep
+          key={`${walk.circuit.id}:${draft.roomId}`}
+          circuit={walk.circuit}
+          roomId={draft.roomId}
+          menu={menu}
+          hidden={stage !== "fixture"}
+        />
+      )}
+      {Stage && <Stage key={page} walk={walk} menu={menu} onPause={leaveForNow} />}
+    </>
+  );
 }

@@ -11,16 +11,35 @@ function readLines(whole) {
         Math.abs(y - bounds.y - bounds.height / 2) <= bounds.height / 2,
     )?.rows;
 
-  return [...whole.querySelectorAll("path")].map((path) => {
-    const points = path.getAttribute("d").slice(1).split("L");
-    const ends = [points[0], points.at(-1)].map((point) => point.split(" ").map(Number));
-    const shape = [
-      points.length > 2 ? "zig-zag" : "straight",
-      getComputedStyle(path).strokeDasharray !== "none" && "dashed",
-      path.parentNode !== whole && path.parentNode.textContent,
-    ];
-    return { from: rowsAt(ends[0]), to: rowsAt(ends[1]), shape: shape.filter(Boolean).join(" ") };
-  });
+  const marks = [...whole.querySelectorAll("circle")].map((circle) => ({
+    at: ["cx", "cy"].map((name) => Number(circle.getAttribute(name))),
+    text: circle.nextSibling.textContent,
+  }));
+  const markBetween = (ends) =>
+    marks.find(({ at }) =>
+      at.every((value, axis) => Math.abs(value - (ends[0][axis] + ends[1][axis]) / 2) < 0.1),
+    )?.text;
+
+  return [...whole.querySelectorAll("path")].flatMap((path) =>
+    path
+      .getAttribute("d")
+      .slice(1)
+      .split("M")
+      .map((trace) => {
+        const points = trace.split("L");
+        const ends = [points[0], points.at(-1)].map((point) => point.split(" ").map(Number));
+        const shape = [
+          points.length > 2 ? "zig-zag" : "straight",
+          getComputedStyle(path).strokeDasharray !== "none" && "dashed",
+          points.length > 2 && markBetween(ends),
+        ];
+        return {
+          from: rowsAt(ends[0]),
+          to: rowsAt(ends[1]),
+          shape: shape.filter(Boolean).join(" "),
+        };
+      }),
+  );
 }
 
 const MEANINGS = { straight: "observed", "straight dashed": "unverified", "zig-zag !": "conflict" };

@@ -44,3 +44,5 @@ jest.mock("../../../node_modules/@exodus/bytes/fallback/platform.native.js", () 
   globalThis.Buffer = Buffer;
   return platform;
 });
+// Nothing is laid out under Jest, so a view has no size until a test sends it one.
+require("react-native").View.prototype.getBoundingClientRect = () => ({ width: 0, height: 0 });

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen, userEvent } from "@testing-library/react-native";
-import { Dimensions, Platform } from "react-native";
+import { BackHandler, DeviceEventEmitter, Dimensions, Platform } from "react-native";
 
 import App from "../../../App.js";
 import { openMemoryConnection } from "../../../scripts/support/memoryConnection.js";
@@ -49,8 +49,8 @@ export function layOutLists() {
   }
 }
 
-export async function launchOn(bytes, { width = 390, fontScale = 1 } = {}) {
-  const size = { width, height: 844, scale: 2, fontScale };
+export async function launchOn(bytes, { width = 390, height = 844, fontScale = 1 } = {}) {
+  const size = { width, height, scale: 2, fontScale };
   Dimensions.set({ window: size, screen: size });
   endProcess();
   delete globalThis.breakerMapperStart;
@@ -83,4 +83,27 @@ export async function remount() {
   render(<App />);
   await settle();
   collectGarbage();
+}
+
+/** Sends what the system does as the keyboard comes up to `height`, or with 0 goes. The window keeps its size. */
+export async function moveKeyboard(height) {
+  const endCoordinates = { height, screenX: 0, screenY: Dimensions.get("window").height - height };
+  const moments = Platform.OS === "ios" ? ["Will", "Did"] : ["Did"];
+  for (const moment of moments) {
+    const event = `keyboard${moment}${height > 0 ? "Show" : "Hide"}`;
+    await act(async () => DeviceEventEmitter.emit(event, { endCoordinates }));
+  }
+}
+
+/** Returns a function that presses Android's back button. The latest listener that takes it keeps it from the others. */
+export function watchBackButton() {
+  const listeners = [];
+  jest.spyOn(BackHandler, "addEventListener").mockImplementation((_, listener) => {
+    listeners.unshift(listener);
+    return { remove: () => listeners.splice(listeners.indexOf(listener), 1) };
+  });
+  return async () => {
+    await act(async () => listeners.some((listener) => listener()));
+    await settle();
+  };
 }
