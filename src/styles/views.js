@@ -46,6 +46,7 @@ export const viewStyles = (palette) => ({
     borderColor: palette.outline,
     backgroundColor: palette.surface,
   },
+  mapCaptionFilling: { flex: 1, minHeight: 128 },
   mapCaptionBody: { flexGrow: 1, justifyContent: "center" },
   mapCaptionScroll: { alignSelf: "stretch" },
   mapTools: { ...row, flexWrap: "wrap", gap: 8 },

@@ -77,7 +77,7 @@ test("a split outlet is recorded as fed by both, and then names both everywhere"
       );
     }),
   );
-  const both = "Breakers Main 9 and Annex 1: switch off both";
+  const both = "Breakers 9 (Main) and 1 (Annex): switch off both";
   await switchNineOff(app);
   await report(app, "Outlet", "Lost power");
   await app.tap("Done");

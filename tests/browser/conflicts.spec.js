@@ -45,6 +45,7 @@ test("results that disagree stand side by side, and a retest does not end the co
   await expect(app.text("Both observations are kept").first()).toBeVisible();
   await app.tap("It is back on");
   await expect(app.part("circuit-status")).toContainText("Conflict");
+  await app.scrollTo(app.part("observation").nth(2));
   await expect(app.part("observation")).toHaveText([
     /Lost power: Toaster.*Conflict/,
     /Still on: Toaster.*Kitchen.*Lower half.*Conflict/,

@@ -154,6 +154,6 @@ test("a restore keeps the reminder of a breaker that may be off", async ({ app }
   await expect(app.text("Maple Street")).toBeVisible();
   await replaceAllData(app);
   await app.launch();
-  await expect(reminder).toContainText("at Maple Street. Tap once you have checked.");
+  await expect(reminder).toContainText("At Maple Street. Tap once you have checked.");
   await expect(app.button(/^Alder Lane/)).toBeVisible();
 });

@@ -108,11 +108,11 @@ test("a run of like breakers costs one tap each, until the panel is full", async
     await expect(app.field("Start slot")).toHaveValue(slot);
     await app.tap("Save and add next");
   }
+  await expect(app.button(/^Breaker \d, Unlabelled/)).toHaveCount(4);
+  await app.tap("Add circuit");
   await expect(app.text("Panel full")).toBeVisible();
   await app.tap("Save and add next");
   await expect(app.text("Not saved")).toBeVisible();
-  await app.tap("Done");
-  await expect(app.button(/^Breaker \d, Unlabelled/)).toHaveCount(4);
 });
 
 test("two circuits of a full panel swap places", async ({ app }) => {

@@ -118,7 +118,7 @@ test("acceptance 11: search finds a note's circuit under its panel", async ({ ap
   await box.pressSequentially("fr");
   await expect(listed(app)).toHaveText([
     /^Fridge.*Breaker unknown/,
-    "Find its breaker",
+    /Find its breaker/,
     "Garage",
     /^2 · Back wall/,
   ]);

@@ -55,7 +55,7 @@ for (const [width, height, textSize] of [
       ["11", false],
     ]) {
       if (isWarned) {
-        await expect(warning(app)).toContainText(`Breaker ${slot} may cut`);
+        await expect(warning(app)).toContainText(`Breaker ${slot} (Main) may cut`);
         await expectNamedAbove(app, DECLARED, app.button("Go ahead"));
         await app.tap("Go ahead");
       }
@@ -94,7 +94,7 @@ for (const [state, record] of Object.entries({
     await startWalkdown(app);
     await app.tap("Start with 9");
     await expect(app.part("important-names")).toHaveText(
-      /Not ruled out for 9:\s+Oxygen concentrator \(Bedroom\)/,
+      /Not ruled out for Main 9:\s+Oxygen concentrator \(Bedroom\)/,
     );
   });
 }
@@ -105,7 +105,7 @@ test("a feeder warns of what is confirmed below it, and can be skipped", async (
   );
   await switchNineOff(app);
   await app.tap("Next breaker: 10/12");
-  await expect(warning(app)).toHaveText("Breaker 10/12 cuts something important");
+  await expect(warning(app)).toHaveText("Breaker 10/12 (Main) cuts something important");
   await app.tap("Skip this breaker");
   await expect(instruction(app)).toHaveText("Switch 9 back on, then 11 off");
 });

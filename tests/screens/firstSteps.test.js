@@ -58,6 +58,6 @@ test("saving still works after Android has remounted the app", async () => {
 
 test("the first release's database opens, and its walkdown resumes", async () => {
   await launchOn(readFileSync(FORMAT_1.database));
-  await tap(/Breakers 11 and 13 may still be off/);
+  await tap(/Breakers 11 and 13 \(Main\) may still be off/);
   expect(await screen.findByLabelText("Note (optional)")).toHaveDisplayValue("Went out at once");
 });

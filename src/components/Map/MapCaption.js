@@ -15,7 +15,7 @@ export function MapCaption({ text, circuitId, subPanel, fills, children }) {
   const openDetail = useOpenDetail();
   const height = 5 + 60 * useTextScale();
   return (
-    <View style={[sheet.inline, sheet.mapCaption, fills ? sheet.fill : { height }]}>
+    <View style={[sheet.inline, sheet.mapCaption, fills ? sheet.mapCaptionFilling : { height }]}>
       <ScrollView
         key={text}
         tabIndex={0}
