@@ -23,7 +23,7 @@ export const viewStyles = (palette) => ({
   unshrunk: { flexShrink: 0 },
   mapAside: {
     flex: 2,
-    minWidth: 0,
+    minWidth: 310,
     borderLeftWidth: 1,
     borderColor: palette.outline,
     backgroundColor: palette.surface,

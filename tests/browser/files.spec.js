@@ -5,6 +5,7 @@ import { BACKUP_V1, seedConflictHouse, worksheetOf } from "../support/files.js";
 import { downloadWith, pickWith, typePassword } from "./support/files.js";
 import { readStoredDatabase } from "./support/storedDatabase.js";
 import { expect, test } from "./support/test.js";
+import { restart } from "./support/walkdown.js";
 
 const seed = (db) => seedConflictHouse(db);
 
@@ -145,7 +146,7 @@ test("a restore keeps the reminder of a breaker that may be off", async ({ app }
   await app.tap("I’m ready");
   await app.tap("Go ahead");
   await app.tap("I switched 9 off");
-  await app.launch();
+  await restart(app);
   const reminder = app.button(/Breaker 9.* may still be off/);
   await expect(reminder).toBeVisible();
 

@@ -91,7 +91,7 @@ test("Not sure rules nothing out, Back takes an answer back, and a kill or a sto
   await app.tap(/may still be off/);
   await expect(app.named("heading", "Several rooms will go dark")).toBeVisible();
   await app.menu("Stop the search");
-  await expectAllOf(instruction(app).locator(".."));
+  await expectAllOf(app.named("heading", /^Check \d/));
 });
 
 test("a breaker that cuts something important comes last, alone, and after an offer to repeat", async ({

@@ -118,9 +118,9 @@ test("in landscape a tapped breaker’s caption is on screen", async ({ app, pag
   await openMap(app);
   await page.setViewportSize({ width: 667, height: 375 });
   await app.settle();
-  const { x, y } = await middleOf(label(app, /^5( ·|$)/));
+  const { x, y } = await middleOf(label(app, "5/7"));
   await page.mouse.click(x, y);
-  await expect(app.part("map-caption")).toHaveText(/^Slot 5/);
+  await expect(app.part("map-caption")).toHaveText(/^Slot 5\/7/);
   await expect(app.part("map-caption")).toBeInViewport({ ratio: 1 });
   await expect(app.button("Text view")).toBeInViewport({ ratio: 1 });
 });

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import { CircuitRow } from "../../components/Cards/CircuitRow.js";
@@ -8,6 +8,7 @@ import { Button, Chip } from "../../components/Common/Buttons.js";
 import { sectionList } from "../../components/Common/sectionList.js";
 import { EmptyState } from "../../components/Common/Surfaces.js";
 import { TabPage } from "../../components/Common/TabPage.js";
+import { useIsNarrow } from "../../components/Common/useIsNarrow.js";
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
@@ -91,6 +92,7 @@ export function AuditScreen() {
   const dispatch = useDispatch();
   const openDetail = useOpenDetail();
   const cramped = useIsCramped();
+  const isNarrow = useIsNarrow();
   const shown = useSelector((state) => selectAuditPart(state, house.id));
 
   if (house.circuits.length === 0) {
@@ -109,6 +111,15 @@ export function AuditScreen() {
   const traceButton = (
     <Button label="Outage trace" kind="main" onPress={() => openDetail("OutagePicker")} />
   );
+  const group = { role: "radiogroup", "aria-label": "Show" };
+  const chips = Object.entries(parts).map(([part, { label }]) => (
+    <Chip
+      key={part}
+      label={label}
+      chosen={part === shown}
+      onPress={() => dispatch(auditPartChosen({ propertyId: house.id, part }))}
+    />
+  ));
   const high = highAmong(house.circuits).length;
   return (
     <TabPage
@@ -122,16 +133,20 @@ export function AuditScreen() {
       }
     >
       {cramped && traceButton}
-      <View role="radiogroup" aria-label="Show" style={sheet.wrap}>
-        {Object.entries(parts).map(([part, { label }]) => (
-          <Chip
-            key={part}
-            label={label}
-            chosen={part === shown}
-            onPress={() => dispatch(auditPartChosen({ propertyId: house.id, part }))}
-          />
-        ))}
-      </View>
+      {isNarrow ? (
+        <ScrollView
+          horizontal
+          {...group}
+          style={sheet.edgeToEdge}
+          contentContainerStyle={sheet.chipStrip}
+        >
+          {chips}
+        </ScrollView>
+      ) : (
+        <View {...group} style={sheet.wrap}>
+          {chips}
+        </View>
+      )}
     </TabPage>
   );
 }
