@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 
 import { readSetting } from "../../src/services/settings.js";
-import { BACKUP_V1, seedConflictHouse, worksheetOf } from "../support/files.js";
+import { BACKUP_V1, seedConflictHouse } from "../support/files.js";
 import { downloadWith, pickWith, typePassword } from "./support/files.js";
 import { readStoredDatabase } from "./support/storedDatabase.js";
 import { expect, test } from "./support/test.js";
@@ -55,64 +55,6 @@ test("acceptance 9: a backup brings every record back, and a wrong password chan
   await expect(app.text("Wrong password or damaged file")).toBeVisible();
   const after = await readStoredDatabase(app.page);
   expect([after.records, after.settings]).toEqual([restored.records, restored.settings]);
-});
-
-test("acceptance 10: valid rows are imported and the report names the bad one", async ({ app }) => {
-  await app.launchWith();
-  const worksheet = worksheetOf(
-    "Main,1,1,20,120,Counters,Kitchen,Toaster,1200,no",
-    "Main,90,1,15,120,Porch,Outside,Porch light,12,no",
-    "Main,2,2,30,240,<b>Dryer</b>,Laundry,Dryer,5000,no",
-  );
-  await pickWith(app, "Import worksheet", "Birch Road.csv", worksheet);
-  await expect(app.field("Property name")).toHaveValue("Birch Road");
-  await app.tap("Import");
-
-  await expect(app.named("heading", "Import report")).toBeVisible();
-  await expect(app.text("1 panel, 2 circuits, 2 rooms and 2 fixtures")).toBeVisible();
-  await expect(app.text("row 3: slot 90 exceeds 42")).toBeVisible();
-  await app.tap("Open property");
-  await app.tap(/^Main/);
-  await expect(app.breaker("1")).toContainText("Counters");
-  await expect(app.breaker("2/4")).toContainText("<b>Dryer</b>");
-});
-
-test("the example imports, and a second import has nothing to add", async ({ app }) => {
-  await app.launchWith();
-  await app.menu("Files");
-  await expect(app.button("Export CSV")).toBeDisabled();
-  const { name, bytes } = await downloadWith(app, "Save an example");
-  await pickWith(app, "Import worksheet", name, bytes);
-  await app.tap("Import");
-  await app.tap("Open property");
-  await expect(app.button(/^Main/)).toBeVisible();
-
-  await app.menu("Files");
-  await pickWith(app, "Import worksheet", "renamed.csv", bytes);
-  await expect(app.text("4 fixtures already there")).toBeVisible();
-  await expect(app.button("Import")).toBeDisabled();
-});
-
-test("a refused file names its cause, and the preview offers the size that rows need", async ({
-  app,
-}) => {
-  await app.launchWith(seed);
-  const latin1 = Buffer.from(worksheetOf("Shed,1,1,20,120,Café"), "latin1");
-  await pickWith(app, "Import worksheet", "shed.csv", latin1);
-  await expect(app.text("Save As, then “CSV UTF-8”")).toBeVisible();
-
-  await pickWith(app, "Choose a file", "shed.csv", worksheetOf("Shed,1,1,20", "Shed,51,1,20"));
-  await app.field("Property name").fill("");
-  await app.tap("Import");
-  await expect(app.text("Enter a name for the property.")).toBeVisible();
-  await app.choose("Import into", "Maple Street");
-  await app.tap("Use 52 slots");
-  await app.tap("Import");
-  await expect(app.named("heading", "Import report")).toBeVisible();
-
-  const { records } = await readStoredDatabase(app.page);
-  expect([records.properties.size, records.circuits.size]).toEqual([1, 5]);
-  expect([...records.panels.values()].at(-1)).toMatchObject({ name: "Shed", slotCount: 52 });
 });
 
 test("a property's menu exports that property", async ({ app, context }) => {

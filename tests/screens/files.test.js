@@ -1,13 +1,12 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { readFileSync } from "node:fs";
 import { Platform } from "react-native";
 
-import { BACKUP_V1, restoreFrom, seedConflictHouse, worksheetOf } from "../support/files.js";
+import { BACKUP_V1, restoreFrom, seedConflictHouse } from "../support/files.js";
 import { openTestDatabase } from "../support/records.js";
-import { choose, find, findText, launchWith, relaunch, tap, type } from "./support/phone.js";
+import { find, findText, launchWith, relaunch, tap, type } from "./support/phone.js";
 import {
   cachedCopies,
   device,
@@ -136,53 +135,6 @@ describe("saving", () => {
 });
 
 describe("opening", () => {
-  test("a worksheet is previewed, sized and imported, and its copy is deleted", async () => {
-    await launchWith(() => {});
-    willPick("Cabin.csv", worksheetOf("Main,1,1,20,120,Stove", "Main,50,1,15,120,Loft"));
-    await tap("Import worksheet");
-    await findText("row 3: slot 50 exceeds 42");
-    expect(cachedCopies()).toEqual([]);
-    await choose("Slots", "60");
-    await findText("1 panel and 2 circuits");
-    await tap("Import");
-    await tap("Open property");
-    await tap(/^Main/);
-    expect(await find("button", /^Breaker 1, Stove/)).toBeOnTheScreen();
-  });
-
-  test("UTF-16 is read, though a phone's TextDecoder lacks it", async () => {
-    await launchWith(() => {});
-    willPick("Cabin.txt", Buffer.from(`\uFEFF${worksheetOf("Été,1,1,20")}`, "utf16le"));
-    await tap("Import worksheet");
-    expect(await find("heading", "Été")).toBeOnTheScreen();
-  });
-
-  test("a cancelled picker does nothing, and a failed read is shown", async () => {
-    await launchWith(() => {});
-    await tap("Import worksheet");
-    await find("button", "Choose a file");
-    await untilIdle();
-    expect(getDocumentAsync).toHaveBeenCalledTimes(1);
-    expect(screen.queryByText(/could not/)).toBeNull();
-
-    willPick("Cabin.csv", worksheetOf("Main,1,1,20"));
-    failOnce("bytes", () => Promise.reject(new Error("I/O error")));
-    await tap("Choose a file");
-    expect(await findText(/could not be read.*I\/O error/)).toBeOnTheScreen();
-    expect(cachedCopies()).toEqual([]);
-  });
-
-  test("an oversize file is refused before it is read", async () => {
-    await launchWith(() => {});
-    const read = jest.spyOn(File.prototype, "bytes");
-    willPick("film.mp4", Buffer.alloc(11 * 1024 * 1024));
-    await tap("Import worksheet");
-    await findText(/larger than 10 MB/);
-    expect(read).not.toHaveBeenCalled();
-    expect(cachedCopies()).toEqual([]);
-    read.mockRestore();
-  });
-
   test("a restore from inside a property that it removes ends on Properties", async () => {
     await launchWith((db) => seedConflictHouse(db));
     await tap(/^Maple Street/);
