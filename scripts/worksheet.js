@@ -3,6 +3,8 @@ import path from "node:path";
 
 import { openDatabase } from "../src/database/database.js";
 import { refuseOversize } from "../src/formats/fileError.js";
+import { needsAttention } from "../src/formats/worksheet/columns.js";
+import { columnText, newPanelText, placedFixtureText } from "../src/formats/worksheet/planText.js";
 import { exportFile } from "../src/formats/worksheetExport.js";
 import { reportLine } from "../src/formats/worksheetPlan.js";
 import { readWorksheet, WORKSHEET_FILE } from "../src/formats/worksheetReader.js";
@@ -21,7 +23,12 @@ async function checkWorksheet(names) {
   const { propertyId, plan } = await importWorksheet(db, worksheet, { name: "Worksheet" });
   process.stdout.write(exportFile(describeHouse(db.records, propertyId), Date.now()).bytes);
 
-  for (const title of worksheet.ignoredColumns) console.error(`Ignored column: ${title}`);
+  for (const column of worksheet.columns.filter(needsAttention)) console.error(columnText(column));
+  for (const panel of plan.panels) console.error(`New panel ${panel.name}: ${newPanelText(panel)}`);
+  for (const fixture of plan.fixtures.filter(({ circuit }) => !circuit)) {
+    const mark = fixture.important ? ", important" : "";
+    console.error(`Added ${placedFixtureText(fixture)}${mark}; an export leaves it out`);
+  }
   for (const row of plan.skipped) console.error(`Skipped ${reportLine(row)}`);
   for (const row of plan.adjusted) console.error(`Adjusted ${reportLine(row)}`);
 }

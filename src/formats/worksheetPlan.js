@@ -1,134 +1,121 @@
-import { groupBy, sortBy } from "../rules/collections.js";
-import { countsDownColumns } from "../rules/panel/numbering.js";
-import { nameKey } from "../rules/text/text.js";
-import { inQuotes } from "./worksheetCells.js";
-import {
-  circuitFor,
-  defineCircuit,
-  disagreement,
-  mergeWords,
-  misnumbering,
-  seatCircuit,
-  startOf,
-} from "./worksheetCircuits.js";
-import { guessPanel } from "./worksheetPanel.js";
+import { gatherBreakers } from "./worksheet/breakers.js";
+import { startChanges } from "./worksheet/changes.js";
+import { fitBreakers } from "./worksheet/circuits.js";
+import { settleFeeders } from "./worksheet/feeders.js";
+import { listFixtures, planFixtures } from "./worksheet/fixtures.js";
+import { IS_NEW, matchFixtures } from "./worksheet/matching.js";
+import { settlePanels } from "./worksheet/panels.js";
+import { startReport } from "./worksheet/report.js";
 
-/** Rows by name, whatever its letter case. A name that is not there yet gets `create(name)`. */
-function byName(rows, create) {
-  const found = new Map(rows.map((row) => [nameKey(row.name), row]));
-  const added = [];
-  function get(name) {
-    const key = nameKey(name);
-    if (!found.has(key)) {
-      found.set(key, create(name, key));
-      added.push(found.get(key));
-    }
-    return found.get(key);
-  }
-  return { get, added, all: () => [...found.values()] };
-}
+const NO_HOUSE = { panels: [], circuits: [], rooms: [], fixtures: [] };
 
-function draftPanel({ circuits = [], ...fields }) {
-  const panel = { ...fields, circuits: [], bySeat: new Map(), slotsNeeded: 0 };
-  for (const circuit of circuits) seatCircuit(panel, circuit);
-  return panel;
-}
+/**
+ * What the user can decide in the preview:
+ * - `panels`: by a panel's key, any of `{ name, slotCount, serviceType, numbering, feederId }`;
+ * - `answers`: by a question's key, a saved fixture's id, IS_NEW or LEAVE_OUT;
+ * - `decisions`: by a change's key, whether it is accepted.
+ */
+export const NO_CHOICES = { panels: new Map(), answers: new Map(), decisions: new Map() };
 
-/** Hands out each saved fixture once, so that a second identical row is a second fixture. */
-function savedFixtures(fixtures) {
-  const keyOf = (circuitId, room, name) => `${circuitId}\n${nameKey(room)}\n${nameKey(name)}`;
-  const lastFirst = [...fixtures].reverse();
-  const left = groupBy(lastFirst, (f) => keyOf(f.circuitId, f.room?.name ?? "", f.name));
-  return (circuit, room, name) => circuit.id && left.get(keyOf(circuit.id, room, name))?.pop();
+/** The rows that name a fixture and no slot. Others without a slot are skipped. */
+function slotlessRows(rows, report) {
+  return rows.filter((row) => {
+    if (row.place) return false;
+    if (row.fixture && !row.cause) return true;
+    report.skip(row, row.cause ?? "it has no slot, and no fixture or room to add without one");
+    return false;
+  });
 }
 
 /**
- * Adds every circuit, and returns by row number why one could not be. They all come before any
- * fixture, and rows with amps first: a row without may only continue another, above or below it.
+ * A new breaker is in doubt if it was saved once, so that the user may have moved or deleted it since:
+ * its file was imported before, or it was exported and the file lacks a saved breaker.
  */
-function defineCircuits(rows, panels) {
-  const causes = new Map();
-  const refused = new Map();
-  function define({ number, values }) {
-    const panel = panels.get(values.panel);
-    const wrongSlots = misnumbering(panel, values);
-    if (wrongSlots || circuitFor(panel, values)) return wrongSlots;
-    const place = `${nameKey(panel.name)}\n${startOf(values)}`;
-    // Or what continues a refused 2-pole breaker would become a 1-pole one.
-    if (values.amps === null && refused.has(place)) {
-      return `it continues row ${refused.get(place)}, which is skipped`;
-    }
-    const cause = defineCircuit(panel, { number, values });
-    if (cause && !refused.has(place)) refused.set(place, number);
-    return cause;
-  }
-  const saysLeast = ({ values }) => (values?.amps === null ? 1 + Number(values.poles === null) : 0);
-  for (const row of sortBy(rows, saysLeast)) {
-    causes.set(row.number, row.values ? define(row) : row.cause);
-  }
-  return causes;
+function markDoubtful(breakers, house, isRepeat) {
+  const lacksSome = breakers.filter(({ saved }) => saved).length < house.circuits.length;
+  const doubtful = breakers.filter(
+    ({ saved, rows }) => !saved && (isRepeat || (lacksSome && rows[0].wasExported)),
+  );
+  for (const { circuit } of doubtful) circuit.isInDoubt = true;
+  return doubtful;
 }
+
+function questionsAbout(listed, doubtful, answers) {
+  const ofFixtures = listed
+    .filter(({ question }) => question)
+    .map((one) => ({ ...one.question, key: one.row.key, number: one.row.number, fixture: one }));
+  const ofBreakers = doubtful.map(({ circuit, rows: [{ key, number }] }) => ({
+    key: `${key} breaker`,
+    number,
+    circuit,
+    candidates: [],
+    answer: answers.get(`${key} breaker`) ?? null,
+  }));
+  return [...ofFixtures, ...ofBreakers];
+}
+
+const idsIn = (rows, column) => new Set(rows.map((row) => row[column]));
 
 /**
  * What importing a worksheet into a described house (null for a new one) would do. Nothing in the
- * house is changed. `panelChoices` maps a new panel's `key` to its `{ slotCount, serviceType }`.
+ * house is changed. `isRepeat` says that the house has taken this very file before.
  *
- * `panels`, `circuits`, `rooms` and `fixtures` are to be added, and refer to each other and to saved
- * rows as objects. `newPanels` also has those with no row that fits yet.
+ * `panels`, `circuits`, `rooms` and `fixtures` are to be added, under ids that hold only within the
+ * plan. `changes` are to saved records, and `questions` hold their rows back until they are answered.
  */
-export function planImport({ rows }, house, panelChoices = new Map()) {
-  const rowsByPanel = groupBy(
-    rows.filter(({ values }) => values),
-    ({ values }) => nameKey(values.panel),
-  );
-  const panels = byName((house?.panels ?? []).map(draftPanel), (name, key) =>
-    draftPanel({ name, key, ...guessPanel(rowsByPanel.get(key)), ...panelChoices.get(key) }),
-  );
-  const rooms = byName(house?.rooms ?? [], (name) => ({ name }));
-  const takeSaved = savedFixtures(house?.fixtures ?? []);
-  const plan = { fixtures: [], skipped: [], adjusted: [], alreadyThere: 0 };
+export function planImport({ rows }, savedHouse, { isRepeat = false, ...choices } = {}) {
+  const house = savedHouse ?? NO_HOUSE;
+  const { panels: panelChoices, answers, decisions } = { ...NO_CHOICES, ...choices };
+  const report = startReport();
+  const { changes, offer } = startChanges(decisions, isRepeat);
+  const desk = { report, offer };
 
-  const causes = defineCircuits(rows, panels);
-
-  /** Returns what could not be taken as written. */
-  function addFixture(circuit, { room, fixture, describesFixture }) {
-    if (!fixture) {
-      return describesFixture ? ["watts and important are left out, as no fixture is named"] : [];
-    }
-    const saved = takeSaved(circuit, room, fixture.name);
-    if (!saved) {
-      plan.fixtures.push({ fields: fixture, circuit, room: room ? rooms.get(room) : null });
-      return [];
-    }
-    plan.alreadyThere += 1;
-    const isSame = saved.watts === fixture.watts && saved.important === fixture.important;
-    return isSame ? [] : [`${inQuotes(saved.name)} keeps its saved watts and importance`];
-  }
-
-  rows.forEach(({ number, values }) => {
-    const panel = values && panels.get(values.panel);
-    const circuit = values && !misnumbering(panel, values) && circuitFor(panel, values);
-    const cause = circuit ? disagreement(circuit, values) : causes.get(number);
-    if (cause) return plan.skipped.push({ number, cause });
-    const changes = [...mergeWords(circuit, values), ...addFixture(circuit, values)];
-    if (panel.numberedByRow === number && countsDownColumns(panel)) {
-      changes.push(
-        `slot ${inQuotes(values.slotCell)} shows that ${panel.name} is numbered down each column; check its number of slots`,
-      );
-    }
-    if (changes.length > 0) plan.adjusted.push({ number, cause: changes.join("; ") });
+  const placed = rows.filter(({ place }) => place);
+  const { targets, unsettled } = settlePanels(placed, house.panels, panelChoices, report);
+  const standing = new Map(house.panels.map((panel) => [panel, panel.circuits]));
+  const breakers = targets.flatMap(({ panel, rows: own }) => {
+    const gathered = gatherBreakers(panel, own, report);
+    standing.set(panel, fitBreakers(panel, gathered, desk));
+    return gathered.filter(({ circuit }) => circuit);
   });
+  const doubtful = markDoubtful(breakers, house, isRepeat);
 
+  const listed = listFixtures(breakers, slotlessRows(rows, report));
+  matchFixtures(listed, house.fixtures, { answers, isRepeat });
+  const { fixtures, rooms } = planFixtures(listed, house.rooms, desk);
+
+  // A doubtful breaker needs no question once a fixture goes onto it, or while its fixture has one.
+  const written = [
+    ...fixtures,
+    ...changes.filter((one) => one.isAccepted).map((one) => one.values),
+  ];
+  const linkedIds = idsIn(written, "circuitId");
+  const awaited = new Set(
+    listed.filter((one) => one.question?.answer === null).map((one) => one.circuit),
+  );
+  const unused = doubtful.filter(({ circuit }) => !linkedIds.has(circuit.id));
+  const asked = unused.filter(({ circuit }) => !awaited.has(circuit));
+  const questions = questionsAbout(listed, asked, answers);
+  const leftOut = new Set(unused.map(({ circuit }) => circuit));
+  for (const { circuit, answer } of questions) if (answer === IS_NEW) leftOut.delete(circuit);
+
+  const allCircuits = [...standing.values()].flat().filter((circuit) => !leftOut.has(circuit));
+  const circuits = allCircuits.filter(({ isNew }) => isNew);
+  settleFeeders({ targets, savedPanels: house.panels, circuits: allCircuits }, panelChoices, desk);
+
+  const panelIds = idsIn(circuits, "panelId");
+  const roomIds = idsIn(written, "roomId");
   return {
-    ...plan,
-    newPanels: panels.added,
-    panels: panels.added.filter(({ circuits }) => circuits.length > 0),
-    circuits: panels
-      .all()
-      .flatMap((panel) =>
-        panel.circuits.filter(({ row }) => row).map((fields) => ({ fields, panel })),
-      ),
-    rooms: rooms.added,
+    panels: targets.map(({ panel }) => panel).filter(({ isNew, id }) => isNew && panelIds.has(id)),
+    circuits,
+    rooms: rooms.filter(({ id }) => roomIds.has(id)),
+    fixtures,
+    changes,
+    questions,
+    unsettledPanels: unsettled,
+    allCircuits,
+    alreadyThere: listed.filter(({ saved }) => saved).length,
+    ...report.linesFor(rows),
   };
 }
 

@@ -1,22 +1,33 @@
 import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 
-import { groupBy, sortBy } from "../rules/collections.js";
-import { csvRows, unclosedQuote } from "./csv.js";
+import { groupBy } from "../rules/collections.js";
 import { fileError, refuseOversize } from "./fileError.js";
-import { causeOf, skipRow } from "./worksheetCells.js";
-import { columnNamed, findHeader } from "./worksheetHeader.js";
-import { readRow } from "./worksheetRow.js";
+import { hasSlots, layoutOf, withRole } from "./worksheet/columns.js";
+import { readRows, refuseHiddenRows } from "./worksheet/rows.js";
+import { findTables, noSlotColumn } from "./worksheet/tables.js";
+import { EXPORT_FILE, isExport } from "./worksheetExport.js";
 
-export const WORKSHEET_FILE = { name: "worksheet", megabytes: 10 };
+/** The most that is worth opening. Only the app's own export may be this large. */
+export const WORKSHEET_FILE = { ...EXPORT_FILE, name: "worksheet" };
 
+const OTHER_FILE = { name: "worksheet", megabytes: 10 };
 const MAX_ROWS = 50000;
 
 // Excel's hint at the delimiter. It does not show the line, so the line has no row number.
 const DELIMITER_HINT = /^"?sep=[,;\t]"?(\r\n?|\n)/i;
 
+/** The decoder writes U+FFFD for bytes that it cannot read. One that the file spells out is text. */
+function hasUnreadBytes(text, bytes) {
+  let unexplained = text.split("\uFFFD").length - 1;
+  for (let at = 0; unexplained > 0 && at < bytes.length; at += 1) {
+    if (bytes[at] === 0xef && bytes[at + 1] === 0xbf && bytes[at + 2] === 0xbd) unexplained -= 1;
+  }
+  return unexplained > 0;
+}
+
 function textOf(bytes) {
   const text = legacyHookDecode(bytes);
-  if (text.includes("\uFFFD") || text.includes("\0")) {
+  if (text.includes("\0") || hasUnreadBytes(text, bytes)) {
     throw fileError(
       "This file is not Unicode text. In your spreadsheet choose Save As, then “CSV UTF-8”, and import that file.",
     );
@@ -24,62 +35,53 @@ function textOf(bytes) {
   return text.replace(DELIMITER_HINT, "");
 }
 
-function rowsBelow(header, text) {
-  const { delimiter, columns } = header;
-  const slotAt = columns.indexOf("slot");
-  // Two stray quotes, such as ditto marks, pair up and hide the rows between them.
-  const hidesRows = (cell, index) =>
-    columns[index] &&
-    columns[index] !== "notes" &&
-    /[\r\n]/.test(cell) &&
-    cell.split(delimiter).length >= columns.filter(Boolean).length;
-
-  const rows = [];
-  for (const row of csvRows(text, delimiter)) {
-    const { number, cells } = row;
-    if (number <= header.number || cells.every((cell) => !cell.trim())) continue;
-    if (columnNamed(cells[slotAt] ?? "") === "slot") continue;
-    if (cells.some(hidesRows)) throw unclosedQuote(number);
-    if (rows.push(row) > MAX_ROWS) {
-      throw fileError("This file has more than 50,000 rows. Split it, and import each part.");
-    }
-  }
-  return rows;
+/** FNV-1a, to know a file again. */
+function digestOf(text) {
+  let hash = 0x811c9dc5;
+  for (let at = 0; at < text.length; at += 1)
+    hash = Math.imul(hash ^ text.charCodeAt(at), 0x1000193);
+  return `${text.length}-${hash >>> 0}`;
 }
 
-function usualWidth(rows) {
-  const byWidth = groupBy(rows, ({ cells }) => cells.length);
-  return sortBy([...byWidth.keys()], (width) => -byWidth.get(width).length)[0];
+function withLayouts(worksheet, layouts) {
+  const { tables, above, delimiter } = worksheet;
+  const strays = above.map(({ number }) => ({
+    key: String(number),
+    number,
+    cause: "it stands above the header",
+  }));
+  return {
+    ...worksheet,
+    layouts,
+    columns: [...layouts.values()].flatMap(({ number, columns }) =>
+      columns.map((column) => ({ ...column, headerRow: layouts.size > 1 ? number : null })),
+    ),
+    rows: [...strays, ...readRows(tables, layouts, delimiter)],
+  };
 }
 
 /**
- * A worksheet's `{ rows, ignoredColumns }`, or an InputError when the file as a whole is refused.
- * A row is `{ number, values }`, or `{ number, cause }` if it cannot be read.
+ * A worksheet's `{ columns, rows, digest }`, with each column's role guessed, or an InputError when
+ * the file as a whole is refused. A row that cannot be read has a `cause`.
  */
 export function readWorksheet(bytes) {
-  refuseOversize(bytes.length, WORKSHEET_FILE);
+  const isOwn = isExport(bytes);
+  refuseOversize(bytes.length, isOwn ? WORKSHEET_FILE : OTHER_FILE);
   const text = textOf(bytes);
-  const header = findHeader(text);
-  const { columns, delimiter } = header;
-  const found = rowsBelow(header, text);
-  const widest = Math.max(columns.length, usualWidth(found));
-
-  function valuesOf(cells) {
-    // An unquoted 1,200 moves every later cell into the wrong column.
-    if (cells.length > widest || cells.slice(columns.length).some((cell) => cell.trim())) {
-      skipRow("it has more cells than the header; put quotes around a cell that holds a separator");
-    }
-    const named = {};
-    columns.forEach((column, index) => column && (named[column] = cells[index]));
-    return readRow(named, delimiter === ";");
+  const found = findTables(text, isOwn ? Infinity : MAX_ROWS);
+  const alike = groupBy(found.tables, ({ titlesKey }) => titlesKey);
+  const layouts = new Map([...alike].map(([key, tables]) => [key, layoutOf(tables)]));
+  if (![...layouts.values()].some(hasSlots)) {
+    throw noSlotColumn(`No column below row ${found.tables[0].number} holds slots.`);
   }
+  for (const table of found.tables) {
+    refuseHiddenRows(table, layouts.get(table.titlesKey), found.delimiter);
+  }
+  return withLayouts({ ...found, digest: digestOf(text) }, layouts);
+}
 
-  const rows = found.map(({ number, cells }) => {
-    try {
-      return { number, values: valuesOf(cells) };
-    } catch (error) {
-      return { number, cause: causeOf(error) };
-    }
-  });
-  return { rows, ignoredColumns: header.ignored };
+/** The worksheet read again, with the column of this key in another role, or with null not read. */
+export function withColumnRole(worksheet, key, role) {
+  const layouts = [...worksheet.layouts].map(([id, layout]) => [id, withRole(layout, key, role)]);
+  return withLayouts(worksheet, new Map(layouts));
 }

@@ -34,7 +34,8 @@ export async function importFile(content, { db, ...target } = {}) {
     house: describeHouse(into.records, propertyId),
     skipped: plan.skipped.map(reportLine),
     adjusted: plan.adjusted.map(reportLine),
-    ignoredColumns: worksheet.ignoredColumns,
+    plan,
+    columns: worksheet.columns,
   };
 }
 

@@ -9,6 +9,7 @@ import { FIXTURE_KINDS } from "../rooms/fixtures.js";
 import { cleanLine, cleanText } from "../text/text.js";
 import { InputError } from "./inputError.js";
 import { LIMITS } from "./limits.js";
+import { typedNumber, typedWatts } from "./measures.js";
 
 // What each record's fields may hold, declared once for forms, import and restore.
 // Numbers may arrive as the text that was typed.
@@ -26,21 +27,12 @@ const link = v.pipe(
   v.transform((id) => id || null),
 );
 
-/** Reads "1200", "1,200", "7.5" and the "7,5" of a keypad with a decimal comma. Blank is null. */
-export function typedNumber(input) {
-  if (typeof input !== "string") return input ?? null;
-  const text = input.trim();
-  if (text === "") return null;
-  if (/^[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/.test(text)) return Number(text.replaceAll(",", ""));
-  return /^(\d+\.?\d*|\.\d+|\d+,\d{1,2})$/.test(text) ? Number(text.replace(",", ".")) : NaN;
-}
-
-function number({ min, max, step, optional }, message) {
+function number({ min, max, step, optional, read = typedNumber }, message) {
   const allowed = (value) =>
     value === null
       ? Boolean(optional)
       : typeof value === "number" && value >= min && value <= max && (!step || value % step === 0);
-  return v.pipe(v.nullish(v.unknown(), null), v.transform(typedNumber), v.check(allowed, message));
+  return v.pipe(v.nullish(v.unknown(), null), v.transform(read), v.check(allowed, message));
 }
 
 export const propertyFields = v.object({
@@ -95,7 +87,7 @@ export const fixtureFields = v.object({
   roomId: link,
   kind: v.optional(v.picklist(Object.keys(FIXTURE_KINDS), "Choose a type."), "other"),
   watts: number(
-    { min: 0, max: LIMITS.watts, optional: true },
+    { min: 0, max: LIMITS.watts, optional: true, read: typedWatts },
     `Enter watts as a number from 0 to ${LIMITS.watts}, or leave it blank.`,
   ),
   important: v.optional(v.boolean(), false),

@@ -4,7 +4,7 @@ import { optionsFrom } from "../../components/Forms/ChoiceBox.js";
 import { ChoiceField, TickField } from "../../components/Forms/Fields.js";
 import { testedAndRedrawn } from "../../rules/evidence/progress.js";
 import { NUMBERINGS } from "../../rules/panel/numbering.js";
-import { typedNumber } from "../../rules/records/fields.js";
+import { typedNumber } from "../../rules/records/measures.js";
 import { countOf } from "../../rules/text/text.js";
 
 const TESTED_BY_OPTIONS = [

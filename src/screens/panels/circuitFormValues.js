@@ -1,7 +1,7 @@
 import { asTyped } from "../../components/Forms/Fields.js";
 import { UNLABELLED } from "../../rules/panel/circuitText.js";
 import { COMMON_AMPS, defaultVoltage } from "../../rules/panel/voltage.js";
-import { typedNumber } from "../../rules/records/fields.js";
+import { typedNumber } from "../../rules/records/measures.js";
 
 export const UNKNOWN_AMPS = "";
 export const CUSTOM_AMPS = "custom";

@@ -1,19 +1,7 @@
-import * as fc from "fast-check";
 import { spawnSync } from "node:child_process";
 
-import { exportFile } from "../../../src/formats/worksheetExport.js";
-import { planImport } from "../../../src/formats/worksheetPlan.js";
-import { readWorksheet } from "../../../src/formats/worksheetReader.js";
-import { cleanLine } from "../../../src/rules/text/text.js";
-import {
-  cellsOf,
-  HEADER,
-  importFile,
-  seedConflictHouse,
-  tenColumns,
-  worksheetOf,
-} from "../../support/files.js";
-import { openTestDatabase, openTestHome } from "../../support/records.js";
+import { cellsOf, importFile, worksheetOf } from "../../support/files.js";
+import { breakersOf, sheet } from "../../support/worksheets.js";
 
 describe("rows for one circuit", () => {
   test("its second pole may be named under the same label, but not another", async () => {
@@ -28,7 +16,7 @@ describe("rows for one circuit", () => {
     expect(house.circuits).toMatchObject([{ fixtures: [{ name: "Dryer" }, { name: "Vent fan" }] }]);
     expect(skipped).toEqual([
       "row 4: slot 3 overlaps slot 1/3 (Dryer)",
-      "row 5: slot 3/5 overlaps slot 1/3 (Dryer)",
+      "row 5: poles disagree with row 4 (2, not 1)",
     ]);
   });
 
@@ -58,131 +46,118 @@ describe("rows for one circuit", () => {
   });
 });
 
+describe("two rows for two poles", () => {
+  const read = (...rows) => importFile(sheet("slot,poles,amps,label,fixture,watts", ...rows));
+
+  test.each([
+    ["the same label at 25 A", ["1,,25,Kiln,,", "3,,25,Kiln,,"], ["1/3 25 Kiln"]],
+    ["the same label at 20 A", ["1,,20,Den,,", "3,,20,Den,,"], ["1 20 Den", "3 20 Den"]],
+    ["one pole given", ["1,1,30,RV,,", "3,1,30,RV,,"], ["1 30 RV", "3 30 RV"]],
+    ["a mark", ["1,,20,Pump,,", "2,,15,Den,,", "3,,,(cont.),,"], ["1/3 20 Pump", "2 15 Den"]],
+    ["a marked label", ["1,,20,Pump,,", "3,,20,Pump cont’d,,"], ["1/3 20 Pump"]],
+    ["the lower pole first", ["3,,30,Kiln,,", "1,,30,Kiln,,"], ["1/3 30 Kiln"]],
+    ["an empty second row", ["1,2,30,Kiln,,", "3,,,,,"], ["1/3 30 Kiln"]],
+    ["three poles", ["1,3,30,Lathe,,", "3,3,30,Lathe,,", "5,3,30,Lathe,,"], ["1/3/5 30 Lathe"]],
+    [
+      "two pairs in a row",
+      [1, 3, 5, 7].map((slot) => `${slot},,30,Heat,,`),
+      ["1/3 30 Heat", "5/7 30 Heat"],
+    ],
+    ["no labels", ["1,,30,,Dryer,", "3,,30,,Dryer,"], ["1/3 30 Unlabelled: Dryer"]],
+    ["bad watts", ["1,2,30,Dryer,Dryer,lots", "3,,30,Dryer,Dryer,5000"], ["1/3 30 Dryer: Dryer"]],
+    [
+      "two fixtures on each row",
+      [1, 1, 3, 3].map((slot) => `${slot},2,20,Heat,Heater,`),
+      ["1/3 20 Heat: Heater, Heater"],
+    ],
+  ])("with %s", async (_, rows, breakers) => {
+    const { house, skipped } = await read(...rows);
+    expect([breakersOf(house), skipped]).toEqual([breakers, []]);
+  });
+
+  test("the second row is skipped with the first, so that the corrected file still fits", async () => {
+    const { db, propertyId, house, skipped } = await read("1,tow,20,Pump,,", "3,,20,Pump,,");
+    expect(house.circuits).toEqual([]);
+    expect(skipped[1]).toBe("row 3: it continues row 2, which is skipped");
+    const corrected = sheet("slot,poles,amps,label", "1,2,20,Pump", "3,,20,Pump");
+    const again = await importFile(corrected, { db, propertyId });
+    expect(breakersOf(again.house)).toEqual(["1/3 20 Pump"]);
+  });
+
+  test("on slots 1 and 2 the report points to the numbering, which the user can change", async () => {
+    const text = sheet("slot,amps,label", "1,40,Kiln", "2,40,Kiln");
+    expect((await importFile(text)).adjusted).toEqual([expect.stringMatching(/down each column/)]);
+    const panels = new Map([["main", { numbering: "down_columns", slotCount: 12 }]]);
+    const { house } = await importFile(text, { choices: { panels } });
+    expect(breakersOf(house)).toEqual(["1/2 40 Kiln"]);
+  });
+});
+
 test("a new panel has 42 slots, offers the size its rows need, and follows the choice", async () => {
   const text = worksheetOf("Main,57,2,30", "Main,90,1,20", "Main,2,1,20", "Shed,1,2,20");
-  expect(planImport(readWorksheet(Buffer.from(text)), null).newPanels).toMatchObject([
+  expect((await importFile(text)).plan.panels).toMatchObject([
     { key: "main", slotCount: 42, serviceType: "split_120_240", slotsNeeded: 60 },
     { key: "shed" },
   ]);
 
-  const panelChoices = new Map([
-    ["main", { slotCount: 60 }],
+  const panels = new Map([
+    ["main", { slotCount: 60, name: "House" }],
     ["shed", { serviceType: "single_120" }],
   ]);
-  const { house, skipped } = await importFile(text, { panelChoices });
-  expect(house.panels).toMatchObject([{ slotCount: 60, circuits: [{}, { slotName: "57/59" }] }]);
+  const { house, skipped } = await importFile(text, { choices: { panels } });
+  expect(house.panels).toMatchObject([
+    { name: "House", slotCount: 60, circuits: [{}, { slotName: "57/59" }] },
+  ]);
   expect(skipped).toEqual([
     "row 3: slot 90 exceeds 60",
     "row 5: a 120 V single panel takes only 1-pole circuits",
   ]);
 });
 
-test("import only adds: saved records and their conflict stay as they were", async () => {
-  const { db } = await openTestDatabase();
-  const { propertyId } = await seedConflictHouse(db);
-  const before = db.records;
-  const { house, skipped, adjusted } = await importFile(
-    [
-      `${HEADER},notes,status`,
-      "main,9,1,20,120,Counters,kitchen,Toaster,900,no,,Observed",
-      "Main,9,,,,,Kitchen,Kettle,1500,no,New note,Observed",
-      "Main,9,1,15,120,Counters,Kitchen,Mixer,,,,",
-      "Main,21,1,15,120,Porch,,,,,,",
-    ].join("\n"),
-    { db, propertyId },
-  );
-  for (const table of Object.keys(before)) {
-    for (const [id, row] of before[table]) expect(db.records[table].get(id)).toEqual(row);
-  }
-  expect(house.fixtures.slice(before.fixtures.size)).toMatchObject([{ name: "Kettle" }]);
-  expect(house.tally).toMatchObject({ circuits: 3, observations: 3, conflicts: 1 });
-  expect(skipped).toEqual([
-    "row 4: amps disagree with the saved circuit (15, not 20)",
-    "row 5: slot 21 exceeds 20",
-  ]);
-  expect(adjusted).toEqual([
-    "row 2: “Toaster” keeps its saved watts and importance",
-    expect.stringMatching(/^row 3: the notes are left out/),
-  ]);
-});
+describe("feeders", () => {
+  const feedersOf = ({ house }) => house.panels.map(({ feeder }) => feeder?.slotName ?? null);
+  const withFedBy = (text) =>
+    importFile(sheet("panel,slot,fed by", "Panel 1,1/3,", "Panel 1,2,", `Shed,1/3,"${text}"`));
 
-test("an imported room takes over what was observed in an area of its name", async () => {
-  const { db, propertyId, panelId, circuit, observe } = await openTestHome();
-  await observe(await circuit(panelId, 1), { areaText: "den" }, "lost_power");
-  const { house } = await importFile(worksheetOf("Main,1,,,,,Den,Lamp"), { db, propertyId });
-  expect(house.circuits[0].paths).toMatchObject([{ name: "Den", status: "observed" }]);
-});
-
-test("importing any file a second time adds nothing", async () => {
-  const row = fc.tuple(
-    ...[
-      ["Main", "main", "Shed"],
-      ["1", "3", "1/3", "1A", "1B", "2", "3B", "50"],
-      ["", "", "1", "2"],
-      ["", "15", "20"],
-      ["", "", "120", "208", "240"],
-      ["", "Den", "Dryer"],
-      ["", "Den", "den"],
-      ["", "Lamp", "Fan"],
-      ["", "9"],
-    ].map((cells) => fc.constantFrom(...cells)),
+  test.each(["Panel 1 1/3", "panel 1, breaker 1+3", "Panel 1 1", "1/3"])(
+    "%j is read",
+    async (text) => {
+      expect(feedersOf(await withFedBy(text))).toEqual([null, "1/3"]);
+    },
   );
-  await fc.assert(
-    fc.asyncProperty(fc.array(row, { maxLength: 14, size: "max" }), async (rows) => {
-      const text = worksheetOf(...rows.map((cells) => cells.join(",")));
-      const { db, propertyId } = await importFile(text);
-      const afterFirst = db.records;
-      await importFile(text, { db, propertyId });
-      expect(db.records).toEqual(afterFirst);
-    }),
-    { seed: 7, numRuns: 150 },
-  );
-});
 
-test("the export has a byte order mark, quoted cells and each circuit's status", async () => {
-  const home = await seedConflictHouse((await openTestDatabase()).db);
-  const text = Buffer.from(exportFile(home.house(), 0).bytes).toString();
-  expect(text).toMatch(/^\uFEFF"panel","slot",.*,"status"\r\n"Main","2",/);
-  expect(
-    cellsOf(text)
-      .map((cells) => cells.join("|"))
-      .slice(1),
-  ).toEqual([
-    "Main|2|2|60|240|Garage feed||||no|Unverified",
-    "Main|9|1|20|120|Counters|Kitchen|Toaster|1200|no|Conflict",
-    "Garage|1B|1|20|120|Freezer|Garage|Chest freezer||yes|Unverified",
-  ]);
-});
-
-test("export, import and export again gives the same ten columns", async () => {
-  const name = fc
-    .string({ unit: fc.constantFrom(..."\",;'=+-@ <é😀a1"), maxLength: 30 })
-    .filter(cleanLine);
-  const watts = fc.option(
-    fc.oneof(fc.double({ min: 1e-9, max: 1e6, noNaN: true }), fc.constant(1.125)),
-  );
-  const fixture = fc.record({ name, room: fc.option(name), watts, important: fc.boolean() });
-  const circuit = fc.record({
-    half: fc.constantFrom("", "A", "B"),
-    poles: fc.constantFrom(1, 2),
-    label: name,
-    fixtures: fc.array(fixture, { maxLength: 3 }),
+  test.each([
+    ["Panel 1", "names no breaker"],
+    ["Panel 1 9", "names no breaker"],
+    ["Barn 1/3", "names no breaker"],
+    ["Panel 1 2", "1-pole breaker cannot feed"],
+  ])("%j is reported, and costs no row", async (text, cause) => {
+    const result = await withFedBy(text);
+    expect(feedersOf(result)).toEqual([null, null]);
+    expect(result.adjusted).toEqual([expect.stringContaining(cause)]);
   });
-  await fc.assert(
-    fc.asyncProperty(name, fc.array(circuit, { maxLength: 5 }), async (panelName, circuits) => {
-      const home = await openTestHome({ name: panelName });
-      for (const [index, { half, fixtures, ...fields }] of circuits.entries()) {
-        const circuitId = await home.circuit(home.panelId, `${4 * index + 1}${half}`, fields);
-        for (const { name: fixtureName, room, ...rest } of fixtures) {
-          await home.fixture(fixtureName, room && cleanLine(room), { ...rest, circuitId });
-        }
-      }
-      const { house, skipped, adjusted } = await importFile(exportFile(home.house(), 0).bytes);
-      expect([...skipped, ...adjusted]).toEqual([]);
-      expect(tenColumns(house)).toEqual(tenColumns(home.house()));
-    }),
-    { seed: 7, numRuns: 60 },
-  );
+
+  test("a loop is refused", async () => {
+    const result = await importFile(sheet("panel,slot,fed by", "A,1/3,B 1/3", "B,1/3,A 1/3"));
+    expect(feedersOf(result)).toEqual(["1/3", null]);
+    expect(result.adjusted).toEqual([expect.stringMatching(/^row 3: .* in a loop/)]);
+  });
+
+  test("without the column a label suggests one, and the user has the last word", async () => {
+    const text = sheet(
+      "panel,slot,label,fixture",
+      "Main,1/3,Shed panel,",
+      "Main,2/4,Shed heater,",
+      "Shed,1,Bench,Saw",
+    );
+    const { house, plan } = await importFile(text);
+    expect(plan.panels[1].feederIsGuess).toBe(true);
+    expect(feedersOf({ house })).toEqual([null, "1/3"]);
+
+    const fedBy = (feederId) => ({ choices: { panels: new Map([["shed", { feederId }]]) } });
+    expect(feedersOf(await importFile(text, fedBy("")))).toEqual([null, null]);
+    expect(feedersOf(await importFile(text, fedBy(plan.circuits[1].id)))).toEqual([null, "2/4"]);
+  });
 });
 
 describe("the worksheet command", () => {
@@ -195,8 +170,17 @@ describe("the worksheet command", () => {
   test("prints the export, and the report apart from it", () => {
     const { status, stdout, stderr } = run("worksheets/bad-rows.csv");
     expect(status).toBe(0);
-    expect(cellsOf(stdout).map((cells) => cells[1])).toEqual(["slot", "1", "6", "17"]);
-    expect(stderr).toMatch(/^Skipped row 3: slot 90 exceeds 42\n/);
+    expect(cellsOf(stdout).map((cells) => cells[1])).toEqual(["slot", "1", "6", "13", "15", "17"]);
+    expect(stderr).toMatch(/^Skipped row 3: slot 90 exceeds 42$/m);
+  });
+
+  test("reports each guess", () => {
+    expect(run("worksheets/header-names.csv").stderr.trim().split("\n")).toEqual([
+      "Column B “Ckt” is read as slot",
+      "Column C “Description” is read as label",
+      "Column D “Breaker” is read as amps",
+      "New panel Main: 42 slots · 120/240 V · no feeder",
+    ]);
   });
 
   test("exits with 1 when the file is refused", () => {

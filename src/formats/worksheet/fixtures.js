@@ -1,0 +1,90 @@
+import { circuitTitle } from "../../rules/panel/circuitText.js";
+import { fixtureAndRoom } from "../../rules/rooms/fixtures.js";
+import { nameKey } from "../../rules/text/text.js";
+import { notesWith } from "./circuits.js";
+import { IS_NEW } from "./matching.js";
+
+// Turns the file's fixtures into new ones, or into changes to the saved ones that they match.
+
+const listing = (row, circuit, notes) => ({ ...row.fixture, row, circuit, notes });
+
+/** The fixtures of these breakers and of the rows without a slot. `notes` are for the fixture itself. */
+export function listFixtures(breakers, slotless) {
+  const listed = [];
+  for (const { rows, circuit, repeated } of breakers) {
+    const own = new Map();
+    for (const row of rows) {
+      if (!row.fixture) continue;
+      const first = own.get(repeated.get(row));
+      if (first) {
+        first.watts ??= row.fixture.watts;
+        if (row.fixture.important) first.important = true;
+      }
+      if (repeated.has(row)) continue;
+      own.set(row, listing(row, circuit, row.fixture.note));
+      listed.push(own.get(row));
+    }
+  }
+  const notesOf = ({ fixture, label, notes }) => [fixture.note, label, notes].filter(Boolean);
+  return listed.concat(slotless.map((row) => listing(row, null, notesOf(row).join("\n"))));
+}
+
+const noteOf = ({ row, notes }, saved, report) =>
+  notes ? notesWith(saved, [notes], row, report) : saved;
+
+const yesOrNo = (flag) => (flag ? "yes" : "no");
+
+function offerChanges(listed, roomFor, { offer, report }) {
+  const { saved, name, room, circuit, watts, important } = listed;
+  const about = { table: "fixtures", record: saved, subject: fixtureAndRoom(saved) };
+  const change = (what, from, to, values, isDoubtful) =>
+    offer(about, what, { from, to, values, isDoubtful });
+
+  if (name !== saved.name) change("name", saved.name, name, { name });
+  if (room && listed.roomKey !== nameKey(saved.room?.name ?? "")) {
+    change("room", saved.room?.name ?? null, room, { roomId: roomFor(listed).id });
+  }
+  if (circuit && circuit !== saved.circuit) {
+    const from = saved.circuit && circuitTitle(saved.circuit);
+    change("breaker", from, circuitTitle(circuit), { circuitId: circuit.id }, circuit.isInDoubt);
+  }
+  if (watts !== null && watts !== saved.watts) {
+    change("watts", saved.watts === null ? null : `${saved.watts} W`, `${watts} W`, { watts });
+  }
+  if (important !== null && important !== saved.important) {
+    change("important", yesOrNo(saved.important), yesOrNo(important), { important });
+  }
+  const note = noteOf(listed, saved.note, report);
+  if (note !== saved.note) change("note", saved.note || null, note, { note });
+}
+
+/** `{ fixtures, rooms }` that are not saved yet. A room may be one that only a change would need. */
+export function planFixtures(allListed, savedRooms, desk) {
+  const rooms = new Map(savedRooms.map((room) => [nameKey(room.name), room]));
+  function roomFor({ room: name, roomKey }) {
+    if (!rooms.has(roomKey)) rooms.set(roomKey, { id: `new room ${roomKey}`, isNew: true, name });
+    return rooms.get(roomKey);
+  }
+
+  const fixtures = [];
+  for (const listed of allListed) {
+    const { row, saved, question, name, kind, watts, circuit } = listed;
+    if (saved) offerChanges(listed, roomFor, desk);
+    if (saved || (question && question.answer !== IS_NEW)) continue;
+    const room = listed.room ? roomFor(listed) : null;
+    fixtures.push({
+      id: `new fixture ${row.key}`,
+      name,
+      kind,
+      watts,
+      important: Boolean(listed.important),
+      fedByBoth: false,
+      note: noteOf(listed, "", desk.report),
+      room,
+      roomId: room?.id,
+      circuit,
+      circuitId: circuit?.id,
+    });
+  }
+  return { fixtures, rooms: [...rooms.values()].filter(({ isNew }) => isNew) };
+}

@@ -1,0 +1,149 @@
+import { UNLABELLED } from "../../rules/panel/circuitText.js";
+import { LIMITS } from "../../rules/records/limits.js";
+import { saysUnknown } from "../../rules/records/measures.js";
+import { deviceDefaults } from "../../rules/rooms/suggestions.js";
+import { cleanLine, cleanText, countOf, nameKey } from "../../rules/text/text.js";
+import { unguardFormula } from "../csv.js";
+import {
+  readAmps,
+  readBreakerType,
+  readImportant,
+  readPoles,
+  readVoltage,
+  readWatts,
+  shortened,
+} from "./cells.js";
+import { inQuotes } from "./report.js";
+import { readSlot } from "./slotCell.js";
+
+// Digits and letters as East Asian keyboards type them.
+const FULL_WIDTH = /[\uFF01-\uFF5E]/g;
+
+const code = (read) => (text, context) =>
+  read(
+    text.replace(FULL_WIDTH, (letter) => letter.normalize("NFKC")),
+    context,
+  );
+
+// A mark that a row is another pole of a breaker. A ditto says so only right below that breaker.
+const CONTINUED = /\bcont(['’]?d|inued|inuation)?\b|\b(2nd|second) (pole|leg)\b/i;
+const DITTO = /^\(?(["“”〃↑^]+|''|ditto|same|(see|same as|as) above)\)?$/i;
+
+function readName(text, { role }) {
+  const name = shortened(text, LIMITS.name);
+  const cut = name !== text && {
+    whole: text,
+    remark: `the ${role} is shortened to ${LIMITS.name} characters and kept whole in the notes`,
+  };
+  const mark = (CONTINUED.test(text) && "continued") || (DITTO.test(text) && "ditto") || null;
+  return { name, key: nameKey(name), isVoid: saysUnknown(text), mark, ...cut };
+}
+
+const NO_NAME = readName("", {});
+
+const READERS = {
+  panel: readName,
+  slot: code(readSlot),
+  poles: code(readPoles),
+  amps: code(readAmps),
+  "breaker type": code(readBreakerType),
+  voltage: code(readVoltage),
+  label: readName,
+  room: readName,
+  fixture: (text, column) => ({ ...readName(text, column), kind: deviceDefaults(text).kind }),
+  watts: code(readWatts),
+  important: code(readImportant),
+  notes: (text) => ({ text }),
+  "fed by": (text) => ({ text: saysUnknown(text) ? "" : text }),
+  status: (text) => ({ isWritten: /^(observed|unverified|conflict)$/i.test(text) }),
+};
+
+/** Reads a role's cell from a line's cells. Values repeat, so each is read once. */
+function cellReader(role, column, decimalComma) {
+  const clean = role === "notes" ? cleanText : cleanLine;
+  const context = { ...column, role, decimalComma };
+  const known = new Map();
+  return (cells) => {
+    const cell = (column && cells[column.index]) ?? "";
+    if (!known.has(cell)) known.set(cell, READERS[role](unguardFormula(clean(cell)), context));
+    return known.get(cell);
+  };
+}
+
+function ratingOf({ slot, poles, amps, voltage, "breaker type": type }) {
+  const counts = [slot.place?.poles, poles.poles, amps.poles, type.poles].filter(Boolean);
+  const other = counts.find((count) => count !== counts[0]);
+  const source = slot.place?.poles
+    ? `slot ${inQuotes(slot.place.text)}`
+    : countOf(counts[0], "pole");
+  const volts = [voltage, amps, type].find((cell) => cell.voltage !== undefined);
+  return {
+    poles: counts[0] ?? null,
+    amps: amps.amps ?? null,
+    voltage: volts?.voltage ?? null,
+    multiWire: volts?.multiWire ?? false,
+    protection: amps.protection ?? type.protection ?? null,
+    cause: other
+      ? `${source} does not match ${countOf(other, "pole")}`
+      : (poles.cause ?? voltage.cause),
+  };
+}
+
+const lines = (...texts) => texts.filter(Boolean).join("\n");
+
+function rowFrom(cells) {
+  const { slot, watts, important, amps } = cells;
+  // What the app wrote is exact: there a fixture may really be called "?" or "ditto".
+  const wasExported = cells.status.isWritten;
+  const [label, room, fixture] = [cells.label, cells.room, cells.fixture].map((cell) =>
+    wasExported || !cell.isVoid ? cell : NO_NAME,
+  );
+  const subject = fixture.name ? fixture : room;
+  const rating = ratingOf(cells);
+  const isLabelled = label.name !== UNLABELLED;
+  return {
+    panel: cells.panel,
+    place: slot.place ?? null,
+    rating,
+    cause: slot.cause ?? (slot.place && rating.cause),
+    label: isLabelled ? label.name : "",
+    labelKey: isLabelled ? label.key : "",
+    mark: wasExported ? null : (label.mark ?? subject.mark),
+    notes: lines(cells.panel.whole, label.whole, cells.notes.text),
+    fedBy: cells["fed by"].text,
+    wasExported,
+    fixture: subject.name && {
+      name: subject.name,
+      nameKey: subject.key,
+      room: room.name,
+      roomKey: room.key,
+      kind: subject.key === room.key ? "area" : fixture.kind,
+      watts: watts.watts ?? null,
+      important: important.important ?? null,
+      note: lines(fixture.whole, room.whole),
+      isMark: !wasExported && Boolean(subject.mark),
+    },
+    remarks: [
+      ...[cells.panel, amps, label, room, fixture, watts, important].map(({ remark }) => remark),
+      !subject.name &&
+        (watts.watts || important.important) &&
+        "watts and important are left out, as no fixture is named",
+    ].filter(Boolean),
+  };
+}
+
+/**
+ * A function from a line's cells to the row that `columns`, by role, make of them. What a row leaves
+ * blank is null or empty, because its meaning depends on the other rows.
+ */
+export function rowReader(columns, decimalComma) {
+  const readers = Object.keys(READERS).map((role) => [
+    role,
+    cellReader(role, columns[role], decimalComma),
+  ]);
+  return (line) => {
+    const cells = {};
+    for (const [role, read] of readers) cells[role] = read(line);
+    return rowFrom(cells);
+  };
+}
