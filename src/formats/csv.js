@@ -19,6 +19,11 @@ export function* csvRows(text, delimiter) {
   };
 
   function readCell(start, number) {
+    // A short way for what an export is made of: a quoted cell with no quote inside.
+    const nextQuote = text[start] === '"' ? text.indexOf('"', start + 1) : -1;
+    if (nextQuote > 0 && text[nextQuote + 1] === delimiter) {
+      return { cell: text.slice(start + 1, nextQuote), end: nextQuote + 1 };
+    }
     const plainEnd = nextBoundary(start);
     const plain = text.slice(start, plainEnd);
     if (!plain.trimStart().startsWith('"')) return { cell: plain, end: plainEnd };

@@ -1,5 +1,6 @@
 import * as v from "valibot";
 
+import { RECORD_TABLES } from "../database/tables.js";
 import { acceptedIn } from "../formats/worksheet/planText.js";
 import { planImport } from "../formats/worksheetPlan.js";
 import { groupBy } from "../rules/collections.js";
@@ -45,41 +46,46 @@ function idSeries(tx) {
   return () => prefix + (count += 1).toString(36).padStart(4, "0");
 }
 
-const LINKS = ["id", "panelId", "circuitId", "roomId", "feederCircuitId"];
+const LINKS = new Set(["id", "panelId", "circuitId", "roomId", "feederCircuitId"]);
 
-/** A function that puts lasting ids in place of the plan's own, in the row that it is given. */
-function idSwapper(tx, { panels, circuits, rooms, fixtures }) {
+/** A function that makes a table's row of a planned record, with lasting ids for the plan's own. */
+function rowMaker(tx, { panels, circuits, rooms }, propertyId) {
   const nextId = idSeries(tx);
-  const ids = new Map([panels, circuits, rooms, fixtures].flat().map(({ id }) => [id, nextId()]));
-  return (row) => {
-    for (const link of LINKS) if (ids.has(row[link])) row[link] = ids.get(row[link]);
+  const ids = new Map([...panels, ...circuits, ...rooms].map(({ id }) => [id, nextId()]));
+  const defaults = { propertyId, revision: 0, updatedAt: tx.now };
+  return (table, planned) => {
+    const row = {};
+    for (const column of RECORD_TABLES[table]) {
+      const value = planned[column] ?? defaults[column] ?? null;
+      row[column] = LINKS.has(column) ? (ids.get(value) ?? value) : value;
+    }
+    // Nothing in a plan refers to a new fixture, so it has no id there.
+    row.id ??= nextId();
     return row;
   };
 }
 
 async function carryOut(tx, plan, propertyId, firstSortIndex) {
-  const withIds = idSwapper(tx, plan);
-  const added = {
-    panels: plan.panels.map((panel, index) => ({
-      ...readFields(panelFields, panel),
-      id: panel.id,
-      propertyId,
-      sortIndex: firstSortIndex + index,
-    })),
-    circuits: plan.circuits.map((circuit) => ({ ...circuit, revision: 0, updatedAt: tx.now })),
-    rooms: plan.rooms.map((room) => ({ ...room, propertyId })),
-    fixtures: plan.fixtures.map((fixture) => ({ ...fixture, propertyId })),
-  };
-  for (const [table, rows] of Object.entries(added)) await tx.insert(table, rows.map(withIds));
+  const rowOf = rowMaker(tx, plan, propertyId);
+  const panels = plan.panels.map((panel, index) => ({
+    ...readFields(panelFields, panel),
+    id: panel.id,
+    sortIndex: firstSortIndex + index,
+  }));
+  const { circuits, rooms, fixtures } = plan;
+  for (const [table, added] of Object.entries({ panels, circuits, rooms, fixtures })) {
+    await tx.insert(
+      table,
+      added.map((one) => rowOf(table, one)),
+    );
+  }
 
   for (const [table, changes] of groupBy(acceptedIn(plan), (change) => change.table)) {
-    const rows = [...groupBy(changes, ({ id }) => id)].map(([id, own]) =>
-      Object.assign(
-        { ...tx.records[table].get(id), updatedAt: tx.now },
-        ...own.map((one) => one.values),
-      ),
-    );
-    await tx.update(table, rows.map(withIds));
+    const rows = [...groupBy(changes, ({ id }) => id)].map(([id, own]) => {
+      const saved = { ...tx.records[table].get(id), updatedAt: tx.now };
+      return rowOf(table, Object.assign(saved, ...own.map(({ values }) => values)));
+    });
+    await tx.update(table, rows);
   }
 }
 

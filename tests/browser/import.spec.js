@@ -143,7 +143,7 @@ test("someone's own columns are shown with a sample, and a new panel is named an
   app,
 }) => {
   await app.launchWith(seed);
-  const text = sheet("Ckt,Pencil,Breaker", "1,Bench,20 A", "2,Lamps,15 A");
+  const text = sheet("Ckt,Pencil,Breaker,Name", "1,Bench,20 A,Old", "2,Lamps,15 A,Old");
   await pickWith(app, "Import worksheet", "Maple Street.csv", text);
   await expect(app.picker("Column C “Breaker”")).toHaveValue("amps");
   await expect(app.text("For example “Bench”")).toBeVisible();

@@ -26,7 +26,7 @@ test("a worksheet is previewed, sized and imported, and its copy is deleted", as
 });
 
 test("a column is given a role, and a difference is ticked", async () => {
-  await preview("Maple Street.csv", "slot,Pencil\n9,Worktop", (db) => seedConflictHouse(db));
+  await preview("Maple Street.csv", "slot,Pencil,room\n9,Worktop,", (db) => seedConflictHouse(db));
   await findText("Nothing new to add");
   await choose("Column B “Pencil”", "Label");
   layOutLists();

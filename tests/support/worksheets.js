@@ -1,8 +1,16 @@
 import { csvText } from "../../src/formats/csv.js";
+import { needsAttention } from "../../src/formats/worksheet/columns.js";
+import { columnText } from "../../src/formats/worksheet/planText.js";
 import { exportFile } from "../../src/formats/worksheetExport.js";
 import { cellsOf } from "./files.js";
 
 export const sheet = (...lines) => lines.join("\n");
+
+/** Matches a line of the report by its row and some of its words. */
+export const line = (number, words) =>
+  expect.stringMatching(new RegExp(`^row ${number}: .*${words}`));
+
+export const guessesIn = ({ columns }) => columns.filter(needsAttention).map(columnText);
 
 /** Each circuit as "1/3 30 Dryer: Dryer, Vent", after its panel's name if there are several. */
 export const breakersOf = ({ panels, circuits }) =>

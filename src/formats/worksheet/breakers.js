@@ -13,6 +13,8 @@ const TWO_POLE_AMPS = 25;
 
 const startOf = (place) => seatName(startSeat(place));
 
+const placeWith = ({ startSlot, startHalf }, poles) => ({ startSlot, startHalf, poles });
+
 const firstRowOf = ({ labelledBy, rows, refused }) => labelledBy ?? rows[0] ?? refused;
 
 function labelKeyOf(breaker) {
@@ -32,14 +34,21 @@ function repeats(breaker, { labelKey, fixture }) {
   return Boolean(fixture) && fixture.kind !== "area" && Boolean(isSameFixture(first, fixture));
 }
 
+/** "Dryer (cont.)" continues the dryer, and no other breaker. */
+const isMarkedFor = (breaker, { mark }) =>
+  Boolean(mark) &&
+  [labelKeyOf(breaker), firstRowOf(breaker)?.fixture.nameKey].some((key) => key?.includes(mark.of));
+
+const namesNothing = ({ label, fixture }) => !label && !fixture;
+
 const belongsTo = (breaker, row) =>
-  !row.place.poles && (row.mark || (!row.label && !row.fixture) || repeats(breaker, row));
+  !row.place.poles && (isMarkedFor(breaker, row) || namesNothing(row) || repeats(breaker, row));
 
 /** Whether a row on the next slot makes two poles of a breaker that gives none. */
 function showsSecondPole(breaker, row) {
   if (row.place.poles || row.rating.poles === 1 || breaker.startHalf) return false;
   const isRightBelow = row.above?.place?.startSlot === breaker.startSlot;
-  if (row.mark === "continued" || (row.mark && isRightBelow)) return true;
+  if (isMarkedFor(breaker, row) && (isRightBelow || !row.mark.isDitto)) return true;
   const amps = breaker.said.amps ?? breaker.refused?.rating.amps ?? row.rating.amps;
   return repeats(breaker, row) && amps >= TWO_POLE_AMPS && (row.rating.amps ?? amps) === amps;
 }
@@ -71,13 +80,24 @@ function takeLaterPole(panel, breaker, rows, report) {
 /** The poles of a breaker for which its rows give none, going by the row on its second slot. */
 function polesBySecondRow(panel, breaker, waiting, report) {
   const { rows, refused } = breaker;
-  const pair = { ...breaker, poles: 2 };
+  const pair = placeWith(breaker, 2);
   const seat = seatName(seatsOf(panel, pair)[1]);
   const [next] = waiting.get(seat) ?? [];
   if (!next || !firstRowOf(breaker)) return null;
   // Where its poles could not be read, it may be a pair.
   if (rows.length === 0) return refused.rating.cause || showsSecondPole(breaker, next) ? 2 : null;
-  if (!showsSecondPole(breaker, next)) return null;
+  if (!showsSecondPole(breaker, next)) {
+    if (
+      !breaker.saved &&
+      breaker.said.amps >= TWO_POLE_AMPS &&
+      namesNothing(next) &&
+      !next.rating.poles
+    ) {
+      const advice = `if it is the second pole of row ${rows[0].number}, write ${seatsOf(panel, pair).map(seatName).join("+")} there`;
+      report.remark(next, `slot ${seat} is read as a breaker of its own; ${advice}`);
+    }
+    return null;
+  }
 
   const both = `rows ${rows[0].number} and ${next.number}`;
   report.remark(next, `${both} are read as one 2-pole breaker, ${slotName(panel, pair)}`);
@@ -91,7 +111,7 @@ function settlePoles(panel, breaker, waiting, report) {
     polesBySecondRow(panel, breaker, waiting, report) ??
     saved?.poles ??
     1;
-  breaker.said = { ...said, poles };
+  if (said.poles !== poles) breaker.said = { ...said, poles };
   return poles;
 }
 
@@ -129,9 +149,7 @@ export function gatherBreakers(panel, rows, report) {
 
     const poles = settlePoles(panel, breaker, waiting, report);
     for (const seat of poles > 1
-      ? seatsOf(panel, { ...place, poles })
-          .slice(1)
-          .map(seatName)
+      ? seatsOf(panel, placeWith(place, poles)).slice(1).map(seatName)
       : []) {
       if (!waiting.has(seat)) continue;
       waiting.set(seat, takeLaterPole(panel, breaker, waiting.get(seat), report));

@@ -79,7 +79,11 @@ function addCircuit(panel, breaker, standing, { report }) {
   if (problem) return problem.cause;
   const name = slotName(panel, shape);
   breaker.circuit = {
-    ...shape,
+    startSlot: shape.startSlot,
+    startHalf: shape.startHalf,
+    poles: shape.poles,
+    voltage: shape.voltage,
+    multiWire: shape.multiWire,
     id: `new circuit ${panel.id} ${name}`,
     isNew: true,
     panel,

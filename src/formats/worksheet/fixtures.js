@@ -6,7 +6,11 @@ import { IS_NEW } from "./matching.js";
 
 // Turns the file's fixtures into new ones, or into changes to the saved ones that they match.
 
-const listing = (row, circuit, notes) => ({ ...row.fixture, row, circuit, notes });
+// Spelled out, as spreading is several times slower over 10,000 rows.
+function listing(row, circuit, notes) {
+  const { name, nameKey: key, room, roomKey, kind, watts, important } = row.fixture;
+  return { name, nameKey: key, room, roomKey, kind, watts, important, row, circuit, notes };
+}
 
 /** The fixtures of these breakers and of the rows without a slot. `notes` are for the fixture itself. */
 export function listFixtures(breakers, slotless) {
@@ -68,12 +72,11 @@ export function planFixtures(allListed, savedRooms, desk) {
 
   const fixtures = [];
   for (const listed of allListed) {
-    const { row, saved, question, name, kind, watts, circuit } = listed;
+    const { saved, question, name, kind, watts, circuit } = listed;
     if (saved) offerChanges(listed, roomFor, desk);
     if (saved || (question && question.answer !== IS_NEW)) continue;
     const room = listed.room ? roomFor(listed) : null;
     fixtures.push({
-      id: `new fixture ${row.key}`,
       name,
       kind,
       watts,

@@ -12,7 +12,10 @@ import { inQuotes } from "./report.js";
 
 const USUAL_PANEL = { slotCount: 42, serviceType: "split_120_240", numbering: ODD_EVEN };
 
-const placeOf = ({ place, rating }) => ({ ...place, poles: polesSaid(rating) ?? 1 });
+const placeOf = ({ place, rating }) => ({
+  startSlot: place.startSlot,
+  poles: polesSaid(rating) ?? 1,
+});
 
 function slotsNeededBy(rows, numbering) {
   const lasts = rows.map((row) => lastSlotOf({ numbering }, placeOf(row)));

@@ -29,14 +29,20 @@ const code = (read) => (text, context) =>
 const CONTINUED = /\bcont(['’]?d|inued|inuation)?\b|\b(2nd|second) (pole|leg)\b/i;
 const DITTO = /^\(?(["“”〃↑^]+|''|ditto|same|(see|same as|as) above)\)?$/i;
 
+/** `{ isDitto, of }`, where `of` is the key of the words that are continued, if there are any. */
+function markIn(text) {
+  if (DITTO.test(text)) return { isDitto: true, of: "" };
+  if (!CONTINUED.test(text)) return null;
+  return { of: nameKey(text.replace(CONTINUED, "").replace(/^[\s().,:–-]+|[\s().,:–-]+$/g, "")) };
+}
+
 function readName(text, { role }) {
   const name = shortened(text, LIMITS.name);
   const cut = name !== text && {
     whole: text,
     remark: `the ${role} is shortened to ${LIMITS.name} characters and kept whole in the notes`,
   };
-  const mark = (CONTINUED.test(text) && "continued") || (DITTO.test(text) && "ditto") || null;
-  return { name, key: nameKey(name), isVoid: saysUnknown(text), mark, ...cut };
+  return { name, key: nameKey(name), isVoid: saysUnknown(text), mark: markIn(text), ...cut };
 }
 
 const NO_NAME = readName("", {});
@@ -65,8 +71,9 @@ function cellReader(role, column, decimalComma) {
   const known = new Map();
   return (cells) => {
     const cell = (column && cells[column.index]) ?? "";
-    if (!known.has(cell)) known.set(cell, READERS[role](unguardFormula(clean(cell)), context));
-    return known.get(cell);
+    let read = known.get(cell);
+    if (!read) known.set(cell, (read = READERS[role](unguardFormula(clean(cell)), context)));
+    return read;
   };
 }
 
@@ -137,13 +144,13 @@ function rowFrom(cells) {
  * blank is null or empty, because its meaning depends on the other rows.
  */
 export function rowReader(columns, decimalComma) {
-  const readers = Object.keys(READERS).map((role) => [
+  const readers = Object.keys(READERS).map((role) => ({
     role,
-    cellReader(role, columns[role], decimalComma),
-  ]);
+    read: cellReader(role, columns[role], decimalComma),
+  }));
+  const cells = {};
   return (line) => {
-    const cells = {};
-    for (const [role, read] of readers) cells[role] = read(line);
+    for (const { role, read } of readers) cells[role] = read(line);
     return rowFrom(cells);
   };
 }

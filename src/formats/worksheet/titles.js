@@ -51,7 +51,7 @@ const GUESSES = [
   ["room", "room area location zone", words],
   ["fixture", "fixture device appliance item outlet equipment", words],
   ["label", "label description desc designation", anything],
-  ["label", "name serve served control power feed purpose use usage function what", words],
+  ["label", "name serve served control power feed purpose use used usage function what", words],
   ["label", "load circuit breaker side", words],
 ].map(([role, titleWords, fits]) => ({ role, words: new Set(titleWords.split(" ")), fits }));
 
@@ -104,6 +104,10 @@ export function guessRoles(columns) {
   for (const { role, words: known, fits } of GUESSES) {
     give(role, (values, title) => title.some((word) => known.has(word)) && fits(values));
   }
+  // Titles in other words: the values alone must tell.
   give("slot", slotsNotRatings);
+  if (!["label", "room", "fixture"].some((role) => roles.includes(role))) {
+    give("label", (values, title) => title.length > 0 && words(values));
+  }
   return roles;
 }

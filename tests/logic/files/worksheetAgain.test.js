@@ -117,7 +117,10 @@ test("a neighbour on the same breaker is added once the user says that it is new
 test("poles change only where they fit", async () => {
   const home = await conflictHouse();
   await home.circuit(home.house().panels[0].id, 7);
-  const { house, skipped } = await importAccepting(sheet("slot,poles", "2,1", "7,2", "9,2"), home);
+  const { house, skipped } = await importAccepting(
+    sheet("slot,poles,label", "2,1,Feed", "7,2,Pump", "9,2,Kiln"),
+    home,
+  );
   expect(house.panels[0].circuits.map(({ slotName }) => slotName)).toEqual(["2/4", "7", "9/11"]);
   expect(skipped).toEqual([
     expect.stringContaining("it feeds Garage"),

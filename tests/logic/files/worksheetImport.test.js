@@ -55,6 +55,12 @@ describe("two rows for two poles", () => {
     ["one pole given", ["1,1,30,RV,,", "3,1,30,RV,,"], ["1 30 RV", "3 30 RV"]],
     ["a mark", ["1,,20,Pump,,", "2,,15,Den,,", "3,,,(cont.),,"], ["1/3 20 Pump", "2 15 Den"]],
     ["a marked label", ["1,,20,Pump,,", "3,,20,Pump cont’d,,"], ["1/3 20 Pump"]],
+    [
+      "another label's mark",
+      ["1,,20,Pump,,", "3,,20,Den cont.,,"],
+      ["1 20 Pump", "3 20 Den cont."],
+    ],
+    ["a ditto right below", ["1,,20,Pump,,", "3,,,〃,,"], ["1/3 20 Pump"]],
     ["the lower pole first", ["3,,30,Kiln,,", "1,,30,Kiln,,"], ["1/3 30 Kiln"]],
     ["an empty second row", ["1,2,30,Kiln,,", "3,,,,,"], ["1/3 30 Kiln"]],
     ["three poles", ["1,3,30,Lathe,,", "3,3,30,Lathe,,", "5,3,30,Lathe,,"], ["1/3/5 30 Lathe"]],
@@ -82,6 +88,12 @@ describe("two rows for two poles", () => {
     const corrected = sheet("slot,poles,amps,label", "1,2,20,Pump", "3,,20,Pump");
     const again = await importFile(corrected, { db, propertyId });
     expect(breakersOf(again.house)).toEqual(["1/3 20 Pump"]);
+  });
+
+  test("an empty row that may be a second pole is pointed out", async () => {
+    expect((await read("1,,30,Kiln,,", "3,,,,,")).adjusted).toEqual([
+      expect.stringMatching(/^row 3: .* write 1\+3 there$/),
+    ]);
   });
 
   test("on slots 1 and 2 the report points to the numbering, which the user can change", async () => {

@@ -50,7 +50,7 @@ export function ImportPreview({ task, file, onChooseAnother, onImported }) {
     const open = openQuestionsIn(plan).length;
     const question = {
       title: `${countOf(open, "question")} not answered`,
-      message: "Their rows will be left out. You can import the file again later.",
+      message: "A row without an answer is left out. You can import the file again later.",
       confirm: "Import the rest",
       cancel: "Go back",
     };
@@ -89,7 +89,7 @@ export function ImportPreview({ task, file, onChooseAnother, onImported }) {
     <TaskPage
       task={task}
       title="Import worksheet"
-      subtitle="Nothing is saved until you tap Import"
+      subtitle="Nothing is saved yet"
       list={sectionList(sections)}
       footer={<Button label="Import" kind="main" disabled={!hasWork} onPress={save} />}
     >

@@ -1,8 +1,10 @@
 import { useState } from "react";
+import { View } from "react-native";
 
 import { Icon } from "../../../components/Common/Icon.js";
 import { ListRow } from "../../../components/Common/Rows.js";
 import { ChoiceBox } from "../../../components/Forms/ChoiceBox.js";
+import { useAppearance } from "../../../context/AppearanceContext.js";
 import { needsAttention } from "../../../formats/worksheet/columns.js";
 import { columnName, sampleText } from "../../../formats/worksheet/planText.js";
 import { ownTitle, ROLES } from "../../../formats/worksheet/titles.js";
@@ -18,6 +20,7 @@ const STATUS_OPTION = { value: "status", label: "Status (never imported)" };
 
 /** What each column is read as. Those with the app's own titles stay folded until they are asked for. */
 export function useColumnSection({ columns }, onChange) {
+  const { sheet } = useAppearance();
   const [showsAll, setShowsAll] = useState(false);
   const folded = showsAll ? [] : columns.filter((column) => !needsAttention(column));
   const shown = showsAll ? columns : columns.filter(needsAttention);
@@ -31,19 +34,21 @@ export function useColumnSection({ columns }, onChange) {
     />
   );
   const choice = (column) => (
-    <ChoiceBox
-      label={columnName(column)}
-      hint={sampleText(column)}
-      options={
-        ownTitle(column.title) === "status" ? [...ROLE_OPTIONS, STATUS_OPTION] : ROLE_OPTIONS
-      }
-      value={column.role ?? ""}
-      onChange={(role) => {
-        // The change may fold this column away, or take its role from a folded one.
-        setShowsAll(true);
-        onChange(column.key, role || null);
-      }}
-    />
+    <View style={sheet.sectionStart}>
+      <ChoiceBox
+        label={columnName(column)}
+        hint={sampleText(column)}
+        options={
+          ownTitle(column.title) === "status" ? [...ROLE_OPTIONS, STATUS_OPTION] : ROLE_OPTIONS
+        }
+        value={column.role ?? ""}
+        onChange={(role) => {
+          // The change may fold this column away, or take its role from a folded one.
+          setShowsAll(true);
+          onChange(column.key, role || null);
+        }}
+      />
+    </View>
   );
   return {
     title: "Columns",
