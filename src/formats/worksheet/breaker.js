@@ -16,6 +16,7 @@ export const startBreaker = ({ startSlot, startHalf }, saved) => ({
   said: NOTHING_SAID,
   rows: [],
   repeated: new Map(),
+  ratedBy: null,
   labelledBy: null,
   refused: null,
 });
@@ -45,13 +46,11 @@ const saysRating = ({ poles, amps, voltage }) =>
   poles !== null || amps !== null || voltage !== null;
 
 function disagreement(breaker, rating) {
-  const { said, rows } = breaker;
-  const source = rows.find((row) => saysRating(row.rating));
-  if (!source) return null;
+  const { said, ratedBy } = breaker;
   const shape = shapeOf(breaker, said);
   const own = shapeOf(breaker, { ...rating, poles: polesSaid(rating) ?? shape.poles });
   const against = (what, mine, theirs) =>
-    `${what} with row ${source.number} (${mine}, not ${theirs})`;
+    `${what} with row ${ratedBy.number} (${mine}, not ${theirs})`;
 
   if (own.poles !== shape.poles) return against("poles disagree", own.poles, shape.poles);
   if (rating.amps && said.amps && rating.amps !== said.amps) {
@@ -80,8 +79,8 @@ function rowProblem(panel, breaker, { place, rating, cause, labelKey }) {
   if (place.numbering && place.numbering !== panel.numbering) {
     return wrongSlotsCause(place.text, panel, place);
   }
-  const { rows, refused, said } = breaker;
-  if (rows.some((row) => saysRating(row.rating))) return disagreement(breaker, rating);
+  const { ratedBy, refused, said } = breaker;
+  if (ratedBy) return disagreement(breaker, rating);
   // Or what continues a refused 2-pole breaker would become a 1-pole one.
   const leavesShapeOpen = rating.poles === null && rating.voltage === null;
   const isSameBreaker = !labelKey || labelKey === refused?.labelKey;
@@ -100,6 +99,7 @@ export function takeRow(panel, breaker, row, report) {
   }
   breaker.said = joined(breaker.said, row.rating);
   breaker.rows.push(row);
+  if (saysRating(row.rating)) breaker.ratedBy ??= row;
 
   const { labelledBy } = breaker;
   if (!labelledBy && row.label && !(row.mark && breaker.rows.length > 1)) breaker.labelledBy = row;

@@ -47,7 +47,9 @@ export function settleFeeders({ targets, savedPanels, circuits }, choices, { off
     feederProblem({ ...panel, propertyId: "", feederCircuitId: feeder.id }, rows)?.cause;
   const nameInFile = new Map(targets.map(({ panel, rows: [row] }) => [panel.id, row.panel.key]));
   const byName = groupBy(circuits, ({ panel }) => nameInFile.get(panel.id) ?? nameKey(panel.name));
-  const labelled = circuits.filter(({ poles, label }) => poles > 1 && FEEDS_A_PANEL.test(label));
+  const labelled = circuits
+    .filter(({ poles, label }) => poles > 1 && FEEDS_A_PANEL.test(label))
+    .map((circuit) => ({ circuit, key: nameKey(circuit.label) }));
 
   function feederInFile(panel, row) {
     const feeder = circuitNamed(row, byName);
@@ -58,9 +60,11 @@ export function settleFeeders({ targets, savedPanels, circuits }, choices, { off
 
   function feederByLabel(panel) {
     const isFirst = savedPanels.length === 0 && panel === newPanels[0];
-    const named = labelled.filter(
-      (one) => one.panelId !== panel.id && labelNames(one.label, panel.name),
-    );
+    const name = nameKey(panel.name);
+    const named = labelled
+      .filter(({ key }) => key.includes(name))
+      .map(({ circuit }) => circuit)
+      .filter(({ panelId, label }) => panelId !== panel.id && labelNames(label, panel.name));
     return !isFirst && named.length === 1 && !problemWith(panel, named[0]) ? named[0] : null;
   }
 

@@ -4,13 +4,22 @@ import { LIMITS } from "../../rules/records/limits.js";
 import { cleanLine, findByName, nameKey } from "../../rules/text/text.js";
 import { exportName } from "../worksheetExport.js";
 
-/** The share of `rows` whose label or fixture is at the same slot among these saved circuits. */
-export function likenessTo(circuits, rows) {
-  const saved = new Set(
-    circuits.flatMap(({ startSlot, label, fixtures }) =>
+// A described house never changes, and each of its panels is compared with many of the file's.
+const namesByOwner = new WeakMap();
+
+function namesAtSlots(owner) {
+  if (!namesByOwner.has(owner)) {
+    const names = owner.circuits.flatMap(({ startSlot, label, fixtures }) =>
       [label, ...fixtures.map(({ name }) => name)].map((name) => `${startSlot} ${nameKey(name)}`),
-    ),
-  );
+    );
+    namesByOwner.set(owner, new Set(names));
+  }
+  return namesByOwner.get(owner);
+}
+
+/** The share of `rows` whose label or fixture is at the same slot in a described panel or house. */
+export function likenessTo(owner, rows) {
+  const saved = namesAtSlots(owner);
   const telling = rows.filter(({ place, label, fixture }) => place && (label || fixture));
   const found = telling.filter(({ place: { startSlot }, labelKey, fixture }) =>
     [labelKey, fixture.nameKey].some((key) => saved.has(`${startSlot} ${key}`)),
@@ -28,7 +37,7 @@ function sourceOf(records, { name, rows }, openId) {
   if (named.length === 1) return named[0].id;
 
   const alike = (named.length > 0 ? named : properties)
-    .map(({ id }) => ({ id, likeness: likenessTo(describeHouse(records, id).circuits, rows) }))
+    .map(({ id }) => ({ id, likeness: likenessTo(describeHouse(records, id), rows) }))
     .filter(({ likeness }) => named.length > 0 || likeness > 0.5);
   const openFirst = sortBy(alike, ({ id }) => Number(id !== openId));
   return sortBy(openFirst, ({ likeness }) => -likeness)[0]?.id;

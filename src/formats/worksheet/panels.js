@@ -39,11 +39,12 @@ function fewestSlots(rows) {
 function newPanel({ key, name }, rows, choice, report) {
   const wide = rows.filter(({ rating }) => polesSaid(rating) > 1);
   const spelled = wide.filter(({ place }) => place.numbering);
+  const spelledStarts = new Set(spelled.map(({ place }) => place.startSlot));
   const isSpelledDown =
     spelled.length > 0 &&
     spelled.every(({ place }) => place.numbering === DOWN_COLUMNS) &&
     // A later row may leave out the second slot that an earlier one spelled.
-    wide.every(({ place }) => spelled.some((row) => row.place.startSlot === place.startSlot));
+    wide.every(({ place }) => spelledStarts.has(place.startSlot));
   const numbering = choice.numbering ?? (isSpelledDown ? DOWN_COLUMNS : ODD_EVEN);
   const slotsNeeded = slotsNeededBy(rows, numbering);
   // In a sheet that someone typed, a high slot may be a slip. In an export it is not.
@@ -69,7 +70,7 @@ function newPanel({ key, name }, rows, choice, report) {
 
 /** The saved panel that these rows describe under another name, as after a renaming. */
 function renamedPanel(rows, others) {
-  const alike = others.map((panel) => ({ panel, likeness: likenessTo(panel.circuits, rows) }));
+  const alike = others.map((panel) => ({ panel, likeness: likenessTo(panel, rows) }));
   const [best] = sortBy(alike, ({ likeness }) => -likeness);
   return best?.likeness > 0.5 ? best.panel : undefined;
 }
