@@ -10,6 +10,9 @@ import { readSlot } from "./slotCell.js";
 
 const FEEDS_A_PANEL = /panel|\bsub\b|\bfeed/i;
 
+// Each label is tried on each new panel, which past this many would hold the preview up.
+const MOST_PANELS_GUESSED = 200;
+
 const PANEL_AND_SLOT =
   /^(.*?)[\s,:#]*(?:\b(?:breaker|slot|circuit)s?\b[\s#]*)?(\d[\dabtlr/,+&\s–-]*)$/i;
 
@@ -59,13 +62,15 @@ export function settleFeeders({ targets, savedPanels, circuits }, choices, { off
   }
 
   function feederByLabel(panel) {
+    // The first panel of a house is its main one, whatever a label such as "Main feed" says.
     const isFirst = savedPanels.length === 0 && panel === newPanels[0];
+    if (isFirst || newPanels.length > MOST_PANELS_GUESSED) return null;
     const name = nameKey(panel.name);
     const named = labelled
       .filter(({ key }) => key.includes(name))
       .map(({ circuit }) => circuit)
       .filter(({ panelId, label }) => panelId !== panel.id && labelNames(label, panel.name));
-    return !isFirst && named.length === 1 && !problemWith(panel, named[0]) ? named[0] : null;
+    return named.length === 1 && !problemWith(panel, named[0]) ? named[0] : null;
   }
 
   function feedNew(panel, row) {
