@@ -61,7 +61,7 @@ const SIDE = /^(left|right|odd|even)$/;
 
 /** A title's words without plurals, or the side of a door: "Left circuits #" gives circuit and #. */
 export function wordsOf(title) {
-  const all = title.toLowerCase().match(/\p{L}+|#/gu) ?? [];
+  const all = title.toLowerCase().match(/[a-z\u00C0-\u1FFF\u3040-\uD7FF]+|#/g) ?? [];
   const rest = all.filter((word) => !SIDE.test(word) && word !== "s");
   if (rest.length === 0 && all.length > 0) return ["side"];
   return rest.map((word) => (word.length > 3 ? word.replace(/s$/, "") : word));
