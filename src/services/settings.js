@@ -1,5 +1,5 @@
 // Keys: safetyAcknowledgedAt, setupSeenAt, appearance, units, lastExportAt, lastBackupAt,
-// walkdownDraft, breakersOff, and walkdownBriefedAt:<property id>.
+// importedWorksheets, walkdownDraft, breakersOff, and walkdownBriefedAt:<property id>.
 
 export const DRAFT_SETTING = "walkdownDraft";
 
