@@ -1,5 +1,5 @@
 import { SCHEMA_VERSION } from "../../src/database/migrations.js";
-import { legendDocument } from "../../src/formats/legend.js";
+import { legendDocument } from "../../src/formats/paper/legend.js";
 import { exportFile } from "../../src/formats/worksheetExport.js";
 import { planImport, reportLine } from "../../src/formats/worksheetPlan.js";
 import { readWorksheet } from "../../src/formats/worksheetReader.js";

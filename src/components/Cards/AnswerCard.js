@@ -2,7 +2,12 @@ import { View } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { answerGrounds, answerHeadline, answerPlaces } from "../../rules/evidence/answerText.js";
+import {
+  answerGrounds,
+  answerHeadline,
+  answerPlaces,
+  answerPositions,
+} from "../../rules/evidence/answerText.js";
 import { notOnText } from "../../rules/evidence/statusText.js";
 import { panelPlace, positionText, ratingText } from "../../rules/panel/circuitText.js";
 import { capitalise, dotted, listOf } from "../../rules/text/text.js";
@@ -35,19 +40,13 @@ function BigAnswer({ about, headline, places, pills, grounds, children, ...card 
 
 const positionLines = (circuits) => circuits.map(positionText).filter(Boolean).map(capitalise);
 
-/** Only an answer that is one breaker points at a handle. */
-const wherePlaced = ({ kind, breakers }) =>
-  positionLines(
-    ["confirmed", "not_tested"].includes(kind) && breakers.length === 1 ? breakers : [],
-  );
-
 /** A fixture's answer. Away from the fixture's own page it `isNamed`. */
 export function AnswerCard({ fixture, isNamed, ...card }) {
   return (
     <BigAnswer
       about={isNamed && dotted(fixture.name, fixture.room?.name, fixture.note)}
       headline={answerHeadline(fixture)}
-      places={[...answerPlaces(fixture), ...wherePlaced(fixture.answer)]}
+      places={[...answerPlaces(fixture), ...answerPositions(fixture)]}
       grounds={answerGrounds(useHouse(), fixture)}
       pills={
         <>

@@ -1,5 +1,5 @@
 import { unique } from "../collections.js";
-import { panelPlace, panelTitle, shortName } from "../panel/circuitText.js";
+import { panelPlace, panelTitle, positionText, shortName } from "../panel/circuitText.js";
 import { covers } from "../panel/feeders.js";
 import { dayText } from "../text/dates.js";
 import { capitalise, dotted, listOf } from "../text/text.js";
@@ -75,6 +75,12 @@ export function answerHeadline({ answer }) {
 
 /** "Main panel · Basement", a line for each panel. */
 export const answerPlaces = ({ answer }) => panelsOf(answer).map(panelPlace);
+
+/** "Right side, row 3 from the top", where that helps. Only one breaker can be pointed at. */
+export const answerPositions = ({ answer: { kind, breakers } }) =>
+  ["confirmed", "not_tested"].includes(kind) && breakers.length === 1
+    ? breakers.map(positionText).filter(Boolean).map(capitalise)
+    : [];
 
 const switchOffText = ({ breakers }) =>
   `switch off ${breakers.length > 2 ? "all of them" : "both"}`;

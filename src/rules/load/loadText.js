@@ -58,12 +58,13 @@ export function totalsText(panel, units) {
   return atLeast(totals, dotted(powerText(totals.watts, units), ...legs));
 }
 
-export function totalsNotes(panel) {
+export function totalsNotes(panel, { withBars = true } = {}) {
   const { carriesSubPanels, leftOut } = panel.totals;
   const hasFigures = hasWatts(panel.totals);
   const limit = supplyLimit(panel);
   return [
     hasFigures &&
+      withBars &&
       !limit &&
       legsIn(panel).length > 1 &&
       "No rating is recorded for this panel, so a full bar is only its busier leg.",

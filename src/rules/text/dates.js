@@ -1,8 +1,8 @@
 const formats = new Map();
 
 // Making a DateTimeFormat is slow, above all on Android, so each is made once and on first use.
-function dateText(time, withTime) {
-  const withYear = new Date(time).getFullYear() !== new Date().getFullYear();
+function dateText(time, withTime, alwaysYear) {
+  const withYear = alwaysYear || new Date(time).getFullYear() !== new Date().getFullYear();
   const key = `${withYear}:${withTime}`;
   if (!formats.has(key)) {
     const options = {
@@ -19,3 +19,9 @@ function dateText(time, withTime) {
 export const dayText = (time) => dateText(time, false);
 
 export const momentText = (time) => dateText(time, true);
+
+// Paper outlasts the year, so these always name it.
+
+export const paperDayText = (time) => dateText(time, false, true);
+
+export const paperMomentText = (time) => dateText(time, true, true);
