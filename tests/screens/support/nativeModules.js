@@ -15,24 +15,13 @@ jest.mock("expo-keep-awake", () => ({
 jest.mock("../../../node_modules/expo-sqlite/build/SQLiteDevToolsClient");
 // phoneFiles.js gives these three their behaviour.
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
-jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
+jest.mock("expo-print", () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-crypto", () => ({
   getRandomValues: (bytes) => require("node:crypto").randomFillSync(bytes),
 }));
-// As WebCrypto, except that a failed tag is a plain native error.
-jest.mock("react-native-quick-crypto", () => {
-  const { subtle } = require("node:crypto").webcrypto;
-  return {
-    subtle: {
-      importKey: (...args) => subtle.importKey(...args),
-      deriveKey: (...args) => subtle.deriveKey(...args),
-      encrypt: (...args) => subtle.encrypt(...args),
-      decrypt: (...args) =>
-        subtle.decrypt(...args).catch(() => Promise.reject(new Error("Cipher.final(...): failed"))),
-    },
-  };
-});
+// quick-crypto's own JavaScript runs, over this stand-in for its C++.
+jest.mock("react-native-nitro-modules", () => require("./nativeCrypto.js"));
 // Node's Buffer makes this library trust the global TextDecoder, which here is Expo's and lacks
 // UTF-16. Phones have no Buffer, so it looks at its surroundings without one.
 jest.mock("../../../node_modules/@exodus/bytes/fallback/platform.native.js", () => {

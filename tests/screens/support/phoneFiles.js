@@ -1,8 +1,8 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
-import { printToFileAsync } from "expo-print";
+import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
-import { Platform, TurboModuleRegistry } from "react-native";
+import { NativeModules, Platform, TurboModuleRegistry } from "react-native";
 
 // expo-file-system runs on the in-memory disk that it ships for Jest. The pickers, printer and share
 // sheet are stand-ins that leave their files where the libraries' source says they do.
@@ -38,6 +38,17 @@ export const cachedCopies = () => [Paths.cache, inbox()].flatMap(filesBelow).map
 /** What the share sheet was given, read while it was open. */
 export const shared = [];
 
+/** What an app on Android finds if it reads the nth shared file only now. */
+export const readSharedLate = (nth) => new File(shareAsync.mock.calls[nth][0]).bytesSync();
+
+export function willCancelPrinting() {
+  // Android resolves as soon as its dialog opens.
+  if (Platform.OS === "android") return;
+  printAsync.mockRejectedValueOnce(
+    Object.assign(new Error("Printing did not complete"), { code: "ERR_PRINT_INCOMPLETE" }),
+  );
+}
+
 /** The next document picker returns this file. Without a call it is cancelled. */
 export function willPick(name, content) {
   getDocumentAsync.mockImplementationOnce(async ({ copyToCacheDirectory }) => {
@@ -62,6 +73,9 @@ Directory.prototype.createFile = function (name, type) {
 
 export const device = { hasNativeCrypto: true };
 
+// quick-crypto wants this module to exist, but never calls it for a backup.
+NativeModules.QuickBase64 = {};
+
 const nativeModuleNamed = TurboModuleRegistry.get;
 TurboModuleRegistry.get = (name) =>
   name === "NitroModules" ? (device.hasNativeCrypto ? {} : null) : nativeModuleNamed(name);
@@ -75,6 +89,7 @@ beforeEach(() => {
 
   Directory.pickDirectoryAsync = jest.fn(async () => chosenFolder());
   getDocumentAsync.mockReset().mockResolvedValue({ canceled: true, assets: null });
+  printAsync.mockReset().mockResolvedValue();
   printToFileAsync.mockReset().mockImplementation(async ({ html }) => ({
     uri: put(folderAt(Paths.cache, "Print"), "print.pdf", `%PDF ${html}`).uri,
   }));
