@@ -1,5 +1,6 @@
 import { nanoid } from "nanoid/non-secure";
 
+import { refuseOutgrowingBackup } from "./capacity.js";
 import { migrate } from "./migrations.js";
 import { isDamaged, readChangedTables, readTables, WATCH_CHANGES } from "./mirror.js";
 import { statementsOn } from "./statements.js";
@@ -30,7 +31,8 @@ async function readStored(connection) {
  *
  * `records` (a Map of rows by id per table) and `settings` (a Map of rows by key) are what is
  * committed. `write(work)` queues one transaction. Only a service's entry point may call it: its
- * helpers take the transaction, or they would wait on themselves.
+ * helpers take the transaction, or they would wait on themselves. A write that would grow the records
+ * past what a backup holds is refused, unless it is given `{ anySize: true }`.
  */
 export async function openDatabase(connection) {
   let { settings, ...records } = await readStored(connection);
@@ -38,7 +40,7 @@ export async function openDatabase(connection) {
   const listeners = new Set();
   const statements = statementsOn(connection);
 
-  async function transact(work, ending) {
+  async function transact(work, { ending, anySize } = {}) {
     // A transaction's `records` and `settings` are as they stood when it began.
     const transaction = {
       ...statements,
@@ -47,21 +49,16 @@ export async function openDatabase(connection) {
       now: Date.now(),
       newId: () => nanoid(),
     };
-    const { outcome, changed } = await atomically(
-      connection,
-      async () => ({
-        outcome: await work(transaction),
-        changed: await readChangedTables(connection, { ...records, settings }),
-      }),
-      ending,
-    );
-    const { settings: changedSettings = settings, ...changedRecords } = changed;
-    const isChanged = Object.keys(changedRecords).length > 0;
-    return {
-      outcome,
-      settings: changedSettings,
-      records: isChanged ? { ...records, ...changedRecords } : records,
-    };
+    async function workAndReadBack() {
+      const outcome = await work(transaction);
+      const changed = await readChangedTables(connection, { ...records, settings });
+      const { settings: changedSettings = settings, ...changedRecords } = changed;
+      const isChanged = Object.keys(changedRecords).length > 0;
+      const after = isChanged ? { ...records, ...changedRecords } : records;
+      if (isChanged && !anySize) refuseOutgrowingBackup(records, after);
+      return { outcome, settings: changedSettings, records: after };
+    }
+    return atomically(connection, workAndReadBack, ending);
   }
 
   function inTurn(task) {
@@ -77,9 +74,9 @@ export async function openDatabase(connection) {
     get settings() {
       return settings;
     },
-    write: (work) =>
+    write: (work, options) =>
       inTurn(async () => {
-        const committed = await transact(work);
+        const committed = await transact(work, options);
         ({ records, settings } = committed);
         for (const listener of listeners) listener();
         return committed.outcome;
@@ -87,7 +84,7 @@ export async function openDatabase(connection) {
     /** Resolves to the records that `callService(db)` would leave, and changes nothing. */
     rehearse: (callService) =>
       callService({
-        write: (work) => inTurn(async () => (await transact(work, "ROLLBACK")).records),
+        write: (work) => inTurn(async () => (await transact(work, { ending: "ROLLBACK" })).records),
       }),
     subscribe(listener) {
       listeners.add(listener);

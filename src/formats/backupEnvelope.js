@@ -2,11 +2,12 @@ import { fromBase64, toBase64 } from "@exodus/bytes/base64.js";
 import { utf8fromString, utf8fromStringLoose, utf8toString } from "@exodus/bytes/utf8.js";
 
 import { InputError } from "../rules/records/inputError.js";
+import { LIMITS } from "../rules/records/limits.js";
 import { fileError, refuseOversize } from "./fileError.js";
 
-// `cipher` is WebCrypto's `{ subtle, getRandomValues }`. docs/file-formats.md describes the format.
+// `cipher` is WebCrypto's `{ subtle, getRandomValues }`. docs/backups.md describes the format.
 
-export const BACKUP_FILE = { name: "backup", megabytes: 100 };
+export const BACKUP_FILE = { name: "backup", megabytes: LIMITS.backupMegabytes };
 
 const VERSION = 1;
 const ITERATIONS = 200000;

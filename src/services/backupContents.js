@@ -21,8 +21,8 @@ import { InputError } from "../rules/records/inputError.js";
 const text = v.pipe(v.string(), v.nonEmpty());
 const optionalText = v.nullable(text);
 const whole = v.pipe(v.number(), v.safeInteger());
-// The latest moment that a Date can hold.
-const time = v.pipe(whole, v.minValue(0), v.maxValue(8.64e15));
+// Any moment that a Date can hold, since a device's clock may be set to before 1970.
+const time = v.pipe(whole, v.minValue(-8.64e15), v.maxValue(8.64e15));
 
 const revision = v.pipe(whole, v.minValue(0));
 const handle = { slotName: text, panelId: v.string(), panelName: v.string(), revision };
@@ -38,6 +38,7 @@ const outline = v.looseObject({
 // Only the columns that the user never types are declared here. The rest follow FIELDS.
 const contentsShape = v.object({
   savedAt: time,
+  partial: v.optional(v.boolean(), false),
   tables: v.object({
     properties: table({ createdAt: time, updatedAt: time }),
     panels: table({ propertyId: text, sortIndex: whole }),
@@ -129,7 +130,7 @@ function checkPanels(records) {
 function checkedContents(contents) {
   const { schemaVersion, ...older } = shaped(outline, contents);
   const upgraded = { ...older, tables: upgradeBackupTables(older.tables, schemaVersion) };
-  const { tables, savedAt } = shaped(contentsShape, upgraded);
+  const { tables, savedAt, partial } = shaped(contentsShape, upgraded);
 
   const records = {};
   for (const name of Object.keys(RECORD_TABLES)) {
@@ -148,10 +149,10 @@ function checkedContents(contents) {
   checkUnique(tables.settings, ({ key }) => key, "settings");
   checkLinks(records);
   checkPanels(records);
-  return { savedAt, records, settings: tables.settings };
+  return { savedAt, partial, records, settings: tables.settings };
 }
 
-/** A decrypted backup as `{ savedAt, records, settings }`, held to the same rules as the editors. */
+/** A decrypted backup as `{ savedAt, partial, records, settings }`, held to the editors' rules. */
 export function readContents(contents) {
   if (contents?.schemaVersion > SCHEMA_VERSION) throw newerBackupError();
   try {

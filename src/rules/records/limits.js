@@ -6,4 +6,5 @@ export const LIMITS = {
   slots: 84,
   amps: 2000,
   watts: 1000000,
+  backupMegabytes: 100,
 };

@@ -19,7 +19,7 @@ async function filledDatabase() {
   return db;
 }
 
-/** Follows docs/file-formats.md, with none of the app's code. */
+/** Follows docs/backups.md, with none of the app's code. */
 function decrypt(bytes, password) {
   const file = JSON.parse(Buffer.from(bytes));
   const [salt, iv, sealed] = [file.salt, file.iv, file.ciphertext].map((text) =>

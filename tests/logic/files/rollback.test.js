@@ -3,6 +3,7 @@ import { readFileSync } from "node:fs";
 import { readTables } from "../../../src/database/mirror.js";
 import { readEnvelope } from "../../../src/formats/backupEnvelope.js";
 import { openBackup, restoreBackup } from "../../../src/services/backups.js";
+import { addFromBackup } from "../../../src/services/propertyCopies.js";
 import { saveSetting } from "../../../src/services/settings.js";
 import { BACKUP_V1, importFile, seedConflictHouse, worksheetOf } from "../../support/files.js";
 import { openTestDatabase } from "../../support/records.js";
@@ -14,6 +15,8 @@ const OPERATIONS = {
   "an import into a saved property": (db, { propertyId }) =>
     importFile(WORKSHEET, { db, propertyId }),
   "a restore": (db, { backup }) => restoreBackup(db, backup),
+  "adding from a backup": (db, { backup }) =>
+    addFromBackup(db, backup, [...backup.records.properties.keys()]),
 };
 
 /** Makes the connection fail at its nth statement from now. */
