@@ -19,11 +19,12 @@ export async function saveFile({ name, type, bytes }) {
   const href = URL.createObjectURL(new Blob([bytes], { type }));
   Object.assign(document.createElement("a"), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
-  return { saved: true, message: `Downloaded ${name}.` };
+  // A browser can refuse a download, and does not tell the page.
+  return { saved: false, message: `Download started: ${name}. Check that your browser kept it.` };
 }
 
 // expo-print would print the app's own page.
-export async function sendPdf({ name, html }) {
+export async function printDocument({ name, html }) {
   clearCachedCopies();
   printFrame = Object.assign(document.createElement("iframe"), {
     title: name,
@@ -38,3 +39,5 @@ export async function sendPdf({ name, html }) {
   printFrame.contentWindow.print();
   return { saved: false, message: "In the print dialog, choose a printer or “Save as PDF”." };
 }
+
+export const sendPdf = printDocument;

@@ -38,6 +38,9 @@ function reloadWhileBusy(error) {
   return new Promise(() => setTimeout(() => location.reload(), BUSY_RETRY_MS));
 }
 
+/** Whether the browser has not agreed to keep the data. Some ask the user, who may never answer. */
+export const mayClearRecords = async () => !(await navigator.storage.persisted());
+
 export async function openConnection(name) {
   await Promise.all([claimForThisTab(name), fillFilePool()]);
   // Asks the browser not to evict the data when space runs short.

@@ -46,7 +46,15 @@ export function RootStack() {
     <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={guardScreen}>
         {!acknowledged && <Stack.Screen name="FirstRunSafety" component={SafetyScreen} />}
-        {acknowledged && !setupSeen && <Stack.Screen name="Setup" component={SetupScreen} />}
+        {acknowledged && !setupSeen && (
+          <>
+            <Stack.Screen name="Setup" component={SetupScreen} />
+            <Stack.Screen
+              {...FILE_SCREENS.find(({ name }) => name === "Restore")}
+              name="FirstRunRestore"
+            />
+          </>
+        )}
         {acknowledged && setupSeen && (
           <>
             <Stack.Screen name="Properties" component={PropertiesScreen} />

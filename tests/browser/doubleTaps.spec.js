@@ -163,7 +163,7 @@ test("a double tap on Export downloads once", async ({ app, page }) => {
   page.on("download", (download) => downloads.push(download));
   await app.menu("Files");
   await doubleTap(app, app.button("Export CSV"));
-  await expect(app.text("Downloaded").first()).toBeVisible();
+  await expect(app.text("Download started").first()).toBeVisible();
   expect(downloads).toHaveLength(1);
 });
 

@@ -32,7 +32,8 @@ test("acceptance 9: a backup brings every record back, and a wrong password chan
   await expect(app.text("The two passwords are not the same.")).toBeVisible();
   await typePassword(app, "Password again", "test1234");
   const { bytes } = await downloadWith(app, "Save backup");
-  await expect(app.named("main")).toContainText("Downloaded Breaker Mapper backup");
+  await expect(app.named("main")).toContainText("Download started: Breaker Mapper backup");
+  await app.tap("I have the file");
   await app.tap("Back");
   await expect(app.text("Last backup:")).toBeVisible();
 
@@ -45,7 +46,8 @@ test("acceptance 9: a backup brings every record back, and a wrong password chan
 
   await openBackup(app, bytes, "test1234");
   await expect(app.text("3 fixtures, 3 observations and 1 conflict")).toBeVisible();
-  await replaceAllData(app);
+  await app.tap("Restore 1 property");
+  await app.tapInDialog("OK");
   await expect(app.button(/^Maple Street/)).toBeVisible();
   const restored = await readStoredDatabase(app.page);
   expect(restored.records).toEqual(db.records);
@@ -132,7 +134,7 @@ test("a property's menu exports that property", async ({ app, context }) => {
   const { name, bytes } = await downloadWith(app, "Export CSV");
   expect(name).toMatch(/^Maple Street circuits .*\.csv$/);
   expect(bytes.toString()).toMatch(/^\uFEFF"panel",[^]*"Toaster","1200","no","Conflict"/);
-  await expect(app.named("main")).toContainText(`Downloaded ${name}`);
+  await expect(app.named("main")).toContainText(`Download started: ${name}`);
   expect(Number(readSetting(await readStoredDatabase(app.page), "lastExportAt"))).toBeGreaterThan(
     0,
   );

@@ -1,18 +1,18 @@
 import { View } from "react-native";
 
 import { Button, SquareButton } from "../../components/Common/Buttons.js";
-import { useDatabase } from "../../context/DatabaseContext.js";
 import { useAppearance } from "../../context/AppearanceContext.js";
+import { useDatabase } from "../../context/DatabaseContext.js";
 import { saveFile, shareFile } from "../../device/files";
 import { saveSetting } from "../../services/settings.js";
 
 /**
  * Saves a file, or on a phone shares it. `make(send, time, values)` builds it and returns what `send`
- * gives. Once it is known to be saved, the time is stored in the setting `stamp`.
+ * gives. The time of a save is stored in the setting `stamp`. `children` are further buttons.
  *
  * These are not in a dialog, since iOS cannot show a picker while one is closing.
  */
-export function SendButtons({ task, what, make, stamp, disabled, ...button }) {
+export function SendButtons({ task, what, make, stamp, disabled, children, ...button }) {
   const { sheet } = useAppearance();
   const db = useDatabase();
 
@@ -20,7 +20,8 @@ export function SendButtons({ task, what, make, stamp, disabled, ...button }) {
     task.run(`Preparing the ${what}…`, async (values) => {
       const time = Date.now();
       const outcome = await make(send, time, values);
-      if (outcome?.saved && stamp) await saveSetting(db, stamp, time);
+      // The file is out by now, and a full disk here must not be reported as if it were not.
+      if (outcome && stamp && send === saveFile) await saveSetting(db, stamp, time).catch(() => {});
       return outcome;
     });
 
@@ -29,6 +30,7 @@ export function SendButtons({ task, what, make, stamp, disabled, ...button }) {
       <View style={sheet.grow}>
         <Button {...button} disabled={disabled} onPress={through(saveFile)} />
       </View>
+      {children}
       {shareFile && (
         <SquareButton
           label={`Share the ${what}`}

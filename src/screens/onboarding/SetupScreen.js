@@ -6,6 +6,7 @@ import { BodyText } from "../../components/Common/Texts.js";
 import { useDialogs } from "../../components/Common/useDialogs.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { saveSetting } from "../../services/settings.js";
+import { StorageWarning } from "../files/StorageWarning.js";
 
 const CARDS = [
   {
@@ -25,7 +26,7 @@ const CARDS = [
   },
 ];
 
-export function SetupScreen() {
+export function SetupScreen({ navigation }) {
   const db = useDatabase();
   const { attempt } = useDialogs();
   const finish = () => attempt(() => saveSetting(db, "setupSeenAt", Date.now()));
@@ -34,7 +35,12 @@ export function SetupScreen() {
       title="Setup"
       subtitle="Breaker Mapper"
       onBack={null}
-      footer={<Button label="Get started" kind="main" onPress={finish} />}
+      footer={
+        <>
+          <Button label="Get started" kind="main" onPress={finish} />
+          <Button label="Restore backup" onPress={() => navigation.navigate("FirstRunRestore")} />
+        </>
+      }
     >
       <Banner title="Three steps to begin" />
       {CARDS.map(({ icon, title, text }) => (
@@ -42,6 +48,7 @@ export function SetupScreen() {
           <BodyText>{text}</BodyText>
         </Card>
       ))}
+      <StorageWarning />
     </Page>
   );
 }

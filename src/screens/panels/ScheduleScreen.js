@@ -1,4 +1,5 @@
 import { useMemo } from "react";
+import { View } from "react-native";
 
 import { PanelLoadCard } from "../../components/Cards/LoadCards.js";
 import { Button, ButtonRow } from "../../components/Common/Buttons.js";
@@ -10,6 +11,7 @@ import { PanelBand } from "../../components/Schedule/PanelBand.js";
 import { useTrackHeights } from "../../components/Schedule/useTrackHeights.js";
 import { useOffReminder } from "../../components/Walkdown/useOffReminder.js";
 import { useStartWalkdown } from "../../components/Walkdown/useStartWalkdown.js";
+import { useAppearance } from "../../context/AppearanceContext.js";
 import { useOpenDetail } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { usePaneWidth } from "../../context/PaneContext.js";
@@ -17,6 +19,7 @@ import { useTextScale } from "../../device/textSize";
 import { circuitTitle, legsText, panelText } from "../../rules/panel/circuitText.js";
 import { panelBands } from "../../rules/panel/grid.js";
 import { inSlotOrder } from "../../rules/panel/slots.js";
+import { PanelLegendChip } from "../files/LegendButton.js";
 import { useDeletePanel } from "./useDeletePanel.js";
 
 // Narrower than this, counted in normal-sized text, two columns would break words apart.
@@ -51,6 +54,7 @@ const asPanel = ({ panel, bands, sizing, onPress }) => ({
 });
 
 function Schedule({ panel }) {
+  const { sheet } = useAppearance();
   const panelId = panel.id;
   const bands = useMemo(() => panelBands(panel), [panel]);
   const sizing = useTrackHeights(bands);
@@ -98,9 +102,14 @@ function Schedule({ panel }) {
     >
       {offReminder}
       {canWalk && (
-        <Notice icon="share-2" title="Map" onPress={() => openDetail("Map", { panelId })}>
-          of breakers and their rooms
-        </Notice>
+        <View style={sheet.sideBySide}>
+          <View style={sheet.half}>
+            <Notice icon="share-2" title="Map" onPress={() => openDetail("Map", { panelId })}>
+              of rooms
+            </Notice>
+          </View>
+          <PanelLegendChip panel={panel} />
+        </View>
       )}
       {panel.feeder && (
         <Notice icon="corner-left-up" title="Fed by" onPress={() => openCircuit(panel.feeder)}>

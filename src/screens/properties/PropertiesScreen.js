@@ -50,11 +50,18 @@ export function PropertiesScreen({ navigation }) {
         renderItem,
         initialNumToRender: 4,
         ListEmptyComponent: (
-          <EmptyState
-            icon="home"
-            title="Add your first property"
-            text="A property is one home or building, with its panels and rooms."
-          />
+          <>
+            <EmptyState
+              icon="home"
+              title="Add your first property"
+              text="A property is one home or building, with its panels and rooms."
+            />
+            <Button
+              label="Restore backup"
+              icon="rotate-ccw"
+              onPress={() => navigation.navigate("Restore")}
+            />
+          </>
         ),
       }}
       footer={

@@ -135,7 +135,7 @@ async function files({ app, at, open, back }) {
   await typePassword(app, "Password", "test1234");
   await at("Restore backup");
   await open("Open backup", "The backup holds");
-  await app.tap("Cancel");
+  await back();
   const worksheet = readFileSync("tests/fixtures/worksheets/bad-rows.csv");
   await pickWith(app, "Import worksheet", "Birch Road.csv", worksheet);
   await at("Will be added");
