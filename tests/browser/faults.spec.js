@@ -1,3 +1,4 @@
+import { handleOf } from "../../src/rules/evidence/observations.js";
 import { startProperty } from "../support/records.js";
 import { appOn } from "./support/app.js";
 import { readStoredBytes, readStoredDatabase, writeStoredBytes } from "./support/storedDatabase.js";
@@ -130,7 +131,7 @@ test.describe("a failed write", () => {
     await app.tap("I’m ready");
     await app.tap("I switched 9 off");
     await app.tick(/^Toaster/);
-    await app.tap("Continue with 1");
+    await app.tap("Continue (1)");
     await app.pick("Lost power");
     await app.field("Note (optional)").fill("Flickered");
     await app.tap("Save and next");
@@ -152,10 +153,14 @@ test.describe("a crash", () => {
 
   test("in a screen leads back to the screen before", async ({ app }) => {
     await app.launchWith(async (db) => {
-      const { circuitId } = await smallHome(db);
+      const { circuitId, house } = await smallHome(db);
       // No calendar reaches this far, so the history cannot be drawn.
       const observation = { id: "far", circuitId, areaText: "Hall", subjectName: "Hall" };
-      const seen = { result: "not_sure", observedAt: 9e15, slotName: "9" };
+      const seen = {
+        result: "not_sure",
+        observedAt: 9e15,
+        ...handleOf(house().circuitById.get(circuitId)),
+      };
       await db.write((tx) => tx.insert("observations", [{ ...observation, ...seen }]));
     });
     await app.openCircuit("9");
@@ -175,4 +180,14 @@ test.describe("a crash", () => {
     await app.menu("Settings");
     await expect(heading(app, "Settings")).toBeVisible();
   });
+});
+
+test("a browser keeps no copy of the page, only of files named by their content", async ({
+  app,
+  page,
+}) => {
+  const script = page.waitForResponse(/\.js$/);
+  const headers = (await app.launch()).headers();
+  expect(headers["cache-control"]).toBe("no-store");
+  expect((await script).headers()["cache-control"]).toContain("immutable");
 });

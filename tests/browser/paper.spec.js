@@ -96,7 +96,7 @@ test("the report has the sample house's loads, and every conflict's observations
   const house = (await seeded(seedWalkedHouse)).house();
   await show(page, reportDocument, house);
   await expect(rowWith(page, "window side")).toContainText(
-    /20 A · 120 V.*At least 1800 W · 15.0 A\s*At least 75.0%.*Toaster · Kitchen · 1200 W · lost power/s,
+    /20\sA · 120\sV.*At least 1800 W · 15.0 A\s*At least 75.0%.*Toaster · Kitchen · 1200 W · lost power/s,
   );
   await expect(page.locator("tr", { has: page.getByText("High", { exact: true }) })).toHaveCount(3);
   await expect(page.getByText("L1 209.1 A · L2 206.7 A")).toBeVisible();

@@ -1,15 +1,15 @@
-import { useOpenDetail } from "../../context/DetailContext.js";
+import { useDetailLink } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { notOnText } from "../../rules/evidence/statusText.js";
 import { positionText, ratingText } from "../../rules/panel/circuitText.js";
 import { dotted } from "../../rules/text/text.js";
-import { StatusPill } from "../Common/Pills.js";
+import { LookPill, StatusPill } from "../Common/Pills.js";
 import { ListRow } from "../Common/Rows.js";
 
 /** A circuit in a list, always with its status. It opens Circuit detail unless given `onPress`. */
 export function CircuitRow({ circuit, detail, mark, ...row }) {
   const house = useHouse();
-  const openDetail = useOpenDetail();
+  const link = useDetailLink("CircuitDetail", { circuitId: circuit.id });
   return (
     <ListRow
       title={dotted(circuit.slotName, circuit.label)}
@@ -21,10 +21,11 @@ export function CircuitRow({ circuit, detail, mark, ...row }) {
       pills={
         <>
           <StatusPill of={circuit} />
+          {circuit.looks.length > 0 && <LookPill />}
           {mark}
         </>
       }
-      onPress={() => openDetail("CircuitDetail", { circuitId: circuit.id })}
+      {...link}
       {...row}
     />
   );

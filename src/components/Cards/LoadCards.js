@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
@@ -37,8 +38,10 @@ function Notes({ lines }) {
 }
 
 /** A circuit's share of its rating, where both are known. */
-export function LoadMeter({ load: { percent, high } }) {
-  return percent === null ? null : <Meter fraction={percent / 100} high={high} />;
+export function LoadMeter({ load: { percent, oneLegPercent, high } }) {
+  return percent === null ? null : (
+    <Meter fraction={(oneLegPercent ?? percent) / 100} high={high} />
+  );
 }
 
 export function CircuitLoadCard({ circuit }) {
@@ -51,13 +54,18 @@ export function CircuitLoadCard({ circuit }) {
       title="Load"
       corner={
         load.percent !== null && (
-          <Figure text={atLeast(load, percentText(load.percent))} high={load.high} />
+          <Figure text={atLeast(load, percentText(load.percent))} high={load.high && !oneLeg} />
         )
       }
     >
       <LoadMeter load={load} />
       <BodyText>{dotted(loadText(load, units), withoutWattsText(load))}</BodyText>
-      {oneLeg && <BodyText>{`Feeds 120 V loads: ${oneLeg}`}</BodyText>}
+      {oneLeg && (
+        <BodyText
+          kind={load.high ? "strong" : "body"}
+          tone={load.high ? "bad" : "ink"}
+        >{`${circuit.multiWire ? "Feeds 120 V loads" : "With its multi-wire circuits"}: ${oneLeg}`}</BodyText>
+      )}
       <Notes lines={[...loadNotes(circuit, units), PLANNING_DISCLAIMER]} />
     </Card>
   );
@@ -81,7 +89,7 @@ function LegBar({ panel, leg }) {
 }
 
 /** A panel's current per leg. `title` replaces "Panel load" where several are listed. */
-export function PanelLoadCard({ panel, title = "Panel load" }) {
+export const PanelLoadCard = memo(function PanelLoadCard({ panel, title = "Panel load" }) {
   const units = useUnits();
   const { totals } = panel;
   const watts = hasWatts(totals)
@@ -94,4 +102,4 @@ export function PanelLoadCard({ panel, title = "Panel load" }) {
       <Notes lines={[...totalsNotes(panel), PLANNING_DISCLAIMER]} />
     </Card>
   );
-}
+});

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { moveFocusTo } from "../../device/screenReader";
 import { useTextScale } from "../../device/textSize";
+import { keepUnitsOnLine } from "../../rules/text/text.js";
 import { LARGE_TEXT } from "../../styles/views.js";
 import { SquareButton } from "./Buttons.js";
 import { BodyText, QuietText } from "./Texts.js";
@@ -12,15 +13,13 @@ import { useIsNarrow } from "./useIsNarrow.js";
 
 const LONG_TITLE = 30;
 
-const keepUnitsOnLine = (text) => text.replace(/(\d) ([AV]\b)/g, "$1\u00A0$2");
-
-export function PageHeader({ title, subtitle, onBack, menu }) {
+export function PageHeader({ title, subtitle, onBack, menu, hidden }) {
   const { sheet } = useAppearance();
   const { chooseFrom } = useDialogs();
 
   // Keyboards and screen readers start each page at its title.
   const heading = useRef(null);
-  useEffect(() => void (heading.current && moveFocusTo(heading.current)), []);
+  useEffect(() => void (!hidden && heading.current && moveFocusTo(heading.current)), [hidden]);
 
   const back = onBack && <SquareButton label="Back" icon="chevron-left" onPress={onBack} />;
   const more = menu && (

@@ -1,10 +1,11 @@
-import { useDispatch, useSelector } from "react-redux";
+import { useDispatch } from "react-redux";
 
 import { useRecords } from "../../context/DatabaseContext.js";
+import { useSelectorWhileShown } from "../../context/useWhileShown.js";
 import { groupBy } from "../../rules/collections.js";
 import { describeHouse } from "../../rules/records/house.js";
 import { isReminder } from "../../rules/walkdown/breakersOff.js";
-import { maybeOffText, panelsText, withoutPowerText } from "../../rules/walkdown/walkdownText.js";
+import { maybeOffText, withoutPowerText } from "../../rules/walkdown/walkdownText.js";
 import { importantNamesOn } from "../../rules/walkdown/warnings.js";
 import { breakersOff, selectBreakersOff } from "../../store/breakersOffSlice.js";
 import { selectDraft } from "../../store/walkdownSlice.js";
@@ -17,15 +18,14 @@ function Reminder({ breakers, onResume }) {
   const [{ propertyId, propertyName }] = breakers;
   const property = describeHouse(useRecords(), propertyId);
   // Resuming here would throw away a walkdown in another property.
-  const isBusyElsewhere = useSelector(
+  const isBusyElsewhere = useSelectorWhileShown(
     (state) => (selectDraft(state)?.propertyId ?? propertyId) !== propertyId,
   );
+  const isSearch = useSelectorWhileShown((state) => Boolean(selectDraft(state)?.find));
   const canResume = onResume && property && !isBusyElsewhere;
-  const title = maybeOffText(breakers);
+  const title = maybeOffText(property, breakers);
   const important = withoutPowerText(importantNamesOn(property, breakers));
-  const where = [important, `${panelsText(breakers)} at ${property?.name ?? propertyName}.`]
-    .filter(Boolean)
-    .join(" ");
+  const where = [important, `At ${property?.name ?? propertyName}.`].filter(Boolean).join(" ");
 
   async function settle() {
     const message = `${where} Whatever you switched off, switch back on.`;
@@ -41,14 +41,14 @@ function Reminder({ breakers, onResume }) {
       title={title}
       onPress={canResume ? () => onResume(propertyId) : settle}
     >
-      {`${where} ${canResume ? "Resume the walkdown." : "Tap once you have checked."}`}
+      {`${where} ${canResume ? `Resume the ${isSearch ? "search" : "walkdown"}.` : "Tap once you have checked."}`}
     </Notice>
   );
 }
 
 /** The breakers that may be off in each property that `showsIn(propertyId)`, a list per property. */
 export function useBreakersToRemindOf(showsIn = () => true) {
-  const breakers = useSelector(selectBreakersOff).filter(isReminder);
+  const breakers = useSelectorWhileShown(selectBreakersOff).filter(isReminder);
   return [...groupBy(breakers, ({ propertyId }) => propertyId)]
     .filter(([propertyId]) => showsIn(propertyId))
     .map(([, own]) => own);

@@ -6,7 +6,7 @@ import {
   fixtureEvidenceText,
   NOTHING_LOST,
   progressText,
-  STATUS_NAMES,
+  statusLabel,
   unresolvedText,
 } from "../../rules/evidence/statusText.js";
 import { hasWatts, legLoad, supplyLimit } from "../../rules/load/load.js";
@@ -31,7 +31,7 @@ import {
 } from "../../rules/panel/circuitText.js";
 import { legsIn } from "../../rules/panel/numbering.js";
 import { dayText } from "../../rules/text/dates.js";
-import { capitalise, countOf, dotted, sentences } from "../../rules/text/text.js";
+import { capitalise, countOf, dotted, keepUnitsOnLine, sentences } from "../../rules/text/text.js";
 import { fixtureName, lines, noteLine, table } from "./document.js";
 import { areasOn, cautionText } from "./feeds.js";
 import { markup, ownWords } from "./html.js";
@@ -85,20 +85,21 @@ function circuitRow(house, circuit, units) {
   const { load, panel } = circuit;
   const caution = cautionText(circuit);
   const left = !hasNothingLeft(circuit) && unresolvedText(circuit);
+  const oneLeg = oneLegText(load);
   const share = load.percent !== null && capitalise(atLeast(load, percentText(load.percent)));
   return [
     lines([bold(circuit.slotName), legsText(panel, circuit)]),
     lines([
       bold(ownWords(circuit.label)),
-      ratingText(circuit),
+      keepUnitsOnLine(ratingText(circuit)),
       circuit.multiWire && "Feeds 120 V loads",
-      bold(caution) || STATUS_NAMES.observed,
+      bold(caution) || statusLabel(circuit),
       left !== caution && left,
     ]),
     lines([
       capitalise(loadText(load, units)),
-      share && [share, load.high && !circuit.multiWire && [" · ", bold("High")]],
-      load.high ? bold(oneLegText(load)) : oneLegText(load),
+      share && [share, load.high && !oneLeg && [" · ", bold("High")]],
+      load.high ? bold(oneLeg) : oneLeg,
       withoutWattsText(load),
     ]),
     fedCell(house, circuit, units),

@@ -17,9 +17,9 @@ import {
 function rivalsFor(fixture, lostOn) {
   const own = fixture?.circuit;
   const rivals = deepest(own ? [...lostOn, own] : lostOn);
-  const isSplitOutlet =
+  const isMarkedSplit =
     fixture?.fedByBoth && rivals.length === 2 && rivals.every((rival) => lostOn.includes(rival));
-  return rivals.length > 1 && !isSplitOutlet ? rivals : [];
+  return rivals.length > 1 && !isMarkedSplit ? rivals : [];
 }
 
 /** At most one for a fixture. Where its results disagree, the conflict has said it all. */
@@ -79,7 +79,8 @@ function joinedRoomLooks(circuit, house) {
 function otherSlotLooks(circuit) {
   const losses = circuit.observations.filter(lostPower);
   if (losses.length === 0 || !losses.every((loss) => isOld(loss, circuit))) return [];
-  const testedAs = unique(losses.map((loss) => formerSlot(loss, circuit)));
+  const moved = losses.filter((loss) => isOld({ ...loss, revision: circuit.revision }, circuit));
+  const testedAs = unique(moved.map((loss) => formerSlot(loss, circuit)));
   return [{ key: `slot:${circuit.id}`, kind: "other_slot", circuits: [circuit], testedAs }];
 }
 

@@ -1,7 +1,7 @@
 import { sortBy, sumOf } from "../collections.js";
 import { isFeeder } from "../panel/feeders.js";
 import { isRedrawn } from "../panel/slots.js";
-import { isConfirmed } from "./answers.js";
+import { isConfirmed, ownFixtures } from "./answers.js";
 import { isOld, lostPower } from "./observations.js";
 
 // What is done and what is left. These take described circuits.
@@ -10,6 +10,11 @@ const hasCurrent = (circuit, tests) => tests.some((test) => !isOld(test, circuit
 
 export const isTested = (circuit) =>
   hasCurrent(circuit, circuit.observations) || hasCurrent(circuit, circuit.emptyTests);
+
+export const testedFixtures = (circuit) =>
+  ownFixtures(circuit).filter(({ observations }) =>
+    observations.some((test) => test.circuitId === circuit.id && !isOld(test, circuit)),
+  );
 
 export const hasTests = ({ observations, emptyTests }) =>
   observations.length + emptyTests.length > 0;
@@ -27,10 +32,11 @@ export const cutNothing = (circuit) =>
 
 const disagrees = ({ conflicts }) => conflicts.some(({ reason }) => reason === "disagree");
 
-/** What sets a status's tone: disagree, shared_room, nothing_lost, still_on where that is all, or null. */
+/** What sets a status's tone: disagree, shared_room, old_test, nothing_lost, still_on where that is all, or null. */
 export function statusReason(circuit) {
   const { status, paths, looks } = circuit;
   if (status === "conflict") return disagrees(circuit) ? "disagree" : "shared_room";
+  if (status === "observed" && paths.some(({ reason }) => reason === "old_test")) return "old_test";
   if (cutNothing(circuit) && circuit.fixtures.length === 0) return "nothing_lost";
   const onlyStayedOn =
     status === "unverified" &&
@@ -52,8 +58,8 @@ export const hasNothingLeft = (circuit) =>
   !disagrees(circuit) &&
   circuit.looks.length === 0;
 
-export const isUnresolved = ({ status, fixtures }) =>
-  status !== "observed" || fixtures.length === 0;
+export const isUnresolved = ({ status, reason, fixtures }) =>
+  status !== "observed" || reason === "old_test" || fixtures.length === 0;
 
 /** Those with something left to do: disagreements first, and those that only stayed on last. */
 export const leftToDo = (circuits) =>

@@ -1,17 +1,24 @@
-import { unique } from "../collections.js";
+import { groupBy, sortBy, unique } from "../collections.js";
 import { isConfirmed } from "../evidence/answers.js";
 import { answerHeadline } from "../evidence/answerText.js";
-import { shortName } from "../panel/circuitText.js";
+import { panelTitle, shortName, slotsByPanel } from "../panel/circuitText.js";
 import { listOf } from "../text/text.js";
 import { isUnsure } from "./breakersOff.js";
 import { nextToTest } from "./plan.js";
 
 const fullName = ({ panelName, slotName }) => `${panelName} ${slotName}`;
 
+const inOrder = (breakers) =>
+  [...groupBy(breakers, ({ panelName }) => panelName).values()].flatMap((own) =>
+    sortBy(own, ({ slotName }) => parseInt(slotName, 10)),
+  );
+
 /** Slot names, in full unless the breakers in `among` are all on one panel. */
 export function handleNames(breakers, among) {
   const isPlain = among.every(({ panelName }) => panelName === among[0].panelName);
-  return listOf(breakers.map((breaker) => (isPlain ? breaker.slotName : fullName(breaker))));
+  return listOf(
+    inOrder(breakers).map((breaker) => (isPlain ? breaker.slotName : fullName(breaker))),
+  );
 }
 
 /** "Switch 9 back on, then 11 off". A breaker that may never have been switched is left to unsureText. */
@@ -35,14 +42,23 @@ export function unsureText(off) {
   return `If you switched ${names} off yourself, switch it back on.`;
 }
 
-export const maybeOffText = (breakers) =>
-  `${breakers.length > 1 ? "Breakers" : "Breaker"} ${handleNames(breakers, breakers)} may still be off.`;
+/** `house` is null once the property is deleted. */
+export function maybeOffText(house, breakers) {
+  const slots =
+    house?.panels.length === 1 ? handleNames(breakers, breakers) : slotsByPanel(inOrder(breakers));
+  return `${breakers.length > 1 ? "Breakers" : "Breaker"} ${slots} may still be off.`;
+}
+
+/** Where to go for an instruction that names its breakers by their slots alone. */
+export function whichPanelText(house, breakers) {
+  const [name, ...others] = unique(breakers.map(({ panelName }) => panelName));
+  return house.panels.length > 1 && name && others.length === 0
+    ? `At the ${panelTitle({ name })}.`
+    : null;
+}
 
 export const withoutPowerText = (names) =>
   names.length > 0 ? `${listOf(names)} may be without power.` : null;
-
-export const panelsText = (breakers) =>
-  `Panel: ${listOf(unique(breakers.map(({ panelName }) => panelName)))}`;
 
 export function nextBreakerText({ house, draft, circuit }) {
   const next = nextToTest(house, draft, circuit);

@@ -8,9 +8,10 @@ import { FormPage } from "../../components/Forms/FormPage.js";
 import { useDatabase } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { hapticTick } from "../../device/haptics.js";
-import { announce } from "../../device/screenReader";
+import { announce, useSpokenAlert } from "../../device/screenReader";
 import { ratingText, UNLABELLED } from "../../rules/panel/circuitText.js";
 import { canMoveTo } from "../../rules/panel/feeders.js";
+import { nextFreePosition } from "../../rules/panel/freePlaces.js";
 import { polesFor } from "../../rules/panel/voltage.js";
 import { describeHouse } from "../../rules/records/house.js";
 import { CIRCUIT_LABELS } from "../../rules/rooms/homeNames.js";
@@ -21,6 +22,8 @@ import { CircuitPlaceFields } from "./CircuitPlaceFields.js";
 import { CircuitRatingFields } from "./CircuitRatingFields.js";
 import { useCircuitForm } from "./useCircuitForm.js";
 import { useDeleteCircuit } from "./useDeleteCircuit.js";
+
+const PROPOSAL = "Set to 2 poles";
 
 const MOVE_HINT =
   "It takes its fixtures and history along. Its tests then count as old until it is tested again.";
@@ -52,6 +55,8 @@ function CircuitForm({ navigation, ...start }) {
   // After "Save and add next" the fields hold only an offer, which finishing must not store.
   const isOnlyOffer = Boolean(lastSaved) && editor.isUntouched;
 
+  useSpokenAlert(editor.isProposed && PROPOSAL);
+
   const save = (then, options) =>
     form.submit(async (values) =>
       then(await saveCircuit(db, { ...circuitInput(values), id: circuit?.id }, options)),
@@ -61,10 +66,11 @@ function CircuitForm({ navigation, ...start }) {
   function addNext(savedId) {
     const saved = describeHouse(db.records, house.id).circuitById.get(savedId);
     const message = `Saved ${dotted(saved.slotName, saved.label, ratingText(saved))}`;
-    editor.startNext(saved);
-    setLastSaved(message);
     announce(message);
     hapticTick();
+    if (!nextFreePosition(saved.panel, saved.panel.circuits, 1)) return close();
+    editor.startNext(saved);
+    setLastSaved(message);
   }
 
   return (
@@ -95,7 +101,7 @@ function CircuitForm({ navigation, ...start }) {
         onEdit={editor.labelEdited}
       />
       {editor.isProposed && (
-        <Notice role="status" title="Set to 2 poles,">
+        <Notice role="status" title={`${PROPOSAL},`}>
           as is usual for this label. If the breaker takes one slot, choose 1 pole.
         </Notice>
       )}

@@ -13,8 +13,8 @@ import { StepPage } from "../../components/Walkdown/StepPage.js";
 import { useMayDropTicks } from "../../components/Walkdown/useMayDropTicks.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { useIsCramped } from "../../context/PaneContext.js";
-import { breakerName, whereText } from "../../rules/panel/circuitText.js";
-import { capitalise, countOf, dotted, listOf } from "../../rules/text/text.js";
+import { breakerName, shortName, whereText } from "../../rules/panel/circuitText.js";
+import { capitalise, countOf, dotted, listOf, sentences } from "../../rules/text/text.js";
 import { circuitAt, isUnsure } from "../../rules/walkdown/breakersOff.js";
 import { foundOffAbove, toSwitchOn } from "../../rules/walkdown/stage.js";
 import {
@@ -22,6 +22,7 @@ import {
   backOnText,
   switchText,
   unsureText,
+  whichPanelText,
 } from "../../rules/walkdown/walkdownText.js";
 import {
   confirmBackOn,
@@ -38,7 +39,7 @@ function BreakerRow({ breaker, icon, instruction }) {
   return (
     <ListRow
       icon={icon}
-      title={dotted(`${instruction}: ${breaker.slotName}`, circuit?.label)}
+      title={dotted(`Switch ${breaker.slotName} ${instruction}`, circuit?.label)}
       detail={circuit ? whereText(circuit) : breaker.panelName}
     />
   );
@@ -54,21 +55,21 @@ function Handles({ off, next }) {
             key={`${breaker.circuitId}:${breaker.slotName}`}
             breaker={breaker}
             icon="toggle-right"
-            instruction="Back on"
+            instruction="back on"
           />
         ))}
-      {next && <BreakerRow breaker={next} icon="toggle-left" instruction="Off" />}
+      {next && <BreakerRow breaker={next} icon="toggle-left" instruction="off" />}
     </>
   );
 }
 
 function Instruction({ off, next }) {
+  const where = whichPanelText(useHouse(), next ? [...off, next] : off);
   return (
     <>
-      <Banner title={switchText(off, next)} text={unsureText(off)} />
+      <Banner title={switchText(off, next)} text={sentences(where, unsureText(off))} />
       <LeftWithoutPower off={off} />
       <Handles off={off} next={next} />
-      <SaveNotice />
     </>
   );
 }
@@ -98,6 +99,7 @@ export function SwitchOffPrompt({ walk }) {
     >
       <ImportantNames circuits={[walk.circuit]} />
       <Instruction off={toSwitchOn(walk)} next={walk.draft.next.breaker} />
+      <SaveNotice />
       <LabelOffer circuit={walk.house.circuitById.get(walk.draft.circuitId)} />
       <QuietText>{`If ${slotName} is already off, tripped or tagged, someone may have had a reason. Leave it as it is.`}</QuietText>
     </StepPage>
@@ -124,7 +126,7 @@ export function DidYouSwitchPrompt({ walk }) {
       }
     >
       <Banner
-        title={`Did you switch ${breaker.slotName} off?`}
+        title={`Did you switch ${shortName(walk.house, walk.circuit)} off?`}
         text={
           others.length > 0
             ? `If you did, first make sure that ${backOnText(others, breaker)}.`
@@ -170,14 +172,14 @@ export function SwitchBackPrompt({ walk: { draft, off, circuit, round }, onPause
   const dispatch = useDispatch();
   const mayDropTicks = useMayDropTicks();
   const backOn = async () =>
-    (await mayDropTicks(draft.ticks, "To keep that, go back and save it first.")) &&
-    dispatch(confirmBackOn());
+    (await mayDropTicks("To keep that, go back and save it first.")) && dispatch(confirmBackOn());
   const onlyToCheck = off.every(isUnsure);
   const isSeveral = off.filter((breaker) => !isUnsure(breaker)).length > 1;
   return (
     <StepPage
       title="Before you go"
       {...(round && { subtitle: round.fixture.name })}
+      notice={<SaveNotice />}
       footer={
         <>
           <Button
@@ -196,6 +198,9 @@ export function SwitchBackPrompt({ walk: { draft, off, circuit, round }, onPause
     >
       {round && draft.receipt && <AnswerCard fixture={round.fixture} isNamed />}
       <Instruction off={off} />
+      {round && draft.receipt && (
+        <BodyText>{`Then check that ${round.fixture.name} has power again. If not, undo this answer.`}</BodyText>
+      )}
       {draft.ticks.length > 0 && (
         <Notice tone="warn" title={`${countOf(draft.ticks.length, "tick")} not saved.`}>
           Go back to save first.

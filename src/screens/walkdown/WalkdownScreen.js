@@ -1,7 +1,8 @@
 import { useFocusEffect, usePreventRemove } from "@react-navigation/native";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
+import { useDialogs } from "../../components/Common/useDialogs.js";
 import { useSetting } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
 import { keepScreenAwake } from "../../device/keepAwake";
@@ -12,7 +13,7 @@ import { briefedSetting } from "../../services/settings.js";
 import { selectBreakersOff } from "../../store/breakersOffSlice.js";
 import { selectDraft, walkdown } from "../../store/walkdownSlice.js";
 import { goBack, STAGES } from "../../store/walkdownStages.js";
-import { pause } from "../../store/walkdownThunks.js";
+import { pause, undoSave } from "../../store/walkdownThunks.js";
 import {
   FindExhaustedPrompt,
   FindRepeatPrompt,
@@ -35,7 +36,6 @@ import { WarningPrompt } from "./WarningPrompt.js";
 
 const PAGES = {
   circuit: CircuitStep,
-  fixture: FixtureStep,
   result: ResultStep,
   relink: RelinkPrompt,
   didYouSwitch: DidYouSwitchPrompt,
@@ -48,6 +48,13 @@ const PAGES = {
   findRound: FindRound,
   findRepeat: FindRepeatPrompt,
   findExhausted: FindExhaustedPrompt,
+};
+
+const TAKE_BACK = {
+  title: "Take the last answer back?",
+  message: "That deletes the Lost power that was just saved.",
+  confirm: "Take it back",
+  cancel: "Keep it and leave",
 };
 
 function leaveFinished(navigation, house, { exit, circuitId, savedIds, foundOff, find, receipt }) {
@@ -70,13 +77,18 @@ export function WalkdownScreen({ navigation }) {
   const dispatch = useDispatch();
   const briefed = useSetting(briefedSetting(house.id));
   const [rereading, setRereading] = useState(false);
+  const { ask, attempt } = useDialogs();
   const mayLeave = useRef(false);
+  const menu = useMemo(
+    () => [{ label: "Before you start", icon: "info", onPress: () => setRereading(true) }],
+    [],
+  );
 
   const walk = draft && walkOf(house, draft, breakers);
   const stage = walk ? stageOf(walk) : "closed";
-  const Stage = PAGES[stage];
+  const isOpen = stage in STAGES;
   // A reminder to switch a breaker back on comes even before the briefing.
-  const briefing = Stage && stage !== "switchBack" && (!briefed || rereading);
+  const briefing = isOpen && stage !== "switchBack" && (!briefed || rereading);
   const page = [
     stage,
     walk?.circuit?.id,
@@ -97,9 +109,15 @@ export function WalkdownScreen({ navigation }) {
     dispatch(walkdown.closed());
   }, [stage, navigation, house, draft, dispatch]);
 
-  usePreventRemove(true, ({ data }) => {
-    if (rereading) setRereading(false);
-    else if (mayLeave.current || !Stage || dispatch(goBack())) navigation.dispatch(data.action);
+  usePreventRemove(true, async ({ data }) => {
+    if (rereading) return setRereading(false);
+    // Back takes a search's answer back, but its last one is an observation by now.
+    if (stage === "switchBack" && draft.find && draft.receipt && !mayLeave.current) {
+      const takesBack = await ask(TAKE_BACK);
+      if (takesBack) await attempt(() => dispatch(undoSave()));
+      if (takesBack !== false) return;
+    }
+    if (mayLeave.current || !isOpen || dispatch(goBack())) navigation.dispatch(data.action);
   });
 
   /** The draft, and the reminder, stay in place. */
@@ -109,9 +127,23 @@ export function WalkdownScreen({ navigation }) {
     navigation.goBack();
   }
 
-  if (!Stage) return null;
+  if (!isOpen) return null;
   if (briefing) return <BriefingCard onRead={() => setRereading(false)} />;
 
-  const menu = [{ label: "Before you start", icon: "info", onPress: () => setRereading(true) }];
-  return <Stage key={page} walk={walk} menu={menu} onPause={leaveForNow} />;
+  // Step 2 stays mounted under step 3, so that a save comes back to it at once, and to the same rows.
+  const Stage = PAGES[stage];
+  return (
+    <>
+      {["fixture", "result"].includes(stage) && (
+        <FixtureStep
+          key={`${walk.circuit.id}:${draft.roomId}`}
+          circuit={walk.circuit}
+          roomId={draft.roomId}
+          menu={menu}
+          hidden={stage !== "fixture"}
+        />
+      )}
+      {Stage && <Stage key={page} walk={walk} menu={menu} onPause={leaveForNow} />}
+    </>
+  );
 }
