@@ -3,7 +3,12 @@ import { View } from "react-native";
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { useDetailLink } from "../../context/DetailContext.js";
 import { useHouse } from "../../context/HouseContext.js";
-import { answerGrounds, answerHeadline, answerPlaces } from "../../rules/evidence/answerText.js";
+import {
+  answerGrounds,
+  answerHeadline,
+  answerPlaces,
+  answerPositions,
+} from "../../rules/evidence/answerText.js";
 import { roomsFed } from "../../rules/evidence/places.js";
 import { notOnText } from "../../rules/evidence/statusText.js";
 import { panelPlace, panelTitle, positionText, ratingText } from "../../rules/panel/circuitText.js";
@@ -38,12 +43,6 @@ function BigAnswer({ about, headline, places, pills, grounds, isInDoubt, childre
 
 const positionLines = (circuits) => circuits.map(positionText).filter(Boolean).map(capitalise);
 
-/** Only an answer that is one breaker points at a handle. */
-const wherePlaced = ({ kind, breakers }) =>
-  positionLines(
-    ["confirmed", "not_tested"].includes(kind) && breakers.length === 1 ? breakers : [],
-  );
-
 /** A fixture's answer. Away from the fixture's own page it `isNamed`. */
 export function AnswerCard({ fixture, isNamed, ...card }) {
   // Its headline names no breaker, so the grounds do that in large type.
@@ -53,7 +52,7 @@ export function AnswerCard({ fixture, isNamed, ...card }) {
       isInDoubt={isInDoubt}
       about={isNamed && dotted(fixture.name, fixture.room?.name, fixture.note)}
       headline={answerHeadline(fixture)}
-      places={[...answerPlaces(fixture), ...wherePlaced(fixture.answer)]}
+      places={[...answerPlaces(fixture), ...answerPositions(fixture)]}
       grounds={answerGrounds(useHouse(), fixture)}
       pills={
         <>
