@@ -6,8 +6,9 @@ export const TILE_GAP = 6;
 export const drawingStyles = (palette) => ({
   band: { flexDirection: "row", gap: 4, marginVertical: -TILE_GAP / 2 },
   bandSide: { flex: 1, minWidth: 0, gap: TILE_GAP },
-  busbar: { minWidth: 24, gap: TILE_GAP },
+  busbar: { gap: TILE_GAP },
   leg: {
+    minWidth: 24,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: 8,

@@ -63,6 +63,7 @@ const ICONS = {
   shared_room: "layers",
   old_test: "clock",
   observed: "check",
+  unverified: "circle",
   conflict: "alert-triangle",
 };
 

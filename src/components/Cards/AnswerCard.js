@@ -13,7 +13,7 @@ import { roomsFed } from "../../rules/evidence/places.js";
 import { notOnText } from "../../rules/evidence/statusText.js";
 import { panelPlace, panelTitle, positionText, ratingText } from "../../rules/panel/circuitText.js";
 import { capitalise, dotted, listOf } from "../../rules/text/text.js";
-import { AnswerPill, ConflictPill, ImportantPill, LookPill, StatusPill } from "../Common/Pills.js";
+import { AnswerPill, ConflictPill, ImportantPill, LookPill, Pill } from "../Common/Pills.js";
 import { Tappable } from "../Common/Tappable.js";
 import { BodyText, QuietText } from "../Common/Texts.js";
 import { useIsNarrow } from "../Common/useIsNarrow.js";
@@ -79,7 +79,7 @@ export function BreakerCard({ circuit, grounds }) {
       grounds={grounds || dotted(ratingText(circuit), listOf(feeds, 4), notOnText(house, circuit))}
       pills={
         <>
-          <StatusPill of={circuit} />
+          <Pill of={circuit} />
           {circuit.looks.length > 0 && <LookPill />}
         </>
       }

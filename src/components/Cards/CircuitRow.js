@@ -3,7 +3,7 @@ import { useHouse } from "../../context/HouseContext.js";
 import { notOnText } from "../../rules/evidence/statusText.js";
 import { positionText, ratingText } from "../../rules/panel/circuitText.js";
 import { dotted } from "../../rules/text/text.js";
-import { LookPill, StatusPill } from "../Common/Pills.js";
+import { LookPill, Pill } from "../Common/Pills.js";
 import { ListRow } from "../Common/Rows.js";
 
 /** A circuit in a list, always with its status. It opens Circuit detail unless given `onPress`. */
@@ -20,7 +20,7 @@ export function CircuitRow({ circuit, detail, mark, ...row }) {
       )}
       pills={
         <>
-          <StatusPill of={circuit} />
+          <Pill of={circuit} />
           {circuit.looks.length > 0 && <LookPill />}
           {mark}
         </>

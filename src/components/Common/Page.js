@@ -63,7 +63,6 @@ const keyOf = (item) => item.key ?? item.id;
  * - `pinned` stays under the header and `footer` at the bottom. So does `search`, even while typing.
  * - `list`: FlatList's props. Children then come before its items, which need a `key` or an `id`.
  * - `readFirst`: the footer comes after the children, so that it cannot be answered unread.
- * - `hidden`: it stays mounted while another page shows in its place.
  * - `still`: the children fill the page and do not scroll.
  */
 export function Page({
@@ -77,7 +76,6 @@ export function Page({
   list,
   still,
   readFirst,
-  hidden,
   children,
 }) {
   const { sheet, palette } = useAppearance();
@@ -99,7 +97,7 @@ export function Page({
   const top = (
     <View style={headerScrolls && sheet.scrollingHeader} onLayout={measureHeader}>
       <View style={isLeftLessThan(ROOMY_HEIGHT) && sheet.hidden}>
-        <PageHeader title={title} subtitle={subtitle} menu={menu} onBack={back} hidden={hidden} />
+        <PageHeader title={title} subtitle={subtitle} menu={menu} onBack={back} />
         {pinned}
       </View>
       {search && <View style={sheet.underHeader}>{search}</View>}
@@ -146,7 +144,7 @@ export function Page({
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[sheet.page, hidden && sheet.hidden]}>
+    <KeyboardAvoidingView behavior="padding" style={sheet.page}>
       <View style={{ height: insets.top, backgroundColor: palette.surface }} />
       {!headerScrolls && top}
       {body}

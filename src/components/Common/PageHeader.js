@@ -7,18 +7,20 @@ import { useTextScale } from "../../device/textSize";
 import { keepUnitsOnLine } from "../../rules/text/text.js";
 import { LARGE_TEXT } from "../../styles/views.js";
 import { SquareButton } from "./Buttons.js";
+import { useIsPageHidden } from "./KeptPage.js";
 import { BodyText, QuietText } from "./Texts.js";
 import { useDialogs } from "./useDialogs.js";
 import { useIsNarrow } from "./useIsNarrow.js";
 
 const LONG_TITLE = 30;
 
-export function PageHeader({ title, subtitle, onBack, menu, hidden }) {
+export function PageHeader({ title, subtitle, onBack, menu }) {
   const { sheet } = useAppearance();
   const { chooseFrom } = useDialogs();
 
   // Keyboards and screen readers start each page at its title.
   const heading = useRef(null);
+  const hidden = useIsPageHidden();
   useEffect(() => void (!hidden && heading.current && moveFocusTo(heading.current)), [hidden]);
 
   const back = onBack && <SquareButton label="Back" icon="chevron-left" onPress={onBack} />;

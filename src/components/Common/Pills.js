@@ -6,8 +6,16 @@ import { conflictCountText, statusLabel } from "../../rules/evidence/statusText.
 import { statusIcon, statusTone, tallyStatus } from "../../styles/palettes.js";
 import { glyphOf } from "./Icon.js";
 
-/** One text with its icon inside, since a schedule has dozens. */
-export function Pill({ label, tone = "brand", icon }) {
+/**
+ * One text with its icon inside, since a schedule has dozens.
+ * `of` a circuit or a path, it shows the status: always a word and a shape as well as a colour.
+ */
+export function Pill({
+  of,
+  label = statusLabel(of),
+  tone = of ? statusTone(of) : "brand",
+  icon = of && statusIcon(of),
+}) {
   const { sheet } = useAppearance();
   return (
     <Text
@@ -20,18 +28,13 @@ export function Pill({ label, tone = "brand", icon }) {
   );
 }
 
-/** The status `of` a circuit or a path: always a word and a shape as well as a colour. */
-export function StatusPill({ of, label = statusLabel(of) }) {
-  return <Pill label={label} tone={statusTone(of)} icon={statusIcon(of) ?? "circle"} />;
-}
-
 export function ConflictPill({ reason, label }) {
-  return reason ? <StatusPill of={{ status: "conflict", reason }} label={label} /> : null;
+  return reason ? <Pill of={{ status: "conflict", reason }} label={label} /> : null;
 }
 
 export function ConflictCount({ tally }) {
   return tally.conflicts > 0 ? (
-    <StatusPill of={tallyStatus(tally)} label={conflictCountText(tally)} />
+    <Pill of={tallyStatus(tally)} label={conflictCountText(tally)} />
   ) : null;
 }
 

@@ -66,7 +66,13 @@ export function Notice({
 
 /** A Notice in the tone of a status. */
 export function StatusNotice({ of, ...notice }) {
-  return <Notice tone={statusTone(of)} icon={statusIcon(of)} {...notice} />;
+  return (
+    <Notice
+      tone={statusTone(of)}
+      icon={of.status === "unverified" ? undefined : statusIcon(of)}
+      {...notice}
+    />
+  );
 }
 
 export function ErrorNotice({ message }) {

@@ -9,7 +9,7 @@ import { notOnText, statusLabel } from "../../rules/evidence/statusText.js";
 import { ratingText } from "../../rules/panel/circuitText.js";
 import { seatName } from "../../rules/panel/slots.js";
 import { dotted, keepUnitsOnLine, listOf, nameKey } from "../../rules/text/text.js";
-import { ImportantPill, LookPill, StatusPill } from "../Common/Pills.js";
+import { ImportantPill, LookPill, Pill } from "../Common/Pills.js";
 import { Tappable } from "../Common/Tappable.js";
 
 const MOST_ROOMS = 3;
@@ -45,7 +45,7 @@ function spokenName({ seat, circuit, continued }, reach) {
 
 /**
  * A breaker or an empty place. `legs` names its legs where no busbar is drawn beside it. It is made of
- * bare texts, since a schedule has dozens.
+ * bare texts, since a schedule has dozens. With a null `height` it shares a row, and takes that row's.
  */
 export const BreakerTile = memo(function BreakerTile({ tile, legs, height, onMeasure, onPress }) {
   const { sheet } = useAppearance();
@@ -71,7 +71,7 @@ export const BreakerTile = memo(function BreakerTile({ tile, legs, height, onMea
         </Text>
         {circuit && <Text style={[sheet.label, sheet.inkText]}>{circuit.label}</Text>}
         {feeds ? <Text style={[quiet]}>{feeds}</Text> : null}
-        {circuit && <StatusPill of={circuit} />}
+        {circuit && <Pill of={circuit} />}
         {circuit?.looks.length > 0 && <LookPill />}
         {reach?.important.length > 0 && <ImportantPill />}
       </View>
@@ -85,7 +85,7 @@ export const BreakerTile = memo(function BreakerTile({ tile, legs, height, onMea
         sheet.tile,
         !circuit && sheet.emptyTile,
         circuit?.reason === "disagree" && sheet.conflictTile,
-        height && { minHeight: height },
+        height ? { minHeight: height } : height === null && sheet.grow,
       ]}
       onPress={() => onPress(tile)}
     >

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from "react-redux";
 
 import { Button } from "../../components/Common/Buttons.js";
 import { Page } from "../../components/Common/Page.js";
-import { StatusPill } from "../../components/Common/Pills.js";
+import { Pill } from "../../components/Common/Pills.js";
 import { TickRow } from "../../components/Common/Rows.js";
 import { EmptyState } from "../../components/Common/Surfaces.js";
 import { SearchBox } from "../../components/Forms/Inputs.js";
@@ -47,7 +47,7 @@ export function OutagePickerScreen({ navigation }) {
         renderItem: ({ item }) => (
           <TickRow
             title={circuitTitle(item)}
-            pills={<StatusPill of={item} />}
+            pills={<Pill of={item} />}
             ticked={circuitIds.includes(item.id)}
             onPress={() => setTickedIds(toggled(circuitIds, item.id))}
           />

@@ -9,7 +9,7 @@ import { WalkdownSummaryCard } from "../../components/Cards/WalkdownSummaryCard.
 import { Button, ButtonRow } from "../../components/Common/Buttons.js";
 import { DeletedRecord } from "../../components/Common/DeletedRecord.js";
 import { Page } from "../../components/Common/Page.js";
-import { StatusPill } from "../../components/Common/Pills.js";
+import { Pill } from "../../components/Common/Pills.js";
 import { sectionList } from "../../components/Common/sectionList.js";
 import { Card, Notice } from "../../components/Common/Surfaces.js";
 import { BodyText, QuietText } from "../../components/Common/Texts.js";
@@ -38,7 +38,7 @@ function StatusCard({ circuit }) {
   const { paths } = circuit;
   const fixtures = ownFixtures(circuit);
   return (
-    <Card testID="circuit-status" title="Status" corner={<StatusPill of={circuit} />}>
+    <Card testID="circuit-status" title="Status" corner={<Pill of={circuit} />}>
       {paths.map((path) => (
         <BodyText
           key={path.key}

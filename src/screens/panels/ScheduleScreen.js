@@ -8,7 +8,7 @@ import { Page } from "../../components/Common/Page.js";
 import { Notice } from "../../components/Common/Surfaces.js";
 import { BreakerTile } from "../../components/Schedule/BreakerTile.js";
 import { PanelBand } from "../../components/Schedule/PanelBand.js";
-import { useTrackHeights } from "../../components/Schedule/useTrackHeights.js";
+import { TrackHeights } from "../../components/Schedule/TrackHeights.js";
 import { useOffReminder } from "../../components/Walkdown/useOffReminder.js";
 import { useStartWalkdown } from "../../components/Walkdown/useStartWalkdown.js";
 import { useAppearance } from "../../context/AppearanceContext.js";
@@ -44,26 +44,17 @@ function asOneColumn({ panel, bands, onPress }) {
   };
 }
 
-const asPanel = ({ panel, bands, sizing, onPress }) => ({
+const asPanel = ({ panel, bands, onPress }) => ({
   data: bands,
   keyExtractor: ({ top }) => String(top),
 
-  renderItem: ({ item }) => (
-    <PanelBand
-      panel={panel}
-      band={item}
-      heights={sizing.heightsIn(item)}
-      onMeasure={sizing.onMeasure}
-      onPress={onPress}
-    />
-  ),
+  renderItem: ({ item }) => <PanelBand panel={panel} band={item} onPress={onPress} />,
 });
 
 function Schedule({ panel }) {
   const { sheet } = useAppearance();
   const panelId = panel.id;
   const bands = useMemo(() => panelBands(panel), [panel]);
-  const sizing = useTrackHeights(bands);
   const openDetail = useOpenDetail();
   const startWalkdown = useStartWalkdown();
   const offReminder = useOffReminder();
@@ -80,55 +71,61 @@ function Schedule({ panel }) {
   const canWalk = panel.circuits.length > 0;
 
   return (
-    <Page
-      title={panel.name}
-      subtitle={panelText(panel)}
-      menu={[
-        {
-          label: "Edit panel",
-          icon: "edit-2",
-          onPress: () => openDetail("PanelEditor", { panelId }),
-        },
-        { label: "Delete panel", icon: "trash-2", onPress: () => deletePanel(panel) },
-      ]}
-      list={{
-        ...layOut({ panel, bands, sizing, onPress: openTile }),
-        ListFooterComponent: <PanelLoadCard panel={panel} />,
-      }}
-      footer={
-        <ButtonRow>
-          <Button
-            label="Add circuit"
-            kind={canWalk ? "plain" : "main"}
-            onPress={() => openDetail("CircuitEditor", { panelId })}
-          />
-          {canWalk && (
-            <Button label="Start walkdown" kind="main" onPress={() => startWalkdown({ panelId })} />
-          )}
-        </ButtonRow>
-      }
-    >
-      {offReminder}
-      {canWalk && (
-        <View style={sheet.sideBySide}>
-          <View style={sheet.half}>
-            <Notice icon="share-2" title="Map" onPress={() => openDetail("Map", { panelId })}>
-              of rooms
-            </Notice>
+    <TrackHeights bands={bands}>
+      <Page
+        title={panel.name}
+        subtitle={panelText(panel)}
+        menu={[
+          {
+            label: "Edit panel",
+            icon: "edit-2",
+            onPress: () => openDetail("PanelEditor", { panelId }),
+          },
+          { label: "Delete panel", icon: "trash-2", onPress: () => deletePanel(panel) },
+        ]}
+        list={{
+          ...layOut({ panel, bands, onPress: openTile }),
+          ListFooterComponent: <PanelLoadCard panel={panel} />,
+        }}
+        footer={
+          <ButtonRow>
+            <Button
+              label="Add circuit"
+              kind={canWalk ? "plain" : "main"}
+              onPress={() => openDetail("CircuitEditor", { panelId })}
+            />
+            {canWalk && (
+              <Button
+                label="Start walkdown"
+                kind="main"
+                onPress={() => startWalkdown({ panelId })}
+              />
+            )}
+          </ButtonRow>
+        }
+      >
+        {offReminder}
+        {canWalk && (
+          <View style={sheet.sideBySide}>
+            <View style={sheet.half}>
+              <Notice icon="share-2" title="Map" onPress={() => openDetail("Map", { panelId })}>
+                of rooms
+              </Notice>
+            </View>
+            <PanelLegendChip panel={panel} />
           </View>
-          <PanelLegendChip panel={panel} />
-        </View>
-      )}
-      {panel.feeder && (
-        <Notice
-          icon="corner-left-up"
-          title="Fed by"
-          onPress={() => openTile({ circuit: panel.feeder })}
-        >
-          {circuitTitle(panel.feeder)}
-        </Notice>
-      )}
-    </Page>
+        )}
+        {panel.feeder && (
+          <Notice
+            icon="corner-left-up"
+            title="Fed by"
+            onPress={() => openTile({ circuit: panel.feeder })}
+          >
+            {circuitTitle(panel.feeder)}
+          </Notice>
+        )}
+      </Page>
+    </TrackHeights>
   );
 }
 

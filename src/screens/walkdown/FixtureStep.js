@@ -1,7 +1,8 @@
-import { memo, useCallback, useMemo, useRef, useState } from "react";
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
+import { useIsPageHidden } from "../../components/Common/KeptPage.js";
 import { useDialogs } from "../../components/Common/useDialogs.js";
 import { AddSubjectChips } from "../../components/Walkdown/AddSubjectChips.js";
 import { LabelOffer } from "../../components/Walkdown/LabelOffer.js";
@@ -31,14 +32,26 @@ import {
 import { ALREADY_OFF } from "../../rules/walkdown/walkdownText.js";
 import { addTicked, findAlreadyOff } from "../../store/walkdownThunks.js";
 
+/** The places on offer for an `outlet` that was just added, until step 3. Otherwise the last save. */
+function RoomNotice({ outlet, onOfferEnd }) {
+  // On a cramped screen the offer would have to go above the rows, and so move them.
+  const fitsFooter = useNoticeFitsFooter();
+  const isOver = useIsPageHidden() && Boolean(outlet);
+  useEffect(() => void (isOver && onOfferEnd()), [isOver, onOfferEnd]);
+  return fitsFooter && outlet && spotsFor(outlet).length > 0 ? (
+    <SpotOffer fixture={outlet} onNamed={onOfferEnd} />
+  ) : (
+    <SaveNotice />
+  );
+}
+
 /** One room, laid out as it opens. */
-export const FixtureStep = memo(function FixtureStep({ circuit, roomId, menu, hidden }) {
+export const FixtureStep = memo(function FixtureStep({ circuit, roomId, menu }) {
   const house = useHouse();
   const { sheet } = useAppearance();
   const dispatch = useDispatch();
   const { attempt } = useDialogs();
   const mayDropTicks = useMayDropTicks();
-  const noticeFitsFooter = useNoticeFitsFooter();
   const list = useRef(null);
   const [layout, setLayout] = useState(() => layOutRoom(house, circuit, roomId));
   const [unplacedId, setUnplacedId] = useState(null);
@@ -72,24 +85,17 @@ export const FixtureStep = memo(function FixtureStep({ circuit, roomId, menu, hi
     <NothingLostChip />
   );
 
-  // On a cramped screen the offer would have to go above the rows, and so move them.
-  const unplaced = noticeFitsFooter && house.fixtureById.get(unplacedId);
-  // After step 3, the notice of its save takes the offer’s place.
-  if (hidden && unplacedId) setUnplacedId(null);
-  const notice =
-    unplaced && spotsFor(unplaced).length > 0 ? (
-      <SpotOffer fixture={unplaced} onNamed={() => setUnplacedId(null)} />
-    ) : (
-      <SaveNotice />
-    );
-
   return (
     <StepPage
       step={2}
-      hidden={hidden}
       title="What did you check?"
       menu={[{ label: ALREADY_OFF, icon: "slash", onPress: leaveOff }, ...menu]}
-      notice={notice}
+      notice={
+        <RoomNotice
+          outlet={house.fixtureById.get(unplacedId)}
+          onOfferEnd={() => setUnplacedId(null)}
+        />
+      }
       footer={<StepButtons circuit={circuit} roomId={roomId} />}
       list={{
         ref: list,

@@ -2,6 +2,7 @@ import { useFocusEffect, usePreventRemove } from "@react-navigation/native";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
+import { KeptPage } from "../../components/Common/KeptPage.js";
 import { useDialogs } from "../../components/Common/useDialogs.js";
 import { useSetting } from "../../context/DatabaseContext.js";
 import { useHouse } from "../../context/HouseContext.js";
@@ -135,13 +136,14 @@ export function WalkdownScreen({ navigation }) {
   return (
     <>
       {["fixture", "result"].includes(stage) && (
-        <FixtureStep
-          key={`${walk.circuit.id}:${draft.roomId}`}
-          circuit={walk.circuit}
-          roomId={draft.roomId}
-          menu={menu}
-          hidden={stage !== "fixture"}
-        />
+        <KeptPage isHidden={stage !== "fixture"}>
+          <FixtureStep
+            key={`${walk.circuit.id}:${draft.roomId}`}
+            circuit={walk.circuit}
+            roomId={draft.roomId}
+            menu={menu}
+          />
+        </KeptPage>
       )}
       {Stage && <Stage key={page} walk={walk} menu={menu} onPause={leaveForNow} />}
     </>

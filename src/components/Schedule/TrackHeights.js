@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { createContext, useCallback, useContext, useState } from "react";
 
 import { trackHeights } from "../../rules/panel/tracks.js";
 import { TILE_GAP } from "../../styles/drawings.js";
@@ -8,11 +8,13 @@ import { TAP_TARGET } from "../../styles/layout.js";
 const USUAL_HEIGHT = 89;
 const BORDERS = 2;
 
-/**
- * `heightsIn(band)`, those of a band's tracks as text, so that they compare by value, stretched to what their text needs, and
- * `onMeasure(tile, height)` for a tile to report that. They then line up at any text size.
- */
-export function useTrackHeights(bands) {
+const HeightsContext = createContext(null);
+
+/** `{ heights, onMeasure }`: those of the tracks, and `onMeasure(tile, height)` for a tile to report its text's. */
+export const useTrackHeights = () => useContext(HeightsContext);
+
+/** Stretches the tracks of these bands to what their text needs, so that they line up at any text size. */
+export function TrackHeights({ bands, children }) {
   const [measured, setMeasured] = useState({});
   const neededBy = ({ key, circuit }) =>
     Math.max(measured[key] ?? 0, circuit ? USUAL_HEIGHT : TAP_TARGET) + TILE_GAP;
@@ -31,5 +33,5 @@ export function useTrackHeights(bands) {
         : { ...known, [key]: height },
     );
   }, []);
-  return { heightsIn: ({ top, span }) => heights.slice(top, top + span).join(), onMeasure };
+  return <HeightsContext value={{ heights, onMeasure }}>{children}</HeightsContext>;
 }
