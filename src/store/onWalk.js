@@ -19,14 +19,17 @@ export const onWalk =
     act({ ...selectWalk(getState(), db), dispatch, getState, db }, argument);
 
 /** Commits `write(draftAfter)`, a service call, together with the draft that follows it. Resolves to its receipt. */
-export async function saveWithDraft({ draft, dispatch }, draftAfter, write) {
-  let receipt;
+export async function saveWithDraft({ draft, dispatch, getState, db }, draftAfter, write) {
+  let following;
+  const end = (next) => getState().walkdown.saving && dispatch(walkdown.saveEnded(next));
+  // Ending as the commit is announced draws the new records and the next page in one pass.
+  const stopListening = db.subscribe(() => following && end(following));
   dispatch(walkdown.saveStarted());
   try {
-    receipt = await write(draftAfter);
-    return receipt;
+    return await write((receipt) => (following = draftAfter(receipt)));
   } finally {
-    dispatch(walkdown.saveEnded(receipt ? draftAfter(receipt) : draft));
+    stopListening();
+    end(draft);
   }
 }
 

@@ -31,9 +31,7 @@ test("the map places its native group, answers a tap and turns into text", async
   fireEvent(await screen.findByTestId("map-viewport"), "layout", { nativeEvent: { layout } });
   await settle();
 
-  const [room] = screen
-    .getByTestId(`place:${kitchenId}`)
-    .findAll(({ type }) => type === "RNSVGRect");
+  const room = screen.getByTestId(`place:${kitchenId}`);
   const [zoom, , , , left, top] = screen.getByTestId("map-camera").props.matrix;
   expect(zoom).toBe(1);
   const finger = {

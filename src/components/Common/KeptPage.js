@@ -7,11 +7,15 @@ const IsHiddenContext = createContext(false);
 
 export const useIsPageHidden = () => useContext(IsHiddenContext);
 
-/** Keeps a page mounted, and as it is, while another shows in its place. */
+/** Keeps a page mounted, laid out and scrolled as it is while another shows in its place. */
 export function KeptPage({ isHidden, children }) {
   const { sheet } = useAppearance();
   return (
-    <View style={isHidden ? sheet.hidden : sheet.fill}>
+    <View
+      aria-hidden={isHidden}
+      collapsable={false}
+      style={[sheet.overlay, isHidden && sheet.unseen]}
+    >
       <IsHiddenContext value={isHidden}>{children}</IsHiddenContext>
     </View>
   );

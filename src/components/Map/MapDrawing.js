@@ -52,11 +52,16 @@ function Box({ box, chosen }) {
   else if (placeKey) [fill, stroke, ink] = [palette.surface, palette.fieldEdge, palette.ink];
 
   return (
-    <G testID={circuitId ? `breaker:${circuitId}` : placeKey && `place:${placeKey}`} fill={ink}>
-      <Rect {...{ x, y, width, height, fill, stroke }} rx={placeKey && !isPanel ? 12 : 5} />
+    <>
+      <Rect
+        testID={circuitId ? `breaker:${circuitId}` : placeKey && `place:${placeKey}`}
+        {...{ x, y, width, height, fill, stroke }}
+        rx={placeKey && !isPanel ? 12 : 5}
+      />
       {rows.map((row, index) => (
         <Text
           key={index}
+          fill={ink}
           x={x + width / 2}
           y={top + index * MAP_TEXT.leading + BASELINE}
           fontFamily={index < face.heavy.length ? FONTS.heavy : undefined}
@@ -64,7 +69,7 @@ function Box({ box, chosen }) {
           {row}
         </Text>
       ))}
-    </G>
+    </>
   );
 }
 

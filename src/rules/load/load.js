@@ -27,8 +27,11 @@ const NO_DRAW = {
   mostL2: 0,
 };
 
-const addedUp = (draws) =>
-  Object.fromEntries(Object.keys(NO_DRAW).map((key) => [key, sumOf(draws, (draw) => draw[key])]));
+function addedUp(draws) {
+  const sum = { ...NO_DRAW };
+  for (const draw of draws) for (const key in sum) sum[key] += draw[key];
+  return sum;
+}
 
 function ownDraw({ fixtures, poles, voltage, multiWire }) {
   const watts = sumOf(fixtures, (fixture) => fixture.watts ?? 0);

@@ -1,8 +1,10 @@
 /** Runs in the page. Reads the map as an eye would: each line's shape, and the boxes at its ends. */
 function readLines(whole) {
+  const textsAfter = ({ nextSibling: next }) =>
+    next?.tagName === "text" ? [next.textContent, ...textsAfter(next)] : [];
   const boxes = [...whole.querySelectorAll("rect")].map((rect) => ({
     bounds: rect.getBBox(),
-    rows: [...rect.parentNode.querySelectorAll("text")].map((text) => text.textContent),
+    rows: textsAfter(rect),
   }));
   const rowsAt = ([x, y]) =>
     boxes.find(
