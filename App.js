@@ -5,18 +5,16 @@ import { loadFonts, startUp } from "./src/context/startUp.js";
 
 preventAutoHideAsync();
 
-/** The database opens off the main thread, so the screens' code is loaded meanwhile. */
-async function load() {
-  const [opened, { OpenedApp }] = await Promise.all([
-    startUp(),
-    loadFonts().then(() => import("./src/navigation/OpenedApp.js")),
-  ]);
-  return <OpenedApp {...opened} />;
-}
-
+/** The database opens off the main thread, so the screens' code is loaded and first run meanwhile. */
 export default function App() {
-  const [app, setApp] = useState(null);
-  useEffect(() => void load().then(setApp), []);
-  useEffect(() => void (app && hideAsync()), [app]);
-  return app;
+  const [code, setCode] = useState(null);
+  const [opened, setOpened] = useState(null);
+  useEffect(() => {
+    startUp().then(setOpened);
+    loadFonts()
+      .then(() => import("./src/navigation/AppFrame.js"))
+      .then(setCode);
+  }, []);
+  useEffect(() => void (code && opened && hideAsync()), [code, opened]);
+  return code && <code.AppFrame {...opened} />;
 }

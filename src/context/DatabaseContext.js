@@ -7,9 +7,12 @@ export const DatabaseContext = createContext(null);
 
 export const useDatabase = () => useContext(DatabaseContext);
 
+const noChanges = () => () => {};
+
+/** Undefined until the database is open. */
 export function useSetting(key) {
   const db = useDatabase();
-  return useSyncExternalStore(db.subscribe, () => readSetting(db, key));
+  return useSyncExternalStore(db?.subscribe ?? noChanges, () => db && readSetting(db, key));
 }
 
 export const useUnits = () => useSetting("units") ?? "watts";

@@ -42,10 +42,13 @@ function reloadWhileBusy(error) {
 export const mayClearRecords = async () => !(await navigator.storage.persisted());
 
 export async function openConnection(name) {
-  await Promise.all([claimForThisTab(name), fillFilePool()]);
+  // Looking at the pool costs a tenth of the start, so it is skipped once the pool has worked.
+  await Promise.all([claimForThisTab(name), localStorage.poolWorks ?? fillFilePool()]);
   // Asks the browser not to evict the data when space runs short.
   navigator.storage.persist();
-  return openDatabaseAsync(name)
+  const connection = await openDatabaseAsync(name)
     .catch(reloadWhileBusy)
     .finally(() => sessionStorage.removeItem("busySince"));
+  localStorage.poolWorks = true;
+  return connection;
 }

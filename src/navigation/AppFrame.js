@@ -7,16 +7,9 @@ import { DialogHost } from "../components/Common/DialogHost.js";
 import { AppearanceProvider, useAppearance } from "../context/AppearanceContext.js";
 import { DatabaseContext, useSetting } from "../context/DatabaseContext.js";
 import { CannotOpenScreen } from "../screens/onboarding/CannotOpenScreen.js";
+import { OpeningScreen } from "../screens/onboarding/OpeningScreen.js";
 import { appStoreOf } from "../store/appStore.js";
 import { RootStack } from "./RootStack.js";
-
-function Frame({ appearance, children }) {
-  return (
-    <AppearanceProvider appearance={appearance}>
-      <Edges>{children}</Edges>
-    </AppearanceProvider>
-  );
-}
 
 function Edges({ children }) {
   const { scheme, sheet } = useAppearance();
@@ -30,29 +23,31 @@ function Edges({ children }) {
   );
 }
 
-function Screens() {
+function Screens({ db, error }) {
+  if (error) return <CannotOpenScreen error={error} />;
+  if (!db) return <OpeningScreen />;
   return (
-    <Frame appearance={useSetting("appearance")}>
+    <StoreProvider store={appStoreOf(db)}>
       <RootStack />
-    </Frame>
+    </StoreProvider>
   );
 }
 
-/** The providers around the navigator, for the `db` or the `error` that startUp gave. */
-export function OpenedApp({ db, error }) {
+function Appearance({ children }) {
+  return <AppearanceProvider appearance={useSetting("appearance")}>{children}</AppearanceProvider>;
+}
+
+/** The providers around the navigator, for the `db` or the `error` that startUp gives in time. */
+export function AppFrame({ db, error }) {
   return (
     <SafeAreaProvider>
-      {error ? (
-        <Frame>
-          <CannotOpenScreen error={error} />
-        </Frame>
-      ) : (
-        <DatabaseContext value={db}>
-          <StoreProvider store={appStoreOf(db)}>
-            <Screens />
-          </StoreProvider>
-        </DatabaseContext>
-      )}
+      <DatabaseContext value={db}>
+        <Appearance>
+          <Edges>
+            <Screens db={db} error={error} />
+          </Edges>
+        </Appearance>
+      </DatabaseContext>
     </SafeAreaProvider>
   );
 }
