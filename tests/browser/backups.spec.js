@@ -64,6 +64,9 @@ test("a deleted property comes back beside newer work", async ({ app, page }) =>
 
   await app.button("Replace all data").scrollIntoViewIfNeeded();
   await expect(app.text("This cannot be undone.")).toBeInViewport({ ratio: 1 });
+  await app.tap("Replace all data");
+  await expect(app.dialog).toContainText("That deletes Maple Street and Newer Close");
+  await app.tapInDialog("Cancel");
   await app.tap("Add 1 property");
   await expect(app.dialog).toContainText("Added Birch Road.");
 
@@ -110,3 +113,13 @@ for (const isKept of [true, false]) {
     await expect(app.text(AT_RISK)).toHaveCount(isKept ? 0 : 1);
   });
 }
+
+test("choosing another property takes away the news of the last file", async ({ app }) => {
+  await app.launchWith(seedTwo);
+  await enterPasswords(app);
+  await downloadWith(app, "Save backup");
+  await expect(app.named("main")).toContainText("Download started");
+  await app.choose("What to back up", "Maple Street");
+  await expect(app.named("main")).not.toContainText("Download started");
+  await expect(app.button("Save backup")).toBeVisible();
+});

@@ -18,12 +18,11 @@ async function openBackup(app, bytes, password) {
 
 async function replaceAllData(app) {
   await app.tap("Replace all data");
+  await app.tapInDialog("Replace");
   await app.tapInDialog("OK");
 }
 
-test("acceptance 9: a backup brings every record back, and a wrong password changes nothing", async ({
-  app,
-}) => {
+test("a backup brings every record back, and a wrong password changes nothing", async ({ app }) => {
   const { db } = await app.launchWith(seed);
   await app.menu("Files");
   await app.tap("Save encrypted backup");

@@ -15,7 +15,7 @@ const storedRows = async (app, table) => [
 /** Presses a control that a long list may not have drawn yet. */
 const reach = async (app, role, name) => app.press(await app.scrollTo(app.named(role, name)));
 
-test("acceptance 10: valid rows are imported and the report names the bad one", async ({ app }) => {
+test("valid rows are imported and the report names the bad one", async ({ app }) => {
   await app.launchWith();
   const worksheet = worksheetOf(
     "Main,1,1,20,120,Counters,Kitchen,Toaster,1200,no",

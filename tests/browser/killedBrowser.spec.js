@@ -130,8 +130,9 @@ const BULK_WRITES = {
       await pickWith(app, "Restore backup", "backup.json", await sampleBackup());
       await typePassword(app, "Password", PASSWORD);
       await app.tap("Open backup");
+      await app.tap("Replace all data");
     },
-    start: "Replace all data",
+    start: "Replace",
     confirmation: "Backup restored",
     ownFixtures: 0,
   },

@@ -21,7 +21,7 @@ async function middleOf(locator) {
 
 const mapWidth = async (app) => Math.round((await app.part("map-whole").boundingBox()).width);
 
-test("acceptance 7: the Text view lists the statuses drawn on the canvas", async ({ app }) => {
+test("the Text view lists the statuses drawn on the canvas", async ({ app }) => {
   await app.launchWith(async (db) => {
     const home = await startProperty(db);
     const panelId = await home.panel();

@@ -84,7 +84,7 @@ test("the directory shows doubt, unknowns and areas, and keeps a slot beside a H
   await expect(rowWith(rooms, "Attic (area)")).toContainText("on Garage 1B");
   await expect(rooms.first()).toHaveText(/<img src=x> Porch\s*No fixtures recorded/);
   await expect(rowWith(page.locator(".important"), "Pump")).toContainText(
-    /Right side, row 2 from the top\s*Not tested\./,
+    /Breaker 17\? Not tested[^]*Right side, row 2 from the top\s*Not tested\./,
   );
   const edges = await leftEdges(rowWith(rooms, "Pump"), ["Listed on", "לוח", "17"]);
   expect(edges).toEqual(edges.toSorted((a, b) => a - b));
@@ -131,7 +131,7 @@ test("the report keeps notes, disagreements and oddities, also of what was delet
   await expect(page.locator(".finding")).toHaveText([
     /Main 9 · Counters: Kitchen\s*Results disagree for Toaster(?=.*Lost power: Toaster).*Still on: Toaster\s*Café test/s,
     /Fan lost power on .*Main 5\/7 off · Lost power: Fan \(since deleted\)/s,
-    /Main 13 off · tested as slot 11 · Lost power/,
+    /slot 11 off \(now Main 13\) · Lost power/,
   ]);
 });
 

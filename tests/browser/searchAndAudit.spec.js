@@ -14,7 +14,7 @@ async function openTab(app, tab, fill) {
 /** The headings and rows of the list, top to bottom. */
 const listed = (app) => app.page.locator("h2, button:not([aria-label])").filter({ visible: true });
 
-test("acceptance 4: the audit shows 1800 W, 15.0 A and 75.0%", async ({ app }) => {
+test("the audit shows 1800 W, 15.0 A and 75.0%", async ({ app }) => {
   await openTab(app, "Audit", async (home, panelId) => {
     const circuitId = await home.circuit(panelId, 1, { label: "Counters" });
     await home.fixture("Toaster", "Kitchen", { circuitId, watts: 1200 });
@@ -58,9 +58,7 @@ test("the planning banner stays in view at the end of a long audit", async ({ ap
   await expect(app.part("planning-banner")).toBeInViewport({ ratio: 1 });
 });
 
-test("acceptance 8: the outage trace lists the important fixture first, and its room", async ({
-  app,
-}) => {
+test("the outage trace lists the important fixture first, and its room", async ({ app }) => {
   await openTab(app, "Audit", async (home, panelId) => {
     const circuitId = await home.circuit(panelId, 1, { label: "Upstairs" });
     await home.fixture("Lamp", "Bedroom", { circuitId });
@@ -107,7 +105,7 @@ test("an outage trace says what it does not know", async ({ app }) => {
   ]);
 });
 
-test("acceptance 11: search finds a note's circuit under its panel", async ({ app }) => {
+test("search finds a note's circuit under its panel", async ({ app }) => {
   await openTab(app, "Search", async (home, panelId) => {
     await home.circuit(panelId, 1, { label: "Lights" });
     const garageId = await home.panel({ name: "Garage" });

@@ -121,6 +121,11 @@ test.each([
   ],
   ["Confirmed", [lost("Main 5")], /^Breaker 5 · Main, Basement · lost power \w+ \d+$/],
   ["Confirmed", [link("Main 2/4"), lost("Garage 3")], /^Breaker 3 · Garage · lost power/],
+  [
+    "In doubt",
+    [lost("Garage 1"), lost("Main 2/4"), stayed("Main 2/4")],
+    /also stayed on\. Also recorded on Garage 1$/,
+  ],
   ["Not tested", [link("Main 5")], "Listed on Main 5, not tested"],
   [
     "Not tested",

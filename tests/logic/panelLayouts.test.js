@@ -211,7 +211,7 @@ describe("files", () => {
       "Main,41,,,Oven",
     ];
     const plan = planImport(sheet(...rows), null);
-    expect(inSlotOrder(plan.circuits.map(({ fields }) => fields))).toMatchObject([
+    expect(inSlotOrder(plan.circuits)).toMatchObject([
       { startSlot: 1, amps: null },
       { startSlot: 2, amps: 20 },
     ]);

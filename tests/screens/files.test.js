@@ -149,6 +149,7 @@ describe("opening", () => {
     await type("Password", "test1234");
     await tap("Open backup");
     await tap("Replace all data");
+    await tap("Replace");
     await tap("OK");
     expect(await find("button", /^Alder Lane/)).toBeOnTheScreen();
     expect(screen.queryByText("Maple Street")).toBeNull();

@@ -11,14 +11,21 @@ const [WIDTH, HEIGHT] = [40, 18];
 
 const SAMPLE = { key: "sample", from: { x: 0, y: HEIGHT / 2 }, to: { x: WIDTH, y: HEIGHT / 2 } };
 
-export const MapKey = memo(function MapKey() {
+export const MapKey = memo(function MapKey({ panel }) {
+  const hasOldTest = panel.circuits.some(({ paths }) =>
+    paths.some(({ reason }) => reason === "old_test"),
+  );
+  const entries = [
+    ...Object.entries(STATUS_NAMES).map(([status, name]) => ({ status, name })),
+    ...(hasOldTest ? [{ status: "observed", reason: "old_test", name: "Old test" }] : []),
+  ];
   const { sheet } = useAppearance();
   return (
     <View testID="map-key" style={sheet.mapKey}>
-      {Object.entries(STATUS_NAMES).map(([status, name]) => (
-        <View key={status} style={sheet.mapKeyEntry}>
+      {entries.map(({ name, ...look }) => (
+        <View key={name} style={sheet.mapKeyEntry}>
           <Svg aria-hidden width={WIDTH} height={HEIGHT}>
-            <PathLines lines={[{ ...SAMPLE, status }]} />
+            <PathLines lines={[{ ...SAMPLE, ...look }]} />
           </Svg>
           <BodyText kind="fine">{name}</BodyText>
         </View>

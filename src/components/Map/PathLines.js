@@ -5,6 +5,7 @@ import { groupBy } from "../../rules/collections.js";
 import { statusTone } from "../../styles/palettes.js";
 import { FONTS } from "../../styles/typography.js";
 
+const DASHES = { unverified: [5, 3], old_test: [14, 3] };
 const ZIG_LENGTH = 5;
 const ZIG_HEIGHT = 3;
 
@@ -69,7 +70,7 @@ export function PathLines({ lines, heavy }) {
           fill="none"
           stroke={palette[statusTone(alike[0])]}
           strokeWidth={heavy ? 3 : 1.75}
-          strokeDasharray={alike[0].status === "unverified" ? [5, 3] : undefined}
+          strokeDasharray={DASHES[alike[0].reason] ?? DASHES[alike[0].status]}
         />
       ))}
       {lines

@@ -23,6 +23,7 @@ import {
   table,
 } from "./document.js";
 import { areasOn, NEEDS_A_LOOK } from "./feeds.js";
+import { UNSURE_MARK } from "./feedsText.js";
 import { markup, ownWords } from "./html.js";
 
 const CSS = `
@@ -53,7 +54,13 @@ function importantRow(house, fixture, toLookAt) {
   return [
     [lines([ownWords(name)], "large"), lines([room && ownWords(room.name)]), noteLine(note)],
     [
-      lines([answerHeadline(fixture)], "large"),
+      lines(
+        [
+          answerHeadline(fixture) +
+            (fixture.answer.kind === "not_tested" ? `${UNSURE_MARK} Not tested` : ""),
+        ],
+        "large",
+      ),
       lines([...answerPlaces(fixture), ...answerPositions(fixture)]),
       markup`<p><b>${certaintyText(fixture, toLookAt)}.</b> ${answerGrounds(house, fixture)}</p>`,
     ],

@@ -2,7 +2,7 @@ import { paperDayText } from "../../rules/text/dates.js";
 import { SAFETY_LINE } from "../../rules/text/safety.js";
 import { dotted } from "../../rules/text/text.js";
 import { fileName } from "../fileNames.js";
-import { markup, ownWords, wholePage } from "./html.js";
+import { cssString, markup, ownWords, wholePage } from "./html.js";
 
 // A document is `{ name, html, margin }`, with its margin in points. All of it is black on white,
 // since printers leave backgrounds out.
@@ -43,8 +43,11 @@ tr, .together { break-inside: avoid; }
   font-weight: bold; }`;
 
 /** A document that runs over as many pages as it needs. */
-export const flowingDocument = ({ css, ...document }) =>
-  paperDocument({ ...document, margin: 40, css: FLOWING_CSS + css });
+export function flowingDocument({ css, ...document }) {
+  const foot = `@page { @bottom-left { content: ${cssString(printedText(document.house, document.time))};
+  font: 9pt Helvetica, Arial, sans-serif; } }`;
+  return paperDocument({ ...document, margin: 40, css: FLOWING_CSS + foot + css });
+}
 
 /** Answers leave this year out of their dates, and paper outlasts it. */
 export const documentHead = (title, house, time) => markup`

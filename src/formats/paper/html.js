@@ -38,3 +38,7 @@ export const ownWords = (text) => new Markup(`<bdi>${escaped(text)}</bdi>`);
 
 export const wholePage = ({ title, css, body }) =>
   `<!DOCTYPE html><html lang="en"><head><meta charset="utf-8"><title>${escaped(title)}</title><style>${css}</style></head><body>${sourceOf(body)}</body></html>`;
+
+/** Text for a style sheet, with every character escaped so that none can end it. */
+export const cssString = (text) =>
+  `"${[...text.replace(DIRECTION_CONTROLS, "")].map((character) => `\\${character.codePointAt(0).toString(16)} `).join("")}"`;

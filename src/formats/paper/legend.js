@@ -28,6 +28,7 @@ const keyText = ({ circuits }) =>
     `${UNSURE_MARK} Not confirmed by a test.`,
     circuits.some(({ amps }) => amps === null) && "? A: amps unknown.",
     circuits.some(({ protection }) => protection === "both") && "AF/GF: both AFCI and GFCI.",
+    circuits.some(({ looks }) => looks.length > 0) && "Needs a look: see the report.",
     "Conflict: results differ. Shared room: it has other breakers too.",
     `${POINTER_MARK} Shortened: the room directory has the rest.`,
     "Any label can be wrong, and a breaker may feed more than is listed.",

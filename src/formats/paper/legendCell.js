@@ -66,9 +66,16 @@ export const wholeHeight = (entry, type) =>
 
 /** The caution is never left out, whatever else is. */
 function fullestThatFits(caution, { runsAt, last }, fits) {
-  let step = 0;
-  while (step < last && !fits(measure([...caution, ...runsAt(step)]))) step += 1;
-  return [...caution, ...runsAt(step)];
+  const runsOf = (step) => [...caution, ...runsAt(step)];
+  if (fits(measure(runsOf(0)))) return runsOf(0);
+  // By halving, since a feeder may have hundreds of wordings.
+  let [tooLong, shortEnough] = [0, last];
+  while (shortEnough - tooLong > 1) {
+    const step = Math.floor((tooLong + shortEnough) / 2);
+    if (fits(measure(runsOf(step)))) shortEnough = step;
+    else tooLong = step;
+  }
+  return runsOf(shortEnough);
 }
 
 const labelMarkup = ({ text }, size) =>

@@ -1,4 +1,4 @@
-import { conflictCountText, progressText } from "../../rules/evidence/statusText.js";
+import { progressText } from "../../rules/evidence/statusText.js";
 import { countOf, dotted } from "../../rules/text/text.js";
 import { documentHead, flowingDocument, IMPORTANT_MARK, lines } from "./document.js";
 import { markup } from "./html.js";
@@ -23,7 +23,7 @@ const summaryLines = ({ panels, fixtures, tally, looks }) => [
   ),
   dotted(
     `Circuits: ${progressText(tally)}`,
-    conflictCountText(tally),
+    `${tally.conflicts} in conflict, ${tally.sharedRooms} of them only through shared rooms`,
     `${countOf(looks.length, "oddity", "oddities")} to look at`,
   ),
   `${IMPORTANT_MARK} Important for an outage. Observed means only that something was seen to lose power.`,

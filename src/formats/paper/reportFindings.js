@@ -6,8 +6,8 @@ import {
   lookText,
   otherBreakersText,
 } from "../../rules/evidence/conflictText.js";
-import { subjectText, testedAsText } from "../../rules/evidence/historyText.js";
-import { lostPower } from "../../rules/evidence/observations.js";
+import { subjectText } from "../../rules/evidence/historyText.js";
+import { formerSlot, isOld, lostPower } from "../../rules/evidence/observations.js";
 import { CONFLICT_NAMES, RESULT_NAMES } from "../../rules/evidence/statusText.js";
 import { circuitTitle, shortName } from "../../rules/panel/circuitText.js";
 import { paperMomentText } from "../../rules/text/dates.js";
@@ -21,8 +21,9 @@ function datedLines(house, observations) {
     const circuit = house.circuitById.get(observation.circuitId);
     return dotted(
       paperMomentText(observation.observedAt),
-      `${shortName(house, circuit)} off`,
-      testedAsText(circuit, observation),
+      isOld(observation, circuit)
+        ? `slot ${formerSlot(observation, circuit)} off (now ${shortName(house, circuit)})`
+        : `${shortName(house, circuit)} off`,
       RESULT_NAMES[observation.result],
     );
   };

@@ -40,7 +40,7 @@ const lossesOf = ({ observations }, circuits) =>
 const lastLossText = (fixture) =>
   `lost power ${dayText(lossesOf(fixture, fixture.answer.breakers)[0].observedAt)}`;
 
-function doubtText(house, { circuit: link, answer: { doubt } }) {
+function contradictionText(house, link, doubt) {
   const claimed = shortName(house, doubt.claimed);
   const against = namesOf(house, doubt.against);
   if (doubt.cause === "disagree")
@@ -49,6 +49,15 @@ function doubtText(house, { circuit: link, answer: { doubt } }) {
   return doubt.cause === "stayed_on"
     ? `${claim}, but stayed on with ${against} off`
     : `${claim}, but lost power on ${against}`;
+}
+
+/** A doubt about one breaker must not hide the others that the record has for it. */
+function doubtText(house, { circuit: link, answer: { doubt, cutBy } }) {
+  const others = cutBy.filter(
+    (circuit) => circuit !== doubt.claimed && !doubt.against.includes(circuit),
+  );
+  const also = others.length > 0 ? `. Also recorded on ${namesOf(house, others)}` : "";
+  return contradictionText(house, link, doubt) + also;
 }
 
 /** What is short of confirmed may still have gone dark with a whole sub-panel. */

@@ -94,3 +94,11 @@ export const ownFixtures = ({ fixtures, alsoCuts }) => [
   ...fixtures,
   ...alsoCuts.filter(isSplitOutlet),
 ];
+
+/** Every breaker that cuts one of `fixtures`, as effectOn would find them one by one. */
+export function breakersCutting(fixtures) {
+  const breakers = new Set(fixtures.flatMap(({ answer }) => answer.cutBy));
+  // A Set's loop also visits what is added during it.
+  for (const { panel } of breakers) if (panel.feeder) breakers.add(panel.feeder);
+  return breakers;
+}

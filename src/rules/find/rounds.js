@@ -1,5 +1,5 @@
 import { groupBy, sortBy, sumOf } from "../collections.js";
-import { CUTS, effectOn } from "../evidence/answers.js";
+import { breakersCutting } from "../evidence/answers.js";
 import { covers, inFeedOrder } from "../panel/feeders.js";
 import { drawnPlace } from "../panel/numbering.js";
 import { circuitAt, isUnsure } from "../walkdown/breakersOff.js";
@@ -79,8 +79,8 @@ function halfOf(circuits, weightOf, total) {
 export function nextRound(house, find, foundOff) {
   const fixture = house.fixtureById.get(find.fixtureId);
   const weights = remaining(house, fixture, find, foundOff);
-  const others = house.important.filter((important) => important !== fixture);
-  const isFree = (circuit) => others.every((other) => effectOn(other, circuit) !== CUTS);
+  const guarded = breakersCutting(house.important.filter((important) => important !== fixture));
+  const isFree = (circuit) => !guarded.has(circuit);
   const left = sortBy([...weights.keys()], (circuit) => -weights.get(circuit));
   const free = left.filter(isFree);
   const total = sumOf(left, (circuit) => weights.get(circuit));

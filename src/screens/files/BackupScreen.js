@@ -23,7 +23,7 @@ const FIELDS = [
 
 const NOT_NOTED = "The app could not note the date of this backup. Check the device’s free space.";
 
-function Contents({ form }) {
+function Contents({ form, onEdit }) {
   const options = propertyOptions(useRecords());
   const propertyId = useWatch({ control: form.control, name: "propertyId" });
   const about = propertyId
@@ -37,6 +37,7 @@ function Contents({ form }) {
       label="What to back up"
       options={[{ value: "", label: `All ${options.length} properties` }, ...options]}
       hint={about}
+      onEdit={onEdit}
     />
   );
 }
@@ -62,6 +63,12 @@ export function BackupScreen() {
     return outcome;
   }
 
+  /** What was said of the last file must not pass for news of the next. */
+  function startOver() {
+    setUnconfirmedAt(null);
+    task.forgetOutcome();
+  }
+
   const confirm = () =>
     task.run("Noting the date…", () => {
       setUnconfirmedAt(null);
@@ -73,13 +80,13 @@ export function BackupScreen() {
       <SendButtons task={task} label="Save backup" kind="main" what="backup" make={make} />
     ) : (
       <ButtonRow>
-        <Button label="Try again" onPress={() => setUnconfirmedAt(null)} />
+        <Button label="Try again" onPress={startOver} />
         <Button label="I have the file" kind="main" onPress={confirm} />
       </ButtonRow>
     );
   return (
     <TaskPage task={task} title="Save encrypted backup" footer={footer}>
-      <Contents form={task.form} />
+      <Contents form={task.form} onEdit={startOver} />
       <PasswordFields form={task.form} fields={FIELDS} />
       <Notice tone="warn" title="Write the password down.">
         Without it nobody can open the backup, and it cannot be reset.

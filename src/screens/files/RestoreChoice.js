@@ -4,6 +4,7 @@ import { Button } from "../../components/Common/Buttons.js";
 import { TickRow } from "../../components/Common/Rows.js";
 import { Card, Notice } from "../../components/Common/Surfaces.js";
 import { BodyText, QuietText } from "../../components/Common/Texts.js";
+import { useDialogs } from "../../components/Common/useDialogs.js";
 import { useDatabase, useRecords } from "../../context/DatabaseContext.js";
 import { sumOf, toggled } from "../../rules/collections.js";
 import { lossText } from "../../rules/evidence/statusText.js";
@@ -48,9 +49,12 @@ function Holdings({ houses }) {
   );
 }
 
+const alreadyHere = <BodyText kind="label">Already on this device</BodyText>;
+
 /** What an opened backup holds, and the two ways to bring it in. `onDone` takes a title and a message. */
 export function RestoreChoice({ task, backup, onDone }) {
   const db = useDatabase();
+  const { ask } = useDialogs();
   const own = housesIn(useRecords());
   const held = housesIn(backup.records);
   const isHere = ({ id, name }) => own.some((house) => house.id === id) || findByName(own, name);
@@ -61,9 +65,16 @@ export function RestoreChoice({ task, backup, onDone }) {
   const replace = () =>
     task.run("Restoring the backup…", async () => {
       await restoreBackup(db, backup);
-      const message = `Your records are as they were on ${momentText(backup.savedAt)}.`;
+      const message = `This device now holds the backup of ${momentText(backup.savedAt)}.`;
       onDone({ title: "Backup restored", message });
     });
+  const replaceAfterAsking = async () =>
+    (await ask({
+      title: "Replace all data?",
+      message: `That deletes ${namesOf(own)} as recorded here, with ${countsText(own)}. Only the backup will be left.`,
+      confirm: "Replace",
+      kind: "destructive",
+    })) && replace();
   const add = () =>
     task.run("Adding from the backup…", async () => {
       const added = await addFromBackup(db, backup, ticked);
@@ -95,11 +106,14 @@ export function RestoreChoice({ task, backup, onDone }) {
               ticked={ticked.includes(house.id)}
               onPress={() => setTicked(toggled(ticked, house.id))}
             >
-              {isHere(house) && <BodyText kind="label">Already on this device</BodyText>}
+              {isHere(house) && alreadyHere}
             </TickRow>
           ))
         ) : (
-          <Holdings houses={held} />
+          <>
+            <Holdings houses={held} />
+            {held.some(isHere) && alreadyHere}
+          </>
         )}
         {own.length > 0 && (
           <>
@@ -117,7 +131,7 @@ export function RestoreChoice({ task, backup, onDone }) {
           <Notice tone="warn" title="This cannot be undone.">
             The whole backup takes the place of all of this. Whatever is not in it will be lost.
           </Notice>
-          <Button label="Replace all data" kind="destructive" onPress={replace} />
+          <Button label="Replace all data" kind="destructive" onPress={replaceAfterAsking} />
         </Card>
       )}
     </TaskPage>

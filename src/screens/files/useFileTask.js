@@ -33,5 +33,11 @@ export function useFileTask(defaultValues) {
       }
     });
 
-  return { form, run, ...status, busy: Boolean(status.progress) };
+  return {
+    form,
+    run,
+    forgetOutcome: () => setStatus(({ progress }) => ({ progress })),
+    ...status,
+    busy: Boolean(status.progress),
+  };
 }

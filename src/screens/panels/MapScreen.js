@@ -75,11 +75,16 @@ function DrawnMap({ panel, onLeave }) {
       circuitId={choice?.circuitId}
       subPanel={house.panelById.get(choice?.placeKey)}
     >
-      {isCramped && <MapKey />}
+      {isCramped && <MapKey panel={panel} />}
     </MapCaption>
   );
   return (
-    <Page {...headingOf(panel)} still pinned={!isCramped && <MapKey />} footer={!isBeside && tools}>
+    <Page
+      {...headingOf(panel)}
+      still
+      pinned={!isCramped && <MapKey panel={panel} />}
+      footer={!isBeside && tools}
+    >
       <View style={isBeside ? sheet.panes : sheet.fill}>
         <MapCanvas ref={canvas} panel={panel} choice={choice} onChoose={setTapped} />
         {isBeside ? (
