@@ -9,8 +9,6 @@ import { saveSetting } from "../../services/settings.js";
 /**
  * Saves a file, or on a phone shares it. `make(send, time, values)` builds it and returns what `send`
  * gives. The time of a save is stored in the setting `stamp`. `children` are further buttons.
- *
- * These are not in a dialog, since iOS cannot show a picker while one is closing.
  */
 export function SendButtons({ task, what, make, stamp, disabled, children, ...button }) {
   const { sheet } = useAppearance();
