@@ -84,7 +84,7 @@ test("the directory shows doubt, unknowns and areas, and keeps a slot beside a H
   await expect(rowWith(rooms, "Attic (area)")).toContainText("on Garage 1B");
   await expect(rooms.first()).toHaveText(/<img src=x> Porch\s*No fixtures recorded/);
   await expect(rowWith(page.locator(".important"), "Pump")).toContainText(
-    /Breaker 17\? Not tested[^]*Right side, row 2 from the top\s*Not tested\./,
+    /Breaker 17\?[^]*Right side, row 2 from the top\s*Not tested\./,
   );
   const edges = await leftEdges(rowWith(rooms, "Pump"), ["Listed on", "לוח", "17"]);
   expect(edges).toEqual(edges.toSorted((a, b) => a - b));

@@ -55,10 +55,7 @@ function importantRow(house, fixture, toLookAt) {
     [lines([ownWords(name)], "large"), lines([room && ownWords(room.name)]), noteLine(note)],
     [
       lines(
-        [
-          answerHeadline(fixture) +
-            (fixture.answer.kind === "not_tested" ? `${UNSURE_MARK} Not tested` : ""),
-        ],
+        [answerHeadline(fixture) + (fixture.answer.kind === "not_tested" ? UNSURE_MARK : "")],
         "large",
       ),
       lines([...answerPlaces(fixture), ...answerPositions(fixture)]),
