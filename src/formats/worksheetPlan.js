@@ -5,7 +5,7 @@ import { settleFeeders } from "./worksheet/feeders.js";
 import { listFixtures, planFixtures } from "./worksheet/fixtures.js";
 import { IS_NEW, matchFixtures } from "./worksheet/matching.js";
 import { settlePanels } from "./worksheet/panels.js";
-import { startReport } from "./worksheet/report.js";
+import { inQuotes, startReport } from "./worksheet/report.js";
 
 const NO_HOUSE = { panels: [], circuits: [], rooms: [], fixtures: [] };
 
@@ -80,7 +80,7 @@ export function planImport({ rows }, savedHouse, { isRepeat = false, ...choices 
   });
   const doubtful = markDoubtful(breakers, house, isRepeat);
 
-  const listed = listFixtures(breakers, slotlessRows(rows, report));
+  const listed = listFixtures(breakers, slotlessRows(rows, report), report);
   matchFixtures(listed, house.fixtures, { answers, isRepeat });
   const { fixtures, rooms } = planFixtures(listed, house.rooms, desk);
 
@@ -119,4 +119,5 @@ export function planImport({ rows }, savedHouse, { isRepeat = false, ...choices 
   };
 }
 
-export const reportLine = ({ number, cause }) => `row ${number}: ${cause}`;
+export const reportLine = ({ number, cause, leftOut }) =>
+  `row ${number}: ${cause}${leftOut ? `. Left out: ${inQuotes(leftOut)}` : ""}`;

@@ -1,6 +1,7 @@
 import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 
 import { groupBy } from "../rules/collections.js";
+import { cleanLine } from "../rules/text/text.js";
 import { fileError, refuseOversize } from "./fileError.js";
 import { hasSlots, layoutOf, withRole } from "./worksheet/columns.js";
 import { readRows, refuseHiddenRows } from "./worksheet/rows.js";
@@ -45,9 +46,10 @@ function digestOf(text) {
 
 function withLayouts(worksheet, layouts) {
   const { tables, above, delimiter } = worksheet;
-  const strays = above.map(({ number }) => ({
+  const strays = above.map(({ number, cells }) => ({
     key: String(number),
     number,
+    name: cleanLine(cells.filter((cell) => cell.trim()).join(", ")),
     cause: "it stands above the header",
   }));
   return {

@@ -1,7 +1,6 @@
 import { circuitProblem } from "../../rules/panel/fit.js";
 import { defaultVoltage } from "../../rules/panel/voltage.js";
 import { voltageCell } from "./cells.js";
-import { inQuotes } from "./report.js";
 import { wrongSlotsCause } from "./slotCell.js";
 
 // A breaker gathers what the file's rows say about one start slot.
@@ -100,12 +99,6 @@ export function takeRow(panel, breaker, row, report) {
   breaker.said = joined(breaker.said, row.rating);
   breaker.rows.push(row);
   if (saysRating(row.rating)) breaker.ratedBy ??= row;
-
-  const { labelledBy } = breaker;
-  if (!labelledBy && row.label && !(row.mark && breaker.rows.length > 1)) breaker.labelledBy = row;
-  else if (labelledBy && row.label && !row.mark && row.labelKey !== labelledBy.labelKey) {
-    const kept = `${inQuotes(labelledBy.label)} from row ${labelledBy.number}`;
-    report.remark(row, `the label stays ${kept}, not ${inQuotes(row.label)}`);
-  }
+  if (row.label && !(row.mark && breaker.rows.length > 1)) breaker.labelledBy ??= row;
   return true;
 }

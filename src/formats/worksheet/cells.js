@@ -89,6 +89,16 @@ export function readAmps(text, { decimalComma } = {}) {
   return { ...type, ...optionalNumber("amps", circuitFields.entries.amps, text, number) };
 }
 
+const SMALLEST_BREAKER = 10;
+
+/** What readAmps gave, without amps that are more likely what a device draws. */
+export function asBreakerAmps(cell) {
+  const { amps } = cell;
+  if (amps === undefined || (amps >= SMALLEST_BREAKER && Number.isInteger(amps))) return cell;
+  const remark = `${amps} A is not a usual breaker size, and the amps are left unknown`;
+  return { ...cell, amps: null, remark };
+}
+
 export function readWatts(text, { decimalComma, title = "" } = {}) {
   if (saysUnknown(text)) return {};
   const withUnit = /\bkw\b/i.test(title) && /\d$/.test(text) ? `${text} kW` : text;

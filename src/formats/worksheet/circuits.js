@@ -10,6 +10,7 @@ import { slotName } from "../../rules/panel/slots.js";
 import { LIMITS } from "../../rules/records/limits.js";
 import { cleanText, countOf } from "../../rules/text/text.js";
 import { shortened, voltageCell } from "./cells.js";
+import { labellingRow, remarkOnLabels } from "./labels.js";
 
 // Fits the file's breakers into a panel: as new circuits, or as changes to saved ones.
 
@@ -33,7 +34,9 @@ const notesFrom = (rows, saved, report) =>
 
 const shapeText = (shape) => `${countOf(shape.poles, "pole")}, ${voltageCell(shape)} V`;
 
-function offerDetails(about, { said, labelledBy, rows }, { offer, report }) {
+function offerDetails(about, breaker, { offer, report }) {
+  const { said, rows } = breaker;
+  const labelledBy = labellingRow(breaker);
   const saved = about.record;
   const compare = (column, value, isLacking, text) => {
     if (!value || value === saved[column]) return;
@@ -106,6 +109,7 @@ export function fitBreakers(panel, breakers, desk) {
   const fit = (breaker, place) => {
     const cause = place(panel, breaker, standing, desk);
     if (cause) for (const row of breaker.rows) desk.report.skip(row, cause);
+    remarkOnLabels(breaker, desk.report);
   };
   for (const breaker of breakers) if (breaker.saved) fit(breaker, compareWithSaved);
   for (const breaker of breakers) if (!breaker.saved) fit(breaker, addCircuit);

@@ -1,7 +1,8 @@
 import { groupBy, sortBy } from "../../rules/collections.js";
 import { saysUnknown } from "../../rules/records/measures.js";
-import { cleanLine } from "../../rules/text/text.js";
-import { guessRoles, ownTitle } from "./titles.js";
+import { cleanLine, nameKey } from "../../rules/text/text.js";
+import { loneText } from "./tables.js";
+import { guessRoles, isDescriptive, ownTitle, wordsOf } from "./titles.js";
 
 // A layout is the columns of all tables with the same header, whose row is its `number`.
 // A column is `{ key, index, letter, title, sample, role }`, and is not read if its role is null.
@@ -41,6 +42,36 @@ function withoutSpares(columns, isFirm = () => false) {
   return columns.map((column) => (spare.has(column) ? { ...column, role: null } : column));
 }
 
+/** Whether two rows of one breaker say different things in the column at `index`. */
+function variesOnBreaker({ lines }, { slot, panel }, index) {
+  const said = new Map();
+  let panelKey = "";
+  return lines.some((line) => {
+    const keyAt = (at) => nameKey(line.cells[at] ?? "");
+    // Below a heading the slots may be another panel's.
+    if (loneText(line)) said.clear();
+    panelKey = keyAt(panel?.index) || panelKey;
+    if (saysUnknown(keyAt(slot.index)) || !keyAt(index)) return false;
+    const breaker = `${panelKey}\n${keyAt(slot.index)}`;
+    if (!said.has(breaker)) said.set(breaker, keyAt(index));
+    return said.get(breaker) !== keyAt(index);
+  });
+}
+
+/** A breaker has one label, so a description that varies on it names fixtures. So does "What" beside a room. */
+function withFixtureColumn(columns, tables) {
+  if (sideCount(columns) !== 1 || columns.some(({ role }) => role === "fixture")) return columns;
+  const [{ columns: byRole }] = sidesOf({ columns });
+  const found = columns
+    .filter(isDescriptive)
+    .find(
+      ({ title, index }) =>
+        (byRole.room && wordsOf(title).join() === "what") ||
+        tables.some((table) => variesOnBreaker(table, byRole, index)),
+    );
+  return columns.map((column) => (column === found ? { ...column, role: "fixture" } : column));
+}
+
 export function layoutOf(tables) {
   const [{ number, titles }] = tables;
   const lines = tables.flatMap((table) => table.lines);
@@ -57,7 +88,12 @@ export function layoutOf(tables) {
     sample: values[0] ?? "",
     role: roles[at],
   }));
-  return { number, titleCount: titles.length, width, columns: withoutSpares(columns) };
+  return {
+    number,
+    titleCount: titles.length,
+    width,
+    columns: withFixtureColumn(withoutSpares(columns), tables),
+  };
 }
 
 export function withRole(layout, key, role) {

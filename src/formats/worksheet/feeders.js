@@ -13,6 +13,12 @@ const FEEDS_A_PANEL = /panel|\bsub\b|\bfeed/i;
 // Each label is tried on each new panel, which past this many would hold the preview up.
 const MOST_PANELS_GUESSED = 200;
 
+// "Sub-panel", "sub panel" and "subpanel" are one word.
+const spelling = (text) =>
+  nameKey(text)
+    .replace(/-/g, " ")
+    .replace(/\bsub ?panel/g, "sub panel");
+
 const PANEL_AND_SLOT =
   /^(.*?)[\s,:#]*(?:\b(?:breaker|slot|circuit)s?\b[\s#]*)?(\d[\dabtlr/,+&\s–-]*)$/i;
 
@@ -52,7 +58,7 @@ export function settleFeeders({ targets, savedPanels, circuits }, choices, { off
   const byName = groupBy(circuits, ({ panel }) => nameInFile.get(panel.id) ?? nameKey(panel.name));
   const labelled = circuits
     .filter(({ poles, label }) => poles > 1 && FEEDS_A_PANEL.test(label))
-    .map((circuit) => ({ circuit, key: nameKey(circuit.label) }));
+    .map((circuit) => ({ circuit, key: spelling(circuit.label) }));
 
   function feederInFile(panel, row) {
     const feeder = circuitNamed(row, byName);
@@ -65,11 +71,11 @@ export function settleFeeders({ targets, savedPanels, circuits }, choices, { off
     // The first panel of a house is its main one, whatever a label such as "Main feed" says.
     const isFirst = savedPanels.length === 0 && panel === newPanels[0];
     if (isFirst || newPanels.length > MOST_PANELS_GUESSED) return null;
-    const name = nameKey(panel.name);
+    const name = spelling(panel.name);
     const named = labelled
-      .filter(({ key }) => key.includes(name))
+      .filter(({ key }) => key.includes(name) && labelNames(key, name))
       .map(({ circuit }) => circuit)
-      .filter(({ panelId, label }) => panelId !== panel.id && labelNames(label, panel.name));
+      .filter(({ panelId }) => panelId !== panel.id);
     return named.length === 1 && !problemWith(panel, named[0]) ? named[0] : null;
   }
 

@@ -2,35 +2,43 @@ import { circuitTitle } from "../../rules/panel/circuitText.js";
 import { fixtureAndRoom } from "../../rules/rooms/fixtures.js";
 import { nameKey } from "../../rules/text/text.js";
 import { notesWith } from "./circuits.js";
+import { fixtureOn } from "./labels.js";
 import { IS_NEW } from "./matching.js";
 
 // Turns the file's fixtures into new ones, or into changes to the saved ones that they match.
 
 // Spelled out, as spreading is several times slower over 10,000 rows.
-function listing(row, circuit, notes) {
-  const { name, nameKey: key, room, roomKey, kind, watts, important } = row.fixture;
+function listing(row, fixture, circuit, notes) {
+  const { name, nameKey: key, room, roomKey, kind, watts, important } = fixture;
   return { name, nameKey: key, room, roomKey, kind, watts, important, row, circuit, notes };
 }
 
 /** The fixtures of these breakers and of the rows without a slot. `notes` are for the fixture itself. */
-export function listFixtures(breakers, slotless) {
+export function listFixtures(breakers, slotless, report) {
   const listed = [];
-  for (const { rows, circuit, repeated } of breakers) {
+  for (const breaker of breakers) {
+    const { rows, circuit, repeated } = breaker;
     const own = new Map();
     for (const row of rows) {
-      if (!row.fixture) continue;
+      const fixture = fixtureOn(breaker, row);
+      if (!fixture && row.hasFixtureDetails) {
+        report.remark(row, "watts and important are left out, as no fixture is named");
+      }
+      if (!fixture) continue;
       const first = own.get(repeated.get(row));
       if (first) {
-        first.watts ??= row.fixture.watts;
-        if (row.fixture.important) first.important = true;
+        first.watts ??= fixture.watts;
+        if (fixture.important) first.important = true;
       }
       if (repeated.has(row)) continue;
-      own.set(row, listing(row, circuit, row.fixture.note));
+      own.set(row, listing(row, fixture, circuit, fixture.note));
       listed.push(own.get(row));
     }
   }
   const notesOf = ({ fixture, label, notes }) => [fixture.note, label, notes].filter(Boolean);
-  return listed.concat(slotless.map((row) => listing(row, null, notesOf(row).join("\n"))));
+  return listed.concat(
+    slotless.map((row) => listing(row, row.fixture, null, notesOf(row).join("\n"))),
+  );
 }
 
 const noteOf = ({ row, notes }, saved, report) =>

@@ -15,7 +15,7 @@ export function startReport() {
       const skipped = [];
       const adjusted = [];
       for (const row of rows) {
-        if (causes.has(row)) skipped.push(lineOf(row, causes.get(row)));
+        if (causes.has(row)) skipped.push({ ...lineOf(row, causes.get(row)), leftOut: row.name });
         else if (row.remarks.length > 0 || remarks.has(row)) {
           adjusted.push(lineOf(row, row.remarks.concat(remarks.get(row) ?? []).join("; ")));
         }

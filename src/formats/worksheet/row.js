@@ -1,10 +1,12 @@
 import { UNLABELLED } from "../../rules/panel/circuitText.js";
 import { LIMITS } from "../../rules/records/limits.js";
 import { saysUnknown } from "../../rules/records/measures.js";
+import { isSpareLabel } from "../../rules/rooms/labelWords.js";
 import { deviceDefaults } from "../../rules/rooms/suggestions.js";
 import { cleanLine, cleanText, countOf, nameKey } from "../../rules/text/text.js";
 import { unguardFormula } from "../csv.js";
 import {
+  asBreakerAmps,
   readAmps,
   readBreakerType,
   readImportant,
@@ -45,6 +47,11 @@ function readName(text, { role }) {
   return { name, key: nameKey(name), isVoid: saysUnknown(text), mark: markIn(text), ...cut };
 }
 
+const readDevice = (text, column) => ({
+  ...readName(text, column),
+  kind: deviceDefaults(text).kind,
+});
+
 const NO_NAME = readName("", {});
 
 const READERS = {
@@ -54,9 +61,9 @@ const READERS = {
   amps: code(readAmps),
   "breaker type": code(readBreakerType),
   voltage: code(readVoltage),
-  label: readName,
+  label: readDevice,
   room: readName,
-  fixture: (text, column) => ({ ...readName(text, column), kind: deviceDefaults(text).kind }),
+  fixture: readDevice,
   watts: code(readWatts),
   important: code(readImportant),
   notes: (text) => ({ text }),
@@ -77,7 +84,7 @@ function cellReader(role, column, decimalComma) {
   };
 }
 
-function ratingOf({ slot, poles, amps, voltage, "breaker type": type }) {
+function ratingOf({ slot, poles, voltage, "breaker type": type }, amps) {
   const counts = [slot.place?.poles, poles.poles, amps.poles, type.poles].filter(Boolean);
   const other = counts.find((count) => count !== counts[0]);
   const source = slot.place?.poles
@@ -98,44 +105,61 @@ function ratingOf({ slot, poles, amps, voltage, "breaker type": type }) {
 
 const lines = (...texts) => texts.filter(Boolean).join("\n");
 
+/** `[label, room, fixture]`. A bare "Spare" among the fixtures is what the breaker is labelled. */
+function namesIn(cells) {
+  const [label, room, fixture] = [cells.label, cells.room, cells.fixture].map((cell) =>
+    cell.isVoid ? NO_NAME : cell,
+  );
+  const isSpare =
+    !label.name && !room.name && isSpareLabel(fixture.name) && !fixture.name.includes(" ");
+  return isSpare ? [fixture, room, NO_NAME] : [label, room, fixture];
+}
+
+const fixtureNamed = (subject, room, { watts, important }, wasExported) => ({
+  name: subject.name,
+  nameKey: subject.key,
+  room: room.name,
+  roomKey: room.key,
+  kind: subject.key === room.key ? "area" : subject.kind,
+  watts: watts.watts ?? null,
+  important: important.important ?? null,
+  note: lines(subject !== room && subject.whole, room.whole),
+  isMark: !wasExported && Boolean(subject.mark),
+});
+
+const WITHOUT_SLOT = "; or write ? to add it without a breaker";
+
+/** `labelAsFixture` is for a row that names no fixture, should its breaker have another label. */
 function rowFrom(cells) {
-  const { slot, watts, important, amps } = cells;
+  const { slot, watts, important } = cells;
   // What the app wrote is exact: there a fixture may really be called "?" or "ditto".
   const wasExported = cells.status.isWritten;
-  const [label, room, fixture] = [cells.label, cells.room, cells.fixture].map((cell) =>
-    wasExported || !cell.isVoid ? cell : NO_NAME,
-  );
+  const [label, room, fixture] = wasExported
+    ? [cells.label, cells.room, cells.fixture]
+    : namesIn(cells);
+  const amps = wasExported ? cells.amps : asBreakerAmps(cells.amps);
   const subject = fixture.name ? fixture : room;
-  const rating = ratingOf(cells);
-  const isLabelled = label.name !== UNLABELLED;
+  const rating = ratingOf(cells, amps);
+  const isLabelled = label.name && label.name !== UNLABELLED;
   return {
     panel: cells.panel,
     place: slot.place ?? null,
     rating,
-    cause: slot.cause ?? (slot.place && rating.cause),
+    cause: slot.cause ? slot.cause + (subject.name && WITHOUT_SLOT) : slot.place && rating.cause,
+    name: fixture.name || label.name || room.name,
     label: isLabelled ? label.name : "",
     labelKey: isLabelled ? label.key : "",
     mark: wasExported ? null : (label.mark ?? subject.mark),
     notes: lines(cells.panel.whole, label.whole, cells.notes.text),
     fedBy: cells["fed by"].text,
     wasExported,
-    fixture: subject.name && {
-      name: subject.name,
-      nameKey: subject.key,
-      room: room.name,
-      roomKey: room.key,
-      kind: subject.key === room.key ? "area" : fixture.kind,
-      watts: watts.watts ?? null,
-      important: important.important ?? null,
-      note: lines(fixture.whole, room.whole),
-      isMark: !wasExported && Boolean(subject.mark),
-    },
-    remarks: [
-      ...[cells.panel, amps, label, room, fixture, watts, important].map(({ remark }) => remark),
-      !subject.name &&
-        (watts.watts || important.important) &&
-        "watts and important are left out, as no fixture is named",
-    ].filter(Boolean),
+    fixture: subject.name && fixtureNamed(subject, room, cells, wasExported),
+    labelAsFixture:
+      isLabelled && !fixture.name && !wasExported && fixtureNamed(label, room, cells, false),
+    hasFixtureDetails: Boolean(watts.watts || important.important),
+    remarks: [cells.panel, amps, label, room, fixture, watts, important]
+      .map(({ remark }) => remark)
+      .filter(Boolean),
   };
 }
 

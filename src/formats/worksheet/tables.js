@@ -66,15 +66,19 @@ function startsTable(cells, table, isAfterGap) {
   return namesSlots && (known > 1 || (isAfterGap && filledIn(cells).length > 1));
 }
 
-/** Takes a line with a lone cell, such as "Garage panel", off the end of `lines`. */
-function takeHeading(lines) {
-  const last = lines.at(-1);
-  if (!last || filledIn(last.cells).length > 1 || holdsSlot(last)) return "";
-  return cleanLine(filledIn(lines.pop().cells)[0]);
+/** The text of a line with a lone cell that is no slot, such as "Garage panel"; else empty. */
+export function loneText(line) {
+  const filled = filledIn(line.cells);
+  return filled.length === 1 && !holdsSlot(line) ? cleanLine(filled[0]) : "";
 }
 
+const takeHeading = (lines) =>
+  lines.length > 0 && loneText(lines.at(-1)) ? loneText(lines.pop()) : "";
+
 export const noSlotColumn = (finding) =>
-  fileError(`${finding} A worksheet needs a row of titles, with “slot” above the breaker numbers.`);
+  fileError(
+    `${finding} Add a first row with titles such as “slot” and “label”, with “slot” above the breaker numbers.`,
+  );
 
 /**
  * `{ delimiter, tables, above }`. A table is `{ number, titles, titlesKey, heading, lines }`, and

@@ -29,6 +29,9 @@ const isCommonRating = (text) => readAmps(text).amps % 5 === 0;
 const slots = most((text) => readSlot(text).place);
 const ratings = most(isCommonRating);
 const slotsNotRatings = (values) => slots(values) && !ratings(values);
+// A slot that the writer was unsure of, such as "3 or 4", must not cost the whole column.
+const someSlots = (values) =>
+  values.some((text) => /^\d/.test(text) && readSlot(text).place && !isCommonRating(text));
 const words = most((text) => /[^\d\s.,/-]/.test(text));
 const anything = () => true;
 
@@ -46,9 +49,11 @@ const GUESSES = [
   ["amps", "amp amperage ampere", anything],
   ["slot", "# no nr num number id side", slots],
   ["amps", "a rating size trip capacity current breaker brkr bkr cb fuse type", ratings],
+  ["slot", "ckt cct cir circuit breaker brkr bkr cb fuse", someSlots],
+  ["watts", "power", most((text) => /^~?\d/.test(text))],
   ["breaker type", "type protection gfci afci pole", (all) => all.some(namesAType)],
   ["panel", "panel subpanel board box", anything],
-  ["room", "room area location zone", words],
+  ["room", "room area location zone where", words],
   ["fixture", "fixture device appliance item outlet equipment", words],
   ["label", "label description desc designation", anything],
   ["label", "name serve served control power feed purpose use used usage function what", words],
@@ -68,7 +73,10 @@ export function wordsOf(title) {
 }
 
 const KNOWN_WORDS = new Set([...GUESSES.flatMap((guess) => [...guess.words]), "by", "statu"]);
-const SLOT_WORDS = new Set(GUESSES.flatMap((one) => (one.role === "slot" ? [...one.words] : [])));
+const wordsFor = (role) =>
+  new Set(GUESSES.flatMap((one) => (one.role === role ? [...one.words] : [])));
+const SLOT_WORDS = wordsFor("slot");
+const LABEL_WORDS = wordsFor("label");
 
 /** How far these cells read as a header: how many are wholly `known` titles, and those of a slot. */
 export function titlesAmong(cells) {
@@ -81,6 +89,13 @@ export function titlesAmong(cells) {
 
 export const ownTitle = (title) =>
   OWN_TITLES.find((name) => name === cleanLine(title.replace(/[_-]/g, " ")).toLowerCase());
+
+/** Whether a column of someone's own says what its breakers serve, and so may hold fixtures. */
+export const isDescriptive = ({ title, role, sample }) =>
+  !ownTitle(title) &&
+  (role
+    ? role === "label"
+    : words([sample]) && wordsOf(title).some((word) => LABEL_WORDS.has(word)));
 
 /** The role of each of `columns`, which are `{ title, values }`; null for one that is not read. */
 export function guessRoles(columns) {
