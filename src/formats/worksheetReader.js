@@ -45,8 +45,7 @@ function digestOf(text) {
 }
 
 function withLayouts(worksheet, layouts) {
-  const { tables, above, delimiter } = worksheet;
-  const strays = above.map(({ number, cells }) => ({
+  const strays = worksheet.above.map(({ number, cells }) => ({
     key: String(number),
     number,
     name: cleanLine(cells.filter((cell) => cell.trim()).join(", ")),
@@ -58,7 +57,7 @@ function withLayouts(worksheet, layouts) {
     columns: [...layouts.values()].flatMap(({ number, columns }) =>
       columns.map((column) => ({ ...column, headerRow: layouts.size > 1 ? number : null })),
     ),
-    rows: [...strays, ...readRows(tables, layouts, delimiter)],
+    rows: [...strays, ...readRows(worksheet, layouts)],
   };
 }
 
@@ -81,6 +80,10 @@ export function readWorksheet(bytes) {
   }
   return withLayouts({ ...found, digest: digestOf(text) }, layouts);
 }
+
+/** The worksheet read again, with blank slots and rooms the same as above or not. */
+export const withBlanksFilled = (worksheet, fillsBlanks) =>
+  withLayouts({ ...worksheet, fillsBlanks }, worksheet.layouts);
 
 /** The worksheet read again, with the column of this key in another role, or with null not read. */
 export function withColumnRole(worksheet, key, role) {

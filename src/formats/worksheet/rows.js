@@ -2,10 +2,12 @@ import { groupBy } from "../../rules/collections.js";
 import { LIMITS } from "../../rules/records/limits.js";
 import { nameKey } from "../../rules/text/text.js";
 import { unclosedQuote } from "../csv.js";
+import { blankFinder, filledCells } from "./blanks.js";
 import { shortened } from "./cells.js";
 import { hasSlots, sidesOf } from "./columns.js";
 import { inQuotes } from "./report.js";
 import { rowReader } from "./row.js";
+import { loneText } from "./tables.js";
 
 // Turns tables into rows, one for each breaker of a line, and settles which panel each is on.
 
@@ -34,35 +36,67 @@ const TOTAL = /^\s*(sub-?|grand )?totals?:?\s*$/i;
 
 const totalProblem = (cells) => TOTAL.test(cells.find((cell) => cell.trim())) && "it is a total";
 
-function tableRows({ lines }, layout, delimiter) {
+// A lone cell in one of these columns is a row of its own, or names its panel already.
+const NEVER_HEADINGS = ["panel", "room", "fixture"];
+
+/** The text of a line such as "Garage subpanel", alone in the first column or in one of slots. */
+function headingIn(line, { columns }, { place, cause, label, above }) {
+  const isSlot = place && place.prefix === (above?.place?.prefix ?? "");
+  const text = !isSlot && (place || cause || label) && loneText(line);
+  if (!text || /^\d+\W/.test(text) || TOTAL.test(text)) return "";
+  const at = line.cells.findIndex((cell) => cell.trim());
+  const role = columns.find(({ index }) => index === at)?.role;
+  return role === "slot" || (at === 0 && !NEVER_HEADINGS.includes(role)) ? text : "";
+}
+
+function tableRows({ lines }, layout, { delimiter, fillsBlanks }) {
   const sides = sidesOf(layout).map(({ columns, own }) => ({
+    columns,
     own,
     read: rowReader(columns, delimiter === ";"),
+    findBlanks: blankFinder(columns),
   }));
   const rows = [];
-  for (const { number, cells } of lines) {
+  for (const line of lines) {
+    const { number, cells } = line;
     const isUsed = ({ own }) => own.some(({ index }) => cells[index]?.trim());
     for (const side of sides.length > 1 ? sides.filter(isUsed) : sides) {
       const row = side.read(cells);
       row.key = `${number}.${sides.indexOf(side)}`;
       row.number = number;
       row.above = side.lastRow;
+      row.heading = headingIn(line, layout, row);
       rows.push((side.lastRow = row));
 
+      const found = side.findBlanks(line, row);
       const cause = lineProblem(cells, layout) ?? (!row.wasExported && totalProblem(cells));
-      if (!cause) continue;
-      Object.assign(row, { cause, place: null, panel: {} });
-      break;
+      if (cause) {
+        Object.assign(row, { cause, place: null, panel: {} });
+        break;
+      }
+      if (found.length === 0) continue;
+      row.blanks = found.map(([role]) => role);
+      if (fillsBlanks) Object.assign(row, side.read(filledCells(cells, side.columns, found)));
     }
   }
   return rows;
 }
 
+/** A table's rows, cut before each heading. The heading's own row is a part's `opener`. */
+function partsOf({ heading, number }, rows) {
+  const parts = [{ heading, number, rows: [] }];
+  for (const row of rows) {
+    if (row.heading) parts.push({ heading: row.heading, opener: row, rows: [] });
+    else parts.at(-1).rows.push(row);
+  }
+  return parts;
+}
+
 /**
- * A later table that names no panel is a panel of its own if it uses slots that are `taken`. A mere
+ * A later part that names no panel is a panel of its own if it uses slots that are `taken`. A mere
  * page break has no heading, and may go on with the slot that came last.
  */
-function panelOfTable({ heading, number }, rows, taken = new Set()) {
+function panelOfPart({ heading, number, rows }, taken = new Set()) {
   const latest = heading ? null : [...taken].at(-1);
   const isOwn =
     !rows[0]?.panel.name &&
@@ -89,12 +123,16 @@ const saysAnything = ({ place, cause, fixture, label, notes, rating }) =>
   place || cause || fixture || label || notes || rating.amps;
 
 /** Every row of the tables, in order, each with its `panel` as `{ name, key }`. */
-export function readRows(tables, layouts, delimiter) {
+export function readRows({ tables, delimiter, fillsBlanks }, layouts) {
   const slotsTaken = new Map();
   let last = FIRST_PANEL;
-  const rows = tables.flatMap((table) => {
-    const own = tableRows(table, layouts.get(table.titlesKey), delimiter);
-    last = panelOfTable(table, own, slotsTaken.get(last.key)) ?? last;
+  const parts = tables.flatMap((table) =>
+    partsOf(table, tableRows(table, layouts.get(table.titlesKey), { delimiter, fillsBlanks })),
+  );
+  const rows = parts.flatMap((part) => {
+    const started = panelOfPart(part, slotsTaken.get(last.key));
+    const own = part.opener && !started ? [part.opener, ...part.rows] : part.rows;
+    last = started ?? last;
     for (const row of own) {
       // Merged cells leave the panel blank below its first row.
       if (!row.panel.name) row.panel = last;
@@ -103,7 +141,7 @@ export function readRows(tables, layouts, delimiter) {
         row.cause = `slot ${inQuotes(row.place.text)} is on an unknown panel`;
         row.place = null;
       }
-      if (!row.place || tables.length === 1) continue;
+      if (!row.place || parts.length === 1) continue;
       if (!slotsTaken.has(last.key)) slotsTaken.set(last.key, new Set());
       slotsTaken.get(last.key).add(row.place.text);
     }

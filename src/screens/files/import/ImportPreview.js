@@ -19,6 +19,7 @@ import { countOf } from "../../../rules/text/text.js";
 import { importWorksheet } from "../../../services/worksheets.js";
 import { propertyOptions } from "../propertyOptions.js";
 import { TaskPage } from "../TaskPage.js";
+import { BlanksChoice } from "./BlanksChoice.js";
 import { changeSections } from "./changeSections.js";
 import { PanelChoices } from "./PanelChoices.js";
 import { questionSection } from "./questionSection.js";
@@ -101,6 +102,7 @@ export function ImportPreview({ task, file, onChooseAnother, onImported }) {
         onPress={onChooseAnother}
       />
       <Summary plan={plan} />
+      <BlanksChoice worksheet={worksheet} onToggle={user.toggleBlanks} />
       {records.properties.size > 0 && (
         <ChoiceField
           form={task.form}

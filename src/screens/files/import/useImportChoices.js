@@ -2,7 +2,7 @@ import { useMemo, useState } from "react";
 
 import { useDatabase } from "../../../context/DatabaseContext.js";
 import { NO_CHOICES } from "../../../formats/worksheetPlan.js";
-import { withColumnRole } from "../../../formats/worksheetReader.js";
+import { withBlanksFilled, withColumnRole } from "../../../formats/worksheetReader.js";
 import { previewImport } from "../../../services/worksheets.js";
 
 /** What the user decides in the preview, and the plan that comes of it. */
@@ -20,6 +20,12 @@ export function useImportChoices(file, propertyId) {
   const put = (part) => (entries) =>
     setChoices((before) => ({ ...before, [part]: new Map([...before[part], ...entries]) }));
 
+  function readAgain(changed) {
+    setWorksheet(changed);
+    // They were given for what the rows said before.
+    setChoices({ ...NO_CHOICES, panels: choices.panels });
+  }
+
   return {
     records: stored.records,
     worksheet,
@@ -28,11 +34,8 @@ export function useImportChoices(file, propertyId) {
     answer: put("answers"),
     decide: put("decisions"),
     changePanel: (key, fields) => put("panels")([[key, { ...choices.panels.get(key), ...fields }]]),
-    changeColumn(key, role) {
-      setWorksheet(withColumnRole(worksheet, key, role));
-      // They were given for what the rows said before.
-      setChoices({ ...NO_CHOICES, panels: choices.panels });
-    },
+    changeColumn: (key, role) => readAgain(withColumnRole(worksheet, key, role)),
+    toggleBlanks: () => readAgain(withBlanksFilled(worksheet, !worksheet.fillsBlanks)),
     startOver: () => setChoices(NO_CHOICES),
   };
 }
