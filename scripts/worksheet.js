@@ -29,6 +29,9 @@ async function checkWorksheet(names) {
     const mark = fixture.important ? ", important" : "";
     console.error(`Added ${placedFixtureText(fixture)}${mark}; an export leaves it out`);
   }
+  for (const { fixture } of plan.importance ?? []) {
+    console.error(`Marked ${placedFixtureText(fixture)} important, going by its name`);
+  }
   for (const row of plan.skipped) console.error(`Skipped ${reportLine(row)}`);
   for (const row of plan.adjusted) console.error(`Adjusted ${reportLine(row)}`);
 }

@@ -3,6 +3,7 @@ import { startChanges } from "./worksheet/changes.js";
 import { fitBreakers } from "./worksheet/circuits.js";
 import { settleFeeders } from "./worksheet/feeders.js";
 import { listFixtures, planFixtures } from "./worksheet/fixtures.js";
+import { askImportance } from "./worksheet/importance.js";
 import { IS_NEW, matchFixtures } from "./worksheet/matching.js";
 import { settlePanels } from "./worksheet/panels.js";
 import { inQuotes, startReport } from "./worksheet/report.js";
@@ -13,7 +14,7 @@ const NO_HOUSE = { panels: [], circuits: [], rooms: [], fixtures: [] };
  * What the user can decide in the preview:
  * - `panels`: by a panel's key, any of `{ name, slotCount, serviceType, numbering, feederId }`;
  * - `answers`: by a question's key, a saved fixture's id, IS_NEW or LEAVE_OUT;
- * - `decisions`: by a change's key, whether it is accepted.
+ * - `decisions`: by the key of a change or of an `importance` entry, whether it is ticked.
  */
 export const NO_CHOICES = { panels: new Map(), answers: new Map(), decisions: new Map() };
 
@@ -48,6 +49,7 @@ function questionsAbout(listed, doubtful, answers) {
     key: `${key} breaker`,
     number,
     circuit,
+    alike: [],
     candidates: [],
     answer: answers.get(`${key} breaker`) ?? null,
   }));
@@ -62,8 +64,9 @@ const idsIn = (rows, column) => new Set(rows.map((row) => row[column]));
  *
  * `panels`, `circuits`, `rooms` and `fixtures` are to be added, under ids that hold only within the
  * plan. `changes` are to saved records, and `questions` hold their rows back until they are answered.
+ * `importance` has the new fixtures that may be important, and is null where the file says which are.
  */
-export function planImport({ rows }, savedHouse, { isRepeat = false, ...choices } = {}) {
+export function planImport({ rows, columns }, savedHouse, { isRepeat = false, ...choices } = {}) {
   const house = savedHouse ?? NO_HOUSE;
   const { panels: panelChoices, answers, decisions } = { ...NO_CHOICES, ...choices };
   const report = startReport();
@@ -71,7 +74,12 @@ export function planImport({ rows }, savedHouse, { isRepeat = false, ...choices 
   const desk = { report, offer };
 
   const placed = rows.filter(({ place }) => place);
-  const { targets, unsettled } = settlePanels(placed, house.panels, panelChoices, report);
+  const { targets, unsettled } = settlePanels(
+    placed,
+    house.panels,
+    { choices: panelChoices, isRepeat },
+    report,
+  );
   const standing = new Map(house.panels.map((panel) => [panel, panel.circuits]));
   const breakers = targets.flatMap(({ panel, rows: own }) => {
     const gathered = gatherBreakers(panel, own, report);
@@ -83,6 +91,7 @@ export function planImport({ rows }, savedHouse, { isRepeat = false, ...choices 
   const listed = listFixtures(breakers, slotlessRows(rows, report), report);
   matchFixtures(listed, house.fixtures, { answers, isRepeat });
   const { fixtures, rooms } = planFixtures(listed, house.rooms, desk);
+  const saysImportance = columns.some(({ role }) => role === "important");
 
   // A doubtful breaker needs no question once a fixture goes onto it, or while its fixture has one.
   const written = [
@@ -112,6 +121,7 @@ export function planImport({ rows }, savedHouse, { isRepeat = false, ...choices 
     fixtures,
     changes,
     questions,
+    importance: saysImportance ? null : askImportance(fixtures, decisions),
     unsettledPanels: unsettled,
     allCircuits,
     alreadyThere: listed.filter(({ saved }) => saved).length,

@@ -40,12 +40,18 @@ export function ListRow({
   );
 }
 
+const ROUND = { borderRadius: 14 };
+const DOT = { ...ROUND, width: 16, height: 16 };
+
 export function TickRow({ ticked, role = "checkbox", ...props }) {
   const { sheet } = useAppearance();
-  const box = (
-    <View style={[sheet.tickBox, ticked && sheet.filled]}>
-      {ticked && <Icon name="check" tone="onFill" size={18} />}
-    </View>
-  );
+  const box =
+    role === "radio" ? (
+      <View style={[sheet.tickBox, ROUND]}>{ticked && <View style={[DOT, sheet.filled]} />}</View>
+    ) : (
+      <View style={[sheet.tickBox, ticked && sheet.filled]}>
+        {ticked && <Icon name="check" tone="onFill" size={18} />}
+      </View>
+    );
   return <ListRow role={role} aria-checked={ticked} chosen={ticked} start={box} {...props} />;
 }

@@ -1,4 +1,5 @@
 import { circuitProblem } from "../../rules/panel/fit.js";
+import { seatName, startSeat } from "../../rules/panel/slots.js";
 import { defaultVoltage } from "../../rules/panel/voltage.js";
 import { voltageCell } from "./cells.js";
 import { wrongSlotsCause } from "./slotCell.js";
@@ -6,6 +7,8 @@ import { wrongSlotsCause } from "./slotCell.js";
 // A breaker gathers what the file's rows say about one start slot.
 
 const NOTHING_SAID = { poles: null, amps: null, voltage: null, multiWire: false, protection: null };
+
+export const startOf = (place) => seatName(startSeat(place));
 
 /** `saved` is the circuit that starts at this place, if there is one. */
 export const startBreaker = ({ startSlot, startHalf }, saved) => ({

@@ -1,17 +1,15 @@
 import { groupBy, sortBy } from "../../rules/collections.js";
 import { UNLABELLED } from "../../rules/panel/circuitText.js";
 import { countsDownColumns } from "../../rules/panel/numbering.js";
-import { inSlotOrder, seatName, seatsOf, slotName, startSeat } from "../../rules/panel/slots.js";
+import { inSlotOrder, seatName, seatsOf, slotName } from "../../rules/panel/slots.js";
 import { nameKey } from "../../rules/text/text.js";
-import { continuesSkipped, polesSaid, shapeOf, startBreaker, takeRow } from "./breaker.js";
+import { continuesSkipped, polesSaid, shapeOf, startBreaker, startOf, takeRow } from "./breaker.js";
 import { inQuotes } from "./report.js";
 
 // Gathers a panel's rows into breakers, among them those written on one row for each pole.
 
 // Below this, the same label on neighbouring slots is usually two breakers.
 const TWO_POLE_AMPS = 25;
-
-const startOf = (place) => seatName(startSeat(place));
 
 const placeWith = ({ startSlot, startHalf }, poles) => ({ startSlot, startHalf, poles });
 

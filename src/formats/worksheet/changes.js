@@ -7,11 +7,12 @@ export function startChanges(decisions, isRepeat) {
   const changes = [];
   /**
    * `values` are the columns of `record` to set, and `from` and `to` are their wording, with `from`
-   * null where the record lacks it. Returns whether the change is accepted.
+   * null where the record lacks it. A change with a `caution` is only ever ticked by hand. Returns
+   * whether the change is accepted.
    */
-  function offer({ table, record, subject }, what, { from, to, values, isDoubtful }) {
+  function offer({ table, record, subject }, what, { from, to, values, isDoubtful, caution }) {
     const key = `${record.id} ${what}`;
-    const isFill = from === null && !isRepeat && !isDoubtful;
+    const isFill = from === null && !isRepeat && !isDoubtful && !caution;
     const isAccepted = decisions.get(key) ?? isFill;
     changes.push({
       key,
@@ -22,6 +23,7 @@ export function startChanges(decisions, isRepeat) {
       from,
       to,
       values,
+      caution,
       isFill,
       isAccepted,
     });

@@ -55,7 +55,12 @@ export function settleFeeders({ targets, savedPanels, circuits }, choices, { off
   const problemWith = (panel, feeder) =>
     feederProblem({ ...panel, propertyId: "", feederCircuitId: feeder.id }, rows)?.cause;
   const nameInFile = new Map(targets.map(({ panel, rows: [row] }) => [panel.id, row.panel.key]));
-  const byName = groupBy(circuits, ({ panel }) => nameInFile.get(panel.id) ?? nameKey(panel.name));
+  const namesInFile = new Set(nameInFile.values());
+  // Where the file's "Main" is not the saved Main, "fed by Main 1/3" means the file's.
+  const nameable = circuits.filter(
+    ({ panel }) => nameInFile.has(panel.id) || !namesInFile.has(nameKey(panel.name)),
+  );
+  const byName = groupBy(nameable, ({ panel }) => nameInFile.get(panel.id) ?? nameKey(panel.name));
   const labelled = circuits
     .filter(({ poles, label }) => poles > 1 && FEEDS_A_PANEL.test(label))
     .map((circuit) => ({ circuit, key: spelling(circuit.label) }));

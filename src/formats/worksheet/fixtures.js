@@ -1,6 +1,7 @@
+import { isConfirmed } from "../../rules/evidence/answers.js";
 import { circuitTitle } from "../../rules/panel/circuitText.js";
 import { fixtureAndRoom } from "../../rules/rooms/fixtures.js";
-import { nameKey } from "../../rules/text/text.js";
+import { listOf, nameKey } from "../../rules/text/text.js";
 import { notesWith } from "./circuits.js";
 import { fixtureOn } from "./labels.js";
 import { IS_NEW } from "./matching.js";
@@ -46,11 +47,18 @@ const noteOf = ({ row, notes }, saved, report) =>
 
 const yesOrNo = (flag) => (flag ? "yes" : "no");
 
+function walkdownCaution(saved, circuit) {
+  const { lostOn } = saved.answer;
+  if (!isConfirmed(saved) || (lostOn.includes(circuit) && !lostOn.includes(saved.circuit)))
+    return null;
+  return `A walkdown confirmed it on ${listOf(lostOn.map(circuitTitle))}.`;
+}
+
 function offerChanges(listed, roomFor, { offer, report }) {
   const { saved, name, room, circuit, watts, important } = listed;
   const about = { table: "fixtures", record: saved, subject: fixtureAndRoom(saved) };
-  const change = (what, from, to, values, isDoubtful) =>
-    offer(about, what, { from, to, values, isDoubtful });
+  const change = (what, from, to, values, doubts) =>
+    offer(about, what, { from, to, values, ...doubts });
 
   if (name !== saved.name) change("name", saved.name, name, { name });
   if (room && listed.roomKey !== nameKey(saved.room?.name ?? "")) {
@@ -58,13 +66,20 @@ function offerChanges(listed, roomFor, { offer, report }) {
   }
   if (circuit && circuit !== saved.circuit) {
     const from = saved.circuit && circuitTitle(saved.circuit);
-    change("breaker", from, circuitTitle(circuit), { circuitId: circuit.id }, circuit.isInDoubt);
+    change(
+      "breaker",
+      from,
+      circuitTitle(circuit),
+      { circuitId: circuit.id },
+      { isDoubtful: circuit.isInDoubt, caution: walkdownCaution(saved, circuit) },
+    );
   }
   if (watts !== null && watts !== saved.watts) {
     change("watts", saved.watts === null ? null : `${saved.watts} W`, `${watts} W`, { watts });
   }
   if (important !== null && important !== saved.important) {
-    change("important", yesOrNo(saved.important), yesOrNo(important), { important });
+    const caution = important ? null : "A walkdown would no longer warn before it loses power.";
+    change("important", yesOrNo(saved.important), yesOrNo(important), { important }, { caution });
   }
   const note = noteOf(listed, saved.note, report);
   if (note !== saved.note) change("note", saved.note || null, note, { note });
@@ -85,6 +100,7 @@ export function planFixtures(allListed, savedRooms, desk) {
     if (saved || (question && question.answer !== IS_NEW)) continue;
     const room = listed.room ? roomFor(listed) : null;
     fixtures.push({
+      rowKey: listed.row.key,
       name,
       kind,
       watts,

@@ -1,4 +1,4 @@
-import { groupBy } from "../../rules/collections.js";
+import { groupBy, sortBy, unique } from "../../rules/collections.js";
 import { nameKey } from "../../rules/text/text.js";
 
 // Decides which of the file's fixtures are saved already. A listed fixture is
@@ -8,7 +8,8 @@ import { nameKey } from "../../rules/text/text.js";
 export const IS_NEW = "new";
 export const LEAVE_OUT = "leave out";
 
-const CANDIDATES_SHOWN = 5;
+const ALIKE_SHOWN = 5;
+const CANDIDATES_SHOWN = 8;
 
 const name = (one) => one.nameKey;
 const room = (one) => one.roomKey;
@@ -27,7 +28,11 @@ const SAME = [
 ];
 const LIKELY = [
   { keyOf: sharing(name, breaker), only: (saved) => saved.circuit },
-  { keyOf: sharing(room, breaker), only: (saved) => saved.circuit && saved.roomKey },
+  // An unlinked area may be this fixture, saved under its room's name.
+  {
+    keyOf: sharing(room, breaker),
+    only: (saved) => saved.roomKey && (saved.circuit || saved.fixture.kind === "area"),
+  },
   // A row that leaves the room blank says nothing against it.
   { keyOf: name, when: (listed) => !listed.roomKey },
 ];
@@ -35,6 +40,10 @@ const FAINT = [
   { keyOf: name, only: (saved) => saved.circuit },
   { keyOf: breaker, only: (saved) => saved.circuit },
   { keyOf: room, only: (saved) => saved.circuit && saved.roomKey },
+];
+const UNLINKED = [
+  { keyOf: name, only: (saved) => !saved.circuit },
+  { keyOf: room, only: (saved) => !saved.circuit && saved.roomKey },
 ];
 
 const grouped = (saved, { keyOf, only = () => true }) => groupBy(saved.filter(only), keyOf);
@@ -65,18 +74,18 @@ function takeAnswered(unmatched, lacking, answers) {
   }
 }
 
-function candidatesFor(one, rules) {
+function alikeTo(one, rules) {
   const found = new Set(one.saved && [one.saved]);
   for (const { keyOf, when = () => true, groups } of rules) {
     const alike = (when(one) && groups.get(keyOf(one))) || [];
-    for (const { fixture } of alike.slice(0, CANDIDATES_SHOWN)) found.add(fixture);
+    for (const { fixture } of alike.slice(0, ALIKE_SHOWN)) found.add(fixture);
   }
-  return [...found].slice(0, CANDIDATES_SHOWN);
+  return [...found].slice(0, ALIKE_SHOWN);
 }
 
 /**
- * Matches one to one. A question is `{ candidates, answer }`, and has no candidates where the row is
- * known to have been saved once, so that it may be any fixture that the file lacks, or a deleted one.
+ * Matches one to one. A question is `{ alike, candidates, answer }`. The candidates are those `alike`,
+ * and then, for a row that is known to have been saved once, any that the file lacks.
  */
 export function matchFixtures(listed, savedFixtures, { answers, isRepeat }) {
   const saved = savedFixtures.map((fixture) => ({
@@ -94,25 +103,32 @@ export function matchFixtures(listed, savedFixtures, { answers, isRepeat }) {
   const indexed = (rules) => rules.map((rule) => ({ ...rule, groups: grouped(lacking, rule) }));
   const likely = indexed(LIKELY);
   const likelyOrFaint = [...likely, ...indexed(FAINT)];
+  const unlinked = indexed(UNLINKED);
+  // An export lists only linked fixtures, so those are the likelier to be missed.
+  const anyLacking = sortBy(lacking, ({ circuit }) => Number(!circuit))
+    .slice(0, CANDIDATES_SHOWN)
+    .map(({ fixture }) => fixture);
   // A file that lists most of the house would have listed the rest, had it not changed.
   const linked = saved.filter(({ circuit }) => circuit);
   const listsMost = 2 * untaken(linked).length < linked.length;
 
   for (const one of unmatched) {
     const wasSaved = isRepeat || (one.row.wasExported && lacking.length > 0);
-    const candidates = candidatesFor(one, wasSaved || listsMost ? likelyOrFaint : likely);
+    const alike = alikeTo(one, wasSaved || listsMost ? likelyOrFaint : likely);
+    const others = wasSaved ? [...alikeTo(one, unlinked), ...anyLacking] : [];
+    const candidates = unique([...alike, ...others]).slice(0, CANDIDATES_SHOWN);
     const given = answers.get(one.row.key);
     if (candidates.length === 0 && !wasSaved && given !== LEAVE_OUT) continue;
     const answer = one.saved?.id ?? ([IS_NEW, LEAVE_OUT].includes(given) ? given : null);
-    one.question = { candidates, answer };
+    one.question = { alike, candidates, answer };
   }
 }
 
-/** `[key, answer]` pairs that make each row its likeliest saved fixture, or else leave it out. */
+/** `[key, answer]` pairs that make each row the saved fixture most like it, or else leave it out. */
 export function noneIsNew(questions) {
   const taken = new Set(questions.map(({ answer }) => answer));
-  return questions.map(({ key, candidates, answer }) => {
-    const id = candidates.find((one) => one.id === answer || !taken.has(one.id))?.id;
+  return questions.map(({ key, alike, answer }) => {
+    const id = alike.find((one) => one.id === answer || !taken.has(one.id))?.id;
     taken.add(id);
     return [key, id ?? LEAVE_OUT];
   });

@@ -2,11 +2,13 @@ import { groupBy, sortBy } from "../../rules/collections.js";
 import { countsDownColumns, DOWN_COLUMNS, ODD_EVEN } from "../../rules/panel/numbering.js";
 import { lastSlotOf, liesWithin } from "../../rules/panel/slots.js";
 import { LIMITS } from "../../rules/records/limits.js";
+import { freeName } from "../../rules/rooms/suggestions.js";
 import { cleanLine, nameKey } from "../../rules/text/text.js";
 import { polesSaid } from "./breaker.js";
 import { shortened } from "./cells.js";
 import { likenessTo } from "./likeness.js";
 import { inQuotes } from "./report.js";
+import { unlikenessTo } from "./unlikeness.js";
 
 // Settles which panel each of the file's panels is: a saved one, or a new one with its layout.
 
@@ -77,17 +79,19 @@ function renamedPanel(rows, others) {
 
 /**
  * `targets` has each panel that gets rows, as `{ panel, rows }`. `unsettled` has those of the file
- * that it does not name like a saved one, as `{ key, nameInFile, name, choice, panel }`. `choices` is
- * by that key.
+ * that it does not name like a saved one, or that are `unlike` the saved one of their name, as
+ * `{ key, nameInFile, name, choice, panel, unlike }`. `choices` is by that key.
  */
-export function settlePanels(rows, savedPanels, choices, report) {
+export function settlePanels(rows, savedPanels, { choices, isRepeat }, report) {
   const saved = new Map(savedPanels.map((panel) => [nameKey(panel.name), panel]));
   const inFile = groupBy(rows, ({ panel }) => panel.key);
   let unnamed = savedPanels.filter(({ name }) => !inFile.has(nameKey(name)));
+  const takenNames = [...savedPanels, ...[...inFile.values()].map(([{ panel }]) => panel)];
 
   const named = [...inFile].map(([key, own]) => {
     const { name: nameInFile, isAssumed } = own[0].panel;
-    const isSettled = saved.has(key) && !isAssumed;
+    const unlike = saved.has(key) ? unlikenessTo(saved.get(key), own) : null;
+    const isSettled = saved.has(key) && !isAssumed && !unlike;
     const choice = choices.get(key) ?? {};
     const renamed =
       isSettled || "name" in choice
@@ -95,7 +99,11 @@ export function settlePanels(rows, savedPanels, choices, report) {
         : renamedPanel(own, [saved.get(key), ...unnamed].filter(Boolean));
     if (renamed) unnamed = unnamed.filter((panel) => panel !== renamed);
     const typed = shortened(cleanLine(choice.name ?? ""), LIMITS.name);
-    return { key, nameInFile, name: typed || (renamed?.name ?? nameInFile), choice, isSettled };
+    // A file that was imported before differs because the user has edited the panel since.
+    const isAnother = unlike && !isRepeat;
+    const name =
+      typed || renamed?.name || (isAnother ? freeName(takenNames, nameInFile) : nameInFile);
+    return { key, nameInFile, name, choice, isSettled, unlike };
   });
 
   const keyAfterNaming = new Map(named.map(({ key, name }) => [key, nameKey(name)]));

@@ -1,4 +1,4 @@
-import { groupBy } from "../../rules/collections.js";
+import { groupBy, sortBy } from "../../rules/collections.js";
 import { circuitTitle, layoutText, ratingText } from "../../rules/panel/circuitText.js";
 import { SERVICE_TYPES } from "../../rules/panel/voltage.js";
 import { fixtureAndRoom } from "../../rules/rooms/fixtures.js";
@@ -39,6 +39,18 @@ export function toReviewText(plan) {
   );
 }
 
+/** What a file without an important column comes to; empty if it has one, or adds nothing. */
+export function importanceText(plan) {
+  if (!plan.importance || !addedText(plan)) return "";
+  const count = plan.importance.filter(({ fixture }) => fixture.important).length;
+  return count > 0
+    ? `${countOf(count, "fixture")} marked important by name`
+    : "Nothing from this file is marked important, so a walkdown will not warn about it";
+}
+
+export const unlikeText = ({ unlike: { panel, differing, compared } }) =>
+  `The file does not look like the saved panel ${panel.name}: ${differing} of the ${compared} breakers in both differ.`;
+
 export const leftOutText = ({ skipped, adjusted, alreadyThere }) =>
   [
     `${countOf(skipped.length, "row")} skipped`,
@@ -75,6 +87,21 @@ export const newPanelText = (panel) =>
 /** "Toaster (Kitchen) on Main 9". */
 export const placedFixtureText = ({ name, room, circuit }) =>
   `${fixtureAndRoom({ name, room })} ${circuit ? `on ${circuit.panel.name} ${circuit.slotName}` : "with no breaker"}`;
+
+/** A line for each saved fixture. Twins are numbered by id, which holds while the list changes. */
+export function candidateTexts(candidates) {
+  const byText = groupBy(
+    sortBy(candidates, ({ id }) => id),
+    placedFixtureText,
+  );
+  return candidates.map((one) => {
+    const text = placedFixtureText(one);
+    const twins = byText.get(text);
+    if (twins.length === 1) return text;
+    const place = `${twins.indexOf(one) + 1} of ${twins.length}`;
+    return dotted(text, place, countOf(one.observations.length, "observation"));
+  });
+}
 
 export const questionSubject = ({ fixture, circuit }) =>
   fixture

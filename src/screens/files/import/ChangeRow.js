@@ -7,7 +7,8 @@ import { useAppearance } from "../../../context/AppearanceContext.js";
 const LINES_SHOWN = 8;
 
 /** A change, old beside new. With `onToggle` the user can accept or decline it. */
-export function ChangeRow({ change: { subject, what, from, to, isAccepted }, onToggle }) {
+export function ChangeRow({ change, onToggle }) {
+  const { subject, what, from, to, caution, isAccepted } = change;
   const { sheet } = useAppearance();
   const side = (heading, text, kind) => (
     <View style={sheet.grow}>
@@ -29,11 +30,16 @@ export function ChangeRow({ change: { subject, what, from, to, isAccepted }, onT
   return (
     <TickRow
       title={title}
-      aria-label={`${title}, from ${old} to ${to}`}
+      aria-label={[`${title}, from ${old} to ${to}`, caution].filter(Boolean).join(". ")}
       ticked={isAccepted}
       onPress={onToggle}
     >
       {sides}
+      {caution ? (
+        <BodyText kind="detail" tone="warn">
+          {caution}
+        </BodyText>
+      ) : null}
     </TickRow>
   );
 }

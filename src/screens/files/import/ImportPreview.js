@@ -3,7 +3,7 @@ import { useWatch } from "react-hook-form";
 import { Button } from "../../../components/Common/Buttons.js";
 import { ListRow } from "../../../components/Common/Rows.js";
 import { sectionList } from "../../../components/Common/sectionList.js";
-import { Card } from "../../../components/Common/Surfaces.js";
+import { Card, Notice } from "../../../components/Common/Surfaces.js";
 import { BodyText } from "../../../components/Common/Texts.js";
 import { useDialogs } from "../../../components/Common/useDialogs.js";
 import { ChoiceField, TextField } from "../../../components/Forms/Fields.js";
@@ -13,6 +13,7 @@ import {
   addedText,
   openQuestionsIn,
   toReviewText,
+  unlikeText,
 } from "../../../formats/worksheet/planText.js";
 import { describeHouse } from "../../../rules/records/house.js";
 import { countOf } from "../../../rules/text/text.js";
@@ -21,6 +22,7 @@ import { propertyOptions } from "../propertyOptions.js";
 import { TaskPage } from "../TaskPage.js";
 import { BlanksChoice } from "./BlanksChoice.js";
 import { changeSections } from "./changeSections.js";
+import { importanceSection } from "./importanceSection.js";
 import { PanelChoices } from "./PanelChoices.js";
 import { questionSection } from "./questionSection.js";
 import { additionSection, PlanCounts, rowSections } from "./reportSections.js";
@@ -80,6 +82,7 @@ export function ImportPreview({ task, file, onChooseAnother, onImported }) {
     columns,
     panels,
     questionSection(plan, user.answer),
+    importanceSection(plan, user.decide),
     ...changeSections(plan, user.decide),
     ...rowSections(plan),
     additionSection(plan),
@@ -102,6 +105,13 @@ export function ImportPreview({ task, file, onChooseAnother, onImported }) {
         onPress={onChooseAnother}
       />
       <Summary plan={plan} />
+      {plan.unsettledPanels
+        .filter(({ unlike }) => unlike)
+        .map((one) => (
+          <Notice key={one.key} tone="warn">
+            {`${unlikeText(one)} Its rows go into ${one.panel.isNew ? "a new panel, " : ""}${one.panel.name}. Change that under Panels.`}
+          </Notice>
+        ))}
       <BlanksChoice worksheet={worksheet} onToggle={user.toggleBlanks} />
       {records.properties.size > 0 && (
         <ChoiceField

@@ -4,17 +4,20 @@ import { ChangeRow } from "./ChangeRow.js";
 /** The preview's differences and fill-ins. `decide` takes `[key, isAccepted]` pairs. */
 export function changeSections({ changes }, decide) {
   function section(title, note, own) {
-    const areAllTicked = own.every(({ isAccepted }) => isAccepted);
+    const plain = own.filter(({ caution }) => !caution);
+    const areAllTicked = plain.every(({ isAccepted }) => isAccepted);
+    const which =
+      plain.length < own.length ? `the ${plain.length} without a warning` : `all ${own.length}`;
     const all = (
       <Button
-        label={areAllTicked ? `Untick all ${own.length}` : `Tick all ${own.length}`}
-        onPress={() => decide(own.map(({ key }) => [key, !areAllTicked]))}
+        label={`${areAllTicked ? "Untick" : "Tick"} ${which}`}
+        onPress={() => decide(plain.map(({ key }) => [key, !areAllTicked]))}
       />
     );
     return {
       title,
       note,
-      items: own.length > 1 ? [{ key: "all" }, ...own] : own,
+      items: plain.length > 1 ? [{ key: "all" }, ...own] : own,
       render: (change) =>
         change.key === "all" ? (
           all

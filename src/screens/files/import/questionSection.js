@@ -3,7 +3,7 @@ import { TickRow } from "../../../components/Common/Rows.js";
 import { Card } from "../../../components/Common/Surfaces.js";
 import { BodyText, QuietText } from "../../../components/Common/Texts.js";
 import { IS_NEW, LEAVE_OUT, noneIsNew } from "../../../formats/worksheet/matching.js";
-import { placedFixtureText, questionSubject } from "../../../formats/worksheet/planText.js";
+import { candidateTexts, questionSubject } from "../../../formats/worksheet/planText.js";
 
 function QuestionCard({ question, onAnswer }) {
   const { number, candidates, answer } = question;
@@ -26,7 +26,7 @@ function QuestionCard({ question, onAnswer }) {
           ? "Is it a saved fixture that was renamed or moved?"
           : "The record does not have it. You may have changed or deleted it since this file was made."}
       </QuietText>
-      {candidates.map((one) => option(one.id, "The same as", placedFixtureText(one)))}
+      {candidateTexts(candidates).map((text, at) => option(candidates[at].id, "The same as", text))}
       {option(IS_NEW, "Add it as new")}
       {option(LEAVE_OUT, "Leave it out")}
     </Card>

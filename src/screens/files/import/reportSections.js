@@ -6,6 +6,7 @@ import {
   additionsOf,
   additionText,
   changedText,
+  importanceText,
   leftOutText,
 } from "../../../formats/worksheet/planText.js";
 import { reportLine } from "../../../formats/worksheetPlan.js";
@@ -14,6 +15,7 @@ import { reportLine } from "../../../formats/worksheetPlan.js";
 
 export function PlanCounts({ plan }) {
   const done = [addedText(plan), changedText(plan)].filter(Boolean);
+  const importance = importanceText(plan);
   return (
     <>
       {done.map((text) => (
@@ -22,6 +24,7 @@ export function PlanCounts({ plan }) {
         </BodyText>
       ))}
       <BodyText tone={plan.skipped.length > 0 ? "warn" : "ink"}>{leftOutText(plan)}</BodyText>
+      {importance ? <BodyText>{importance}</BodyText> : null}
     </>
   );
 }
