@@ -87,6 +87,8 @@ export function settlePanels(rows, savedPanels, { choices, isRepeat }, report) {
   const inFile = groupBy(rows, ({ panel }) => panel.key);
   let unnamed = savedPanels.filter(({ name }) => !inFile.has(nameKey(name)));
   const takenNames = [...savedPanels, ...[...inFile.values()].map(([{ panel }]) => panel)];
+  // Not "Main 2", which reads like a breaker.
+  const otherName = (name) => freeName(takenNames, shortened(`Other ${name}`, LIMITS.name));
 
   const named = [...inFile].map(([key, own]) => {
     const { name: nameInFile, isAssumed } = own[0].panel;
@@ -101,8 +103,7 @@ export function settlePanels(rows, savedPanels, { choices, isRepeat }, report) {
     const typed = shortened(cleanLine(choice.name ?? ""), LIMITS.name);
     // A file that was imported before differs because the user has edited the panel since.
     const isAnother = unlike && !isRepeat;
-    const name =
-      typed || renamed?.name || (isAnother ? freeName(takenNames, nameInFile) : nameInFile);
+    const name = typed || renamed?.name || (isAnother ? otherName(nameInFile) : nameInFile);
     return { key, nameInFile, name, choice, isSettled, unlike };
   });
 

@@ -127,7 +127,7 @@ const fixtureNamed = (subject, room, { watts, important }, wasExported) => ({
   isMark: !wasExported && Boolean(subject.mark),
 });
 
-const WITHOUT_SLOT = "; or write ? to add it without a breaker";
+const WITHOUT_SLOT = "; with ? as its slot it is added without a breaker";
 
 /** `labelAsFixture` is for a row that names no fixture, should its breaker have another label. */
 function rowFrom(cells) {

@@ -71,7 +71,12 @@ function tableRows({ lines }, layout, { delimiter, fillsBlanks }) {
       const found = side.findBlanks(line, row);
       const cause = lineProblem(cells, layout) ?? (!row.wasExported && totalProblem(cells));
       if (cause) {
-        Object.assign(row, { cause, place: null, panel: {} });
+        Object.assign(row, {
+          cause,
+          place: null,
+          panel: {},
+          name: TOTAL.test(row.name) ? "" : row.name,
+        });
         break;
       }
       if (found.length === 0) continue;

@@ -33,6 +33,8 @@ function disagrees(circuit, rows) {
 
 /** `{ panel, differing, compared }` if most breakers of `rows` that land on saved ones disagree. */
 export function unlikenessTo(panel, rows) {
+  // An export is there to be edited, and its rows are asked about one by one.
+  if (rows.some(({ wasExported }) => wasExported)) return null;
   const rowsAt = groupBy(rows, ({ place }) => startOf(place));
   const met = panel.circuits.filter((circuit) => rowsAt.has(startOf(circuit)));
   const differing = met.filter((circuit) =>
