@@ -12,8 +12,16 @@ const storedRows = async (app, table) => [
   ...(await readStoredDatabase(app.page)).records[table].values(),
 ];
 
+/** A list may draw a row off screen and drop it again, so this goes on until the row is in view. */
+async function bringUp(app, target) {
+  await expect(async () => {
+    await (await app.scrollTo(target)).scrollIntoViewIfNeeded({ timeout: 2000 });
+  }).toPass({ timeout: 30_000 });
+  return target;
+}
+
 /** Presses a control that a long list may not have drawn yet. */
-const reach = async (app, role, name) => app.press(await app.scrollTo(app.named(role, name)));
+const reach = async (app, role, name) => app.press(await bringUp(app, app.named(role, name)));
 
 test("acceptance 10: valid rows are imported and the report names the bad one", async ({ app }) => {
   await app.launchWith();
@@ -169,6 +177,57 @@ test("markup and formulas in a file stay text", async ({ app }) => {
     "Birch Road.csv",
     readFileSync("tests/fixtures/worksheets/bad-rows.csv"),
   );
-  await expect(await app.scrollTo(app.text("<b>Lamp</b> (Office)"))).toBeVisible();
+  await expect(await bringUp(app, app.text("<b>Lamp</b> (Office)"))).toBeVisible();
   await expect(app.text("Main 17 · =2+3")).toBeVisible();
+});
+
+test("merged cells are offered, and the usual important names are asked about", async ({ app }) => {
+  await app.launchWith();
+  const text = sheet(
+    "Breaker,Room,Device",
+    "1,Kitchen,Fridge",
+    ",,Freezer",
+    "4,Bedroom,Oxygen concentrator",
+  );
+  await pickWith(app, "Import worksheet", "Birch Road.csv", text);
+  await expect(app.text("1 blank slot and 1 blank room")).toBeVisible();
+  await reach(app, "checkbox", /^Blank slots and rooms are the same as above/);
+  await reach(app, "checkbox", /^Freezer \(Kitchen\) on Main 1/);
+  await app.tap("Import");
+  await expect(app.named("heading", "Import report")).toBeVisible();
+  await expect(app.text("2 fixtures marked important by name")).toBeVisible();
+  expect(await storedRows(app, "fixtures")).toMatchObject(
+    [true, false, true].map((important) => ({ important, circuitId: expect.any(String) })),
+  );
+});
+
+test("ticking all differences leaves a fixture important", async ({ app }) => {
+  await app.launchWith(seed);
+  const text = sheet(
+    "panel,slot,amps,label,room,fixture,important",
+    "Garage,1B,15,Cold store,Garage,Chest freezer,no",
+  );
+  await pickWith(app, "Import worksheet", "Maple Street.csv", text);
+  await reach(app, "button", "Tick the 2 without a warning");
+  await app.tap("Import");
+  await expect(app.named("heading", "Import report")).toBeVisible();
+  await expect(app.text("2 changes to saved records")).toBeVisible();
+  expect((await storedRows(app, "fixtures"))[1]).toMatchObject({
+    name: "Chest freezer",
+    important: true,
+  });
+});
+
+test("a list of another panel is pointed out, and gets a panel of its own", async ({ app }) => {
+  await app.launchWith(seed);
+  await pickWith(
+    app,
+    "Import worksheet",
+    "Maple Street.csv",
+    sheet("slot,label", "2,Saw", "9,Lathe"),
+  );
+  await expect(app.text("does not look like the saved panel Main")).toBeVisible();
+  await app.tap("Import");
+  await expect(app.named("heading", "Import report")).toBeVisible();
+  await expect(app.text("1 panel and 2 circuits")).toBeVisible();
 });

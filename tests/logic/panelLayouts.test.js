@@ -198,7 +198,7 @@ describe("files", () => {
     await home.circuit(home.panelId, 1, { poles: 2 });
     const plan = planImport(sheet("Main,1+2,2,20,Dryer"), home.house());
     expect(plan.skipped.map(reportLine)).toEqual([
-      "row 2: slot “1+2”: a 2-pole circuit takes 1 and 3",
+      "row 2: slot “1+2”: a 2-pole circuit takes 1 and 3. Left out: “Dryer”",
     ]);
   });
 
@@ -211,7 +211,7 @@ describe("files", () => {
       "Main,41,,,Oven",
     ];
     const plan = planImport(sheet(...rows), null);
-    expect(inSlotOrder(plan.circuits.map(({ fields }) => fields))).toMatchObject([
+    expect(inSlotOrder(plan.circuits)).toMatchObject([
       { startSlot: 1, amps: null },
       { startSlot: 2, amps: 20 },
     ]);

@@ -15,7 +15,7 @@ async function preview(name, content, fill = () => {}) {
 
 test("a worksheet is previewed, sized and imported, and its copy is deleted", async () => {
   await preview("Cabin.csv", worksheetOf("Main,1,1,20,120,Stove", "Main,50,1,15,120,Loft"));
-  await findText("row 3: slot 50 exceeds 42");
+  await findText("row 3: slot 50 exceeds 42. Left out: “Loft”");
   expect(cachedCopies()).toEqual([]);
   await choose("Slots", "60");
   await findText("1 panel and 2 circuits");

@@ -95,7 +95,13 @@ describe("an export that was edited in a spreadsheet", () => {
     const text = savedAsCsv([feed, { ...toaster, ...cells }, freezer]);
     const before = home.db.records;
     const { plan } = await importFile(text, home);
-    expect(plan.questions).toMatchObject([{ answer: null, candidates: [{ name: "Toaster" }] }]);
+    expect(plan.questions).toMatchObject([
+      {
+        answer: null,
+        alike: [{ name: "Toaster" }],
+        candidates: [{ name: "Toaster" }, { name: "Doorbell" }],
+      },
+    ]);
     expect(home.db.records).toEqual(before);
 
     const { house } = await importAccepting(text, home);
@@ -118,7 +124,7 @@ test("poles change only where they fit", async () => {
   const home = await conflictHouse();
   await home.circuit(home.house().panels[0].id, 7);
   const { house, skipped } = await importAccepting(
-    sheet("slot,poles,label", "2,1,Feed", "7,2,Pump", "9,2,Kiln"),
+    sheet("slot,poles,label", "2,1,Garage feed", "7,2,Pump", "9,2,Kiln"),
     home,
   );
   expect(house.panels[0].circuits.map(({ slotName }) => slotName)).toEqual(["2/4", "7", "9/11"]);

@@ -15,8 +15,8 @@ describe("rows for one circuit", () => {
     );
     expect(house.circuits).toMatchObject([{ fixtures: [{ name: "Dryer" }, { name: "Vent fan" }] }]);
     expect(skipped).toEqual([
-      "row 4: slot 3 overlaps slot 1/3 (Dryer)",
-      "row 5: poles disagree with row 4 (2, not 1)",
+      "row 4: slot 3 overlaps slot 1/3 (Dryer). Left out: “Lamp”",
+      "row 5: poles disagree with row 4 (2, not 1). Left out: “Washer”",
     ]);
   });
 
@@ -84,7 +84,7 @@ describe("two rows for two poles", () => {
   test("the second row is skipped with the first, so that the corrected file still fits", async () => {
     const { db, propertyId, house, skipped } = await read("1,tow,20,Pump,,", "3,,20,Pump,,");
     expect(house.circuits).toEqual([]);
-    expect(skipped[1]).toBe("row 3: it continues row 2, which is skipped");
+    expect(skipped[1]).toBe("row 3: it continues row 2, which is skipped. Left out: “Pump”");
     const corrected = sheet("slot,poles,amps,label", "1,2,20,Pump", "3,,20,Pump");
     const again = await importFile(corrected, { db, propertyId });
     expect(breakersOf(again.house)).toEqual(["1/3 20 Pump"]);
@@ -183,7 +183,7 @@ describe("the worksheet command", () => {
     const { status, stdout, stderr } = run("worksheets/bad-rows.csv");
     expect(status).toBe(0);
     expect(cellsOf(stdout).map((cells) => cells[1])).toEqual(["slot", "1", "6", "13", "15", "17"]);
-    expect(stderr).toMatch(/^Skipped row 3: slot 90 exceeds 42$/m);
+    expect(stderr).toMatch(/^Skipped row 3: slot 90 exceeds 42\. Left out: “Porch light”$/m);
   });
 
   test("reports each guess", () => {
