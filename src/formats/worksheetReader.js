@@ -1,6 +1,7 @@
 import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 
 import { groupBy } from "../rules/collections.js";
+import { cleanLine } from "../rules/text/text.js";
 import { fileError, refuseOversize } from "./fileError.js";
 import { hasSlots, layoutOf, withRole } from "./worksheet/columns.js";
 import { readRows, refuseHiddenRows } from "./worksheet/rows.js";
@@ -44,10 +45,10 @@ function digestOf(text) {
 }
 
 function withLayouts(worksheet, layouts) {
-  const { tables, above, delimiter } = worksheet;
-  const strays = above.map(({ number }) => ({
+  const strays = worksheet.above.map(({ number, cells }) => ({
     key: String(number),
     number,
+    name: cleanLine(cells.filter((cell) => cell.trim()).join(", ")),
     cause: "it stands above the header",
   }));
   return {
@@ -56,7 +57,7 @@ function withLayouts(worksheet, layouts) {
     columns: [...layouts.values()].flatMap(({ number, columns }) =>
       columns.map((column) => ({ ...column, headerRow: layouts.size > 1 ? number : null })),
     ),
-    rows: [...strays, ...readRows(tables, layouts, delimiter)],
+    rows: [...strays, ...readRows(worksheet, layouts)],
   };
 }
 
@@ -79,6 +80,10 @@ export function readWorksheet(bytes) {
   }
   return withLayouts({ ...found, digest: digestOf(text) }, layouts);
 }
+
+/** The worksheet read again, with blank slots and rooms the same as above or not. */
+export const withBlanksFilled = (worksheet, fillsBlanks) =>
+  withLayouts({ ...worksheet, fillsBlanks }, worksheet.layouts);
 
 /** The worksheet read again, with the column of this key in another role, or with null not read. */
 export function withColumnRole(worksheet, key, role) {

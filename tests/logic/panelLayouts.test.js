@@ -198,7 +198,7 @@ describe("files", () => {
     await home.circuit(home.panelId, 1, { poles: 2 });
     const plan = planImport(sheet("Main,1+2,2,20,Dryer"), home.house());
     expect(plan.skipped.map(reportLine)).toEqual([
-      "row 2: slot “1+2”: a 2-pole circuit takes 1 and 3",
+      "row 2: slot “1+2”: a 2-pole circuit takes 1 and 3. Left out: “Dryer”",
     ]);
   });
 

@@ -1,12 +1,14 @@
 import { circuitProblem } from "../../rules/panel/fit.js";
+import { seatName, startSeat } from "../../rules/panel/slots.js";
 import { defaultVoltage } from "../../rules/panel/voltage.js";
 import { voltageCell } from "./cells.js";
-import { inQuotes } from "./report.js";
 import { wrongSlotsCause } from "./slotCell.js";
 
 // A breaker gathers what the file's rows say about one start slot.
 
 const NOTHING_SAID = { poles: null, amps: null, voltage: null, multiWire: false, protection: null };
+
+export const startOf = (place) => seatName(startSeat(place));
 
 /** `saved` is the circuit that starts at this place, if there is one. */
 export const startBreaker = ({ startSlot, startHalf }, saved) => ({
@@ -100,12 +102,6 @@ export function takeRow(panel, breaker, row, report) {
   breaker.said = joined(breaker.said, row.rating);
   breaker.rows.push(row);
   if (saysRating(row.rating)) breaker.ratedBy ??= row;
-
-  const { labelledBy } = breaker;
-  if (!labelledBy && row.label && !(row.mark && breaker.rows.length > 1)) breaker.labelledBy = row;
-  else if (labelledBy && row.label && !row.mark && row.labelKey !== labelledBy.labelKey) {
-    const kept = `${inQuotes(labelledBy.label)} from row ${labelledBy.number}`;
-    report.remark(row, `the label stays ${kept}, not ${inQuotes(row.label)}`);
-  }
+  if (row.label && !(row.mark && breaker.rows.length > 1)) breaker.labelledBy ??= row;
   return true;
 }

@@ -1,36 +1,45 @@
+import { isConfirmed } from "../../rules/evidence/answers.js";
 import { circuitTitle } from "../../rules/panel/circuitText.js";
 import { fixtureAndRoom } from "../../rules/rooms/fixtures.js";
-import { nameKey } from "../../rules/text/text.js";
+import { listOf, nameKey } from "../../rules/text/text.js";
 import { notesWith } from "./circuits.js";
+import { fixtureOn } from "./labels.js";
 import { IS_NEW } from "./matching.js";
 
 // Turns the file's fixtures into new ones, or into changes to the saved ones that they match.
 
 // Spelled out, as spreading is several times slower over 10,000 rows.
-function listing(row, circuit, notes) {
-  const { name, nameKey: key, room, roomKey, kind, watts, important } = row.fixture;
+function listing(row, fixture, circuit, notes) {
+  const { name, nameKey: key, room, roomKey, kind, watts, important } = fixture;
   return { name, nameKey: key, room, roomKey, kind, watts, important, row, circuit, notes };
 }
 
 /** The fixtures of these breakers and of the rows without a slot. `notes` are for the fixture itself. */
-export function listFixtures(breakers, slotless) {
+export function listFixtures(breakers, slotless, report) {
   const listed = [];
-  for (const { rows, circuit, repeated } of breakers) {
+  for (const breaker of breakers) {
+    const { rows, circuit, repeated } = breaker;
     const own = new Map();
     for (const row of rows) {
-      if (!row.fixture) continue;
+      const fixture = fixtureOn(breaker, row);
+      if (!fixture && row.hasFixtureDetails) {
+        report.remark(row, "watts and important are left out, as no fixture is named");
+      }
+      if (!fixture) continue;
       const first = own.get(repeated.get(row));
       if (first) {
-        first.watts ??= row.fixture.watts;
-        if (row.fixture.important) first.important = true;
+        first.watts ??= fixture.watts;
+        if (fixture.important) first.important = true;
       }
       if (repeated.has(row)) continue;
-      own.set(row, listing(row, circuit, row.fixture.note));
+      own.set(row, listing(row, fixture, circuit, fixture.note));
       listed.push(own.get(row));
     }
   }
   const notesOf = ({ fixture, label, notes }) => [fixture.note, label, notes].filter(Boolean);
-  return listed.concat(slotless.map((row) => listing(row, null, notesOf(row).join("\n"))));
+  return listed.concat(
+    slotless.map((row) => listing(row, row.fixture, null, notesOf(row).join("\n"))),
+  );
 }
 
 const noteOf = ({ row, notes }, saved, report) =>
@@ -38,11 +47,18 @@ const noteOf = ({ row, notes }, saved, report) =>
 
 const yesOrNo = (flag) => (flag ? "yes" : "no");
 
+function walkdownCaution(saved, circuit) {
+  const { lostOn } = saved.answer;
+  if (!isConfirmed(saved) || (lostOn.includes(circuit) && !lostOn.includes(saved.circuit)))
+    return null;
+  return `A walkdown confirmed it on ${listOf(lostOn.map(circuitTitle))}.`;
+}
+
 function offerChanges(listed, roomFor, { offer, report }) {
   const { saved, name, room, circuit, watts, important } = listed;
   const about = { table: "fixtures", record: saved, subject: fixtureAndRoom(saved) };
-  const change = (what, from, to, values, isDoubtful) =>
-    offer(about, what, { from, to, values, isDoubtful });
+  const change = (what, from, to, values, doubts) =>
+    offer(about, what, { from, to, values, ...doubts });
 
   if (name !== saved.name) change("name", saved.name, name, { name });
   if (room && listed.roomKey !== nameKey(saved.room?.name ?? "")) {
@@ -50,13 +66,20 @@ function offerChanges(listed, roomFor, { offer, report }) {
   }
   if (circuit && circuit !== saved.circuit) {
     const from = saved.circuit && circuitTitle(saved.circuit);
-    change("breaker", from, circuitTitle(circuit), { circuitId: circuit.id }, circuit.isInDoubt);
+    change(
+      "breaker",
+      from,
+      circuitTitle(circuit),
+      { circuitId: circuit.id },
+      { isDoubtful: circuit.isInDoubt, caution: walkdownCaution(saved, circuit) },
+    );
   }
   if (watts !== null && watts !== saved.watts) {
     change("watts", saved.watts === null ? null : `${saved.watts} W`, `${watts} W`, { watts });
   }
   if (important !== null && important !== saved.important) {
-    change("important", yesOrNo(saved.important), yesOrNo(important), { important });
+    const caution = important ? null : "A walkdown would no longer warn before it loses power.";
+    change("important", yesOrNo(saved.important), yesOrNo(important), { important }, { caution });
   }
   const note = noteOf(listed, saved.note, report);
   if (note !== saved.note) change("note", saved.note || null, note, { note });
@@ -77,6 +100,7 @@ export function planFixtures(allListed, savedRooms, desk) {
     if (saved || (question && question.answer !== IS_NEW)) continue;
     const room = listed.room ? roomFor(listed) : null;
     fixtures.push({
+      rowKey: listed.row.key,
       name,
       kind,
       watts,
