@@ -3,6 +3,9 @@ import { GUTTER, TAP_TARGET } from "./layout.js";
 /** From this text scale up, what is always in view has to be brief. */
 export const LARGE_TEXT = 1.5;
 
+// Leaves room for the mark of an open row.
+const inset = { marginHorizontal: -8, paddingHorizontal: 8 };
+
 const row = { flexDirection: "row", alignItems: "center" };
 
 /** The map, search and audit. */
@@ -12,11 +15,12 @@ export const viewStyles = (palette) => ({
     ...row,
     gap: 8,
     minHeight: TAP_TARGET,
+    ...inset,
     borderTopWidth: 1,
     borderColor: palette.outline,
   },
   groupCard: { paddingTop: 14, paddingBottom: 6, gap: 0 },
-  groupHead: { paddingBottom: 10, minHeight: TAP_TARGET },
+  groupHead: { ...inset, paddingBottom: 10, minHeight: TAP_TARGET },
   mapRoom: { flex: 3, minWidth: 0 },
   mapViewport: { flex: 1, overflow: "hidden" },
   mapPicture: { flex: 1, minHeight: 0, alignItems: "center", justifyContent: "center" },
