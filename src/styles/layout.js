@@ -49,8 +49,8 @@ export const layoutStyles = (palette) => ({
 
   panes: { flex: 1, flexDirection: "row" },
   hidden: { display: "none" },
-  // Phones have no `visibility`, and a browser needs it to keep the keyboard out.
-  unseen: { opacity: 0, pointerEvents: "none", visibility: "hidden" },
+  // Only a browser knows the second, which keeps the keyboard out and the layout at hand.
+  unseen: { opacity: 0, contentVisibility: "hidden" },
   emptyPane: { flex: 1, justifyContent: "center" },
   listPane: { width: "40%", maxWidth: 420, borderRightWidth: 1, borderColor: palette.outline },
   tabBar: { flexDirection: "row", justifyContent: "center", paddingTop: 4, paddingHorizontal: 4 },
