@@ -17,11 +17,14 @@ export const unique = (items) => [...new Set(items)];
 export const sumOf = (items, valueOf) => items.reduce((sum, item) => sum + valueOf(item), 0);
 
 /** A sorted copy, lowest rank first. Ties keep their order. */
-export const sortBy = (items, rankOf) =>
-  items
+export function sortBy(items, rankOf) {
+  // Most of the thousands of lists that describe a house are this short.
+  if (items.length < 2) return [...items];
+  return items
     .map((item) => ({ item, rank: rankOf(item) }))
     .sort((a, b) => (a.rank < b.rank ? -1 : Number(a.rank > b.rank)))
     .map(({ item }) => item);
+}
 
 export const toggled = (items, item) =>
   items.includes(item) ? items.filter((other) => other !== item) : [...items, item];

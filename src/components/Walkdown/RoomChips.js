@@ -1,5 +1,5 @@
 import { memo, useMemo, useState } from "react";
-import { FlatList, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useDispatch, useSelector, useStore } from "react-redux";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
@@ -24,6 +24,7 @@ import { useDialogs } from "../Common/useDialogs.js";
 import { SearchBox } from "../Forms/Inputs.js";
 import { useAskName } from "../Forms/useAskName.js";
 
+const MOST_IN_STRIP = 10;
 const MOST_IN_GRID = 30;
 
 const placeOf = (fixture) => fixture.roomId ?? NO_ROOM;
@@ -67,7 +68,7 @@ const RoomChip = memo(function RoomChip({ id, name, isOpen }) {
   );
 });
 
-/** A strip of rooms while one is open, and all of them laid out while none is. */
+/** A strip of the likeliest rooms while one is open, and all of them laid out while none is. */
 export function RoomChips({ circuit, roomId, besideHeading }) {
   const { sheet } = useAppearance();
   const house = useHouse();
@@ -101,25 +102,20 @@ export function RoomChips({ circuit, roomId, besideHeading }) {
 
   if (roomId) {
     return (
-      <FlatList
+      <ScrollView
         horizontal
-        data={choices}
-        keyExtractor={({ id, name }) => id ?? name}
-        renderItem={({ item }) => chipFor(item)}
-        initialNumToRender={6}
-        windowSize={3}
         showsHorizontalScrollIndicator={false}
         style={sheet.edgeToEdge}
         contentContainerStyle={sheet.chipStrip}
-        ListHeaderComponent={
-          <SquareButton
-            label="All rooms"
-            icon="grid"
-            onPress={() => dispatch(walkdown.entered({ roomId: null }))}
-          />
-        }
-        ListFooterComponent={otherRoom}
-      />
+      >
+        <SquareButton
+          label="All rooms"
+          icon="grid"
+          onPress={() => dispatch(walkdown.entered({ roomId: null }))}
+        />
+        {choices.slice(0, MOST_IN_STRIP).map(chipFor)}
+        {otherRoom}
+      </ScrollView>
     );
   }
   return (

@@ -38,12 +38,14 @@ function verdictOf({ link, lost, lostOn, doubt, cutBy }) {
  * - `lostOn`, the deepest where it lost power, and `stayedWith`, both without old observations.
  */
 export function answerOf({ circuit: link, observations }, circuitById) {
-  const circuitsWhere = (saw, { current } = {}) =>
-    inFeedOrder(
-      observations
-        .filter((o) => saw(o) && !(current && isOld(o, circuitById.get(o.circuitId))))
-        .map(({ circuitId }) => circuitById.get(circuitId)),
-    );
+  function circuitsWhere(saw, { current } = {}) {
+    const circuits = [];
+    for (const observation of observations) {
+      const circuit = saw(observation) && circuitById.get(observation.circuitId);
+      if (circuit && !(current && isOld(observation, circuit))) circuits.push(circuit);
+    }
+    return inFeedOrder(circuits);
+  }
   const lost = circuitsWhere(lostPower);
   const lostLately = circuitsWhere(lostPower, { current: true });
   const cutBy = deepest(link ? [link, ...lost] : lost);

@@ -1,4 +1,4 @@
-import { sortBy, unique } from "../collections.js";
+import { unique } from "../collections.js";
 
 // These take the circuits and panels of a described house.
 
@@ -38,7 +38,8 @@ export function withCircuitsBelow(circuit) {
 export const covers = (upper, lower) =>
   upper.order <= lower.order && lower.order <= upper.lastBelow;
 
-export const inFeedOrder = (circuits) => sortBy(unique(circuits), ({ order }) => order);
+export const inFeedOrder = (circuits) =>
+  circuits.length < 2 ? [...circuits] : unique(circuits).sort((a, b) => a.order - b.order);
 
 /** Those of `circuits` that cover none of the others. */
 export const deepest = (circuits) =>

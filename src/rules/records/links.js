@@ -25,6 +25,7 @@ function linkRooms(index, propertyId) {
 
   function refiled(observation) {
     const { roomId, areaText } = observation;
+    if (roomId && live.byId.get(roomId)?.id === roomId) return observation;
     const name = roomId ? (live.byId.get(roomId)?.name ?? deletedNames.get(roomId)) : areaText;
     const room = name && (live.byName.get(nameKey(name)) ?? deleted.byName.get(nameKey(name)));
     return room && room.id !== roomId ? { ...observation, roomId: room.id } : observation;
