@@ -150,7 +150,7 @@ test("the editor offers only what the poles allow, and takes custom amps", async
 test("a 120 V single panel has one leg and only 1-pole circuits", async ({ app }) => {
   await openPanelWith(app, { slotCount: 6, serviceType: "single_120" });
   await expect(app.part("leg-mark")).toHaveText(["L1", "L1", "L1"]);
-  await expect(app.part("panel-load")).toContainText("No watts recorded");
+  await expect(await app.scrollTo(app.part("panel-load"))).toContainText("No watts recorded");
   await expect(app.text("L2")).toHaveCount(0);
   await app.tap("Add circuit");
   await expect(optionsOf(app, "Poles")).toHaveText(["1 pole"]);

@@ -5,6 +5,7 @@ import { PanelLoadCard } from "../../components/Cards/LoadCards.js";
 import { Button, ButtonRow } from "../../components/Common/Buttons.js";
 import { DeletedRecord } from "../../components/Common/DeletedRecord.js";
 import { Page } from "../../components/Common/Page.js";
+import { sectionList } from "../../components/Common/sectionList.js";
 import { Notice } from "../../components/Common/Surfaces.js";
 import { BreakerTile } from "../../components/Schedule/BreakerTile.js";
 import { PanelBand } from "../../components/Schedule/PanelBand.js";
@@ -30,25 +31,16 @@ const positionOf = ({ seat }) => ({ startSlot: seat.slot, startHalf: seat.half }
 function asOneColumn({ panel, bands, onPress }) {
   const tiles = bands.flatMap((band) => band.tiles).filter(({ continued }) => !continued);
   return {
-    data: inSlotOrder(
+    items: inSlotOrder(
       tiles.map((tile) => ({ ...tile, ...positionOf(tile), poles: tile.circuit?.poles ?? 1 })),
     ),
-    renderItem: ({ item }) => (
-      <BreakerTile
-        tile={item}
-        legs={legsText(panel, item)}
-
-        onPress={onPress}
-      />
-    ),
+    render: (tile) => <BreakerTile tile={tile} legs={legsText(panel, tile)} onPress={onPress} />,
   };
 }
 
 const asPanel = ({ panel, bands, onPress }) => ({
-  data: bands,
-  keyExtractor: ({ top }) => String(top),
-
-  renderItem: ({ item }) => <PanelBand panel={panel} band={item} onPress={onPress} />,
+  items: bands.map((band) => ({ key: band.top, band })),
+  render: ({ band }) => <PanelBand panel={panel} band={band} onPress={onPress} />,
 });
 
 function Schedule({ panel }) {
@@ -83,10 +75,10 @@ function Schedule({ panel }) {
           },
           { label: "Delete panel", icon: "trash-2", onPress: () => deletePanel(panel) },
         ]}
-        list={{
-          ...layOut({ panel, bands, onPress: openTile }),
-          ListFooterComponent: <PanelLoadCard panel={panel} />,
-        }}
+        list={sectionList([
+          layOut({ panel, bands, onPress: openTile }),
+          { items: [panel], render: () => <PanelLoadCard panel={panel} /> },
+        ])}
         footer={
           <ButtonRow>
             <Button

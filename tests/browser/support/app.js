@@ -7,11 +7,11 @@ const DOUBLE_TAP = { time: 400, distance: 40 };
 
 /** Runs in the page: whether the last tap was on or near the control, or may be once it is in view. */
 function isNearLastTap(control, distance) {
-  if (!window.taps) {
-    window.taps = [];
-    addEventListener("click", (tap) => tap.isTrusted && window.taps.push(tap), true);
+  if (window.lastTap === undefined) {
+    window.lastTap = null;
+    addEventListener("click", (tap) => tap.isTrusted && (window.lastTap = tap), true);
   }
-  const last = window.taps.at(-1);
+  const last = window.lastTap;
   const { left, top, width, height } = control.getBoundingClientRect();
   const isInView =
     top >= 0 &&
