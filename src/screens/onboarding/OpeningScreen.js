@@ -5,12 +5,12 @@ import { Notice } from "../../components/Common/Surfaces.js";
 export function OpeningScreen() {
   return (
     <Page
-      title="Breaker Mapper"
+      title="Opening"
       subtitle="Everything stays on this device"
       onBack={null}
       list={{ data: [] }}
     >
-      <Notice icon="loader">Opening your records…</Notice>
+      <Notice icon="loader">Reading your records…</Notice>
     </Page>
   );
 }
