@@ -153,6 +153,7 @@ describe("a feeder", () => {
   test("carries a 3-pole circuit that the leg totals leave out", async () => {
     const { feeder } = await subPanelWith({}, [[1, 10400, 3]]);
     expect(feeder.load).toMatchObject({ watts: 10400, amps: 50, high: true });
+    expect(totalsText(feeder.feeds[0])).toBe("No leg totals");
   });
 
   test.each([

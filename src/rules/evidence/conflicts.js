@@ -1,4 +1,4 @@
-import { groupBy } from "../collections.js";
+import { groupBy, unique } from "../collections.js";
 import { findingOf, hasBothResults, isDefinite, placeKey, subjectKey } from "./observations.js";
 
 /**
@@ -32,4 +32,13 @@ export function findConflicts(observations) {
     ...conflict,
     observations: conflict.observations.filter(isDefinite),
   }));
+}
+
+/** The worse reason among the conflicts that a described fixture's observations are in, or null. */
+export function conflictOf({ id, observations }, circuitById) {
+  const reasons = unique(observations.map(({ circuitId }) => circuitId))
+    .flatMap((circuitId) => circuitById.get(circuitId).conflicts)
+    .filter((conflict) => conflict.observations.some(({ fixtureId }) => fixtureId === id))
+    .map(({ reason }) => reason);
+  return reasons.includes("disagree") ? "disagree" : (reasons[0] ?? null);
 }

@@ -84,9 +84,9 @@ function otherSlotLooks(circuit) {
   return [{ key: `slot:${circuit.id}`, kind: "other_slot", circuits: [circuit], testedAs }];
 }
 
-export function findLooks(house, observationsByFixture) {
+export function findLooks(house) {
   return [
-    ...[...observationsByFixture].flatMap(([fixtureId, observations]) =>
+    ...[...house.observationsByFixture].flatMap(([fixtureId, observations]) =>
       fixtureId ? fixtureLooks(fixtureId, observations, house) : [],
     ),
     ...house.circuits.flatMap((circuit) => [

@@ -34,15 +34,15 @@ const disagrees = ({ conflicts }) => conflicts.some(({ reason }) => reason === "
 
 /** What sets a status's tone: disagree, shared_room, old_test, nothing_lost, still_on where that is all, or null. */
 export function statusReason(circuit) {
-  const { status, paths, looks } = circuit;
+  const { status, paths } = circuit;
   if (status === "conflict") return disagrees(circuit) ? "disagree" : "shared_room";
   if (status === "observed" && paths.some(({ reason }) => reason === "old_test")) return "old_test";
   if (cutNothing(circuit) && circuit.fixtures.length === 0) return "nothing_lost";
   const onlyStayedOn =
     status === "unverified" &&
     paths.length > 0 &&
-    looks.length === 0 &&
-    paths.every((path) => path.status === "observed" || path.reason === "still_on");
+    paths.every((path) => path.status === "observed" || path.reason === "still_on") &&
+    circuit.looks.length === 0;
   return onlyStayedOn ? "still_on" : null;
 }
 
@@ -68,13 +68,18 @@ export const leftToDo = (circuits) =>
     ({ reason }) => ({ disagree: 0, still_on: 2 })[reason] ?? 1,
   );
 
+/** The walkdown reads only `tested`, and so does not wait for every status. */
 export function tallyOf(circuits) {
-  const count = (test) => circuits.filter(test).length;
+  const inConflict = () => circuits.filter(({ status }) => status === "conflict");
   return {
     circuits: circuits.length,
-    tested: count(isTested),
-    conflicts: count(({ status }) => status === "conflict"),
-    sharedRooms: count(({ reason }) => reason === "shared_room"),
+    tested: circuits.filter(isTested).length,
     observations: sumOf(circuits, ({ observations }) => observations.length),
+    get conflicts() {
+      return inConflict().length;
+    },
+    get sharedRooms() {
+      return inConflict().filter(({ reason }) => reason === "shared_room").length;
+    },
   };
 }

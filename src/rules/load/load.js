@@ -72,8 +72,6 @@ const panelDraw = (panel, circuits, below) =>
     }),
   );
 
-const carriedBy = (panel) => panel.carried;
-
 const busierLeg = ({ L1, L2 }) => Math.max(L1, L2);
 
 /** Takes a circuit's load or a panel's totals. Without any, no figure is shown. */
@@ -84,7 +82,7 @@ export const hasWatts = ({ withWatts }) => withWatts > 0;
  * figures shown, for the busier leg. A percent is null without a rating or without any watts.
  */
 export function circuitLoad(circuit) {
-  const draw = circuitDraw(circuit, carriedBy);
+  const draw = circuitDraw(circuit, ({ carried }) => carried);
   const share = (current) => (hasWatts(draw) ? percentOf(current, circuit.amps) : null);
   const percent = share(busierLeg(draw));
   const mostOnOneLeg =
@@ -100,22 +98,31 @@ export function circuitLoad(circuit) {
   };
 }
 
-/**
- * A described panel's `totals` per leg, which leave 3-pole circuits out, and what its feeder has
- * `carried`, which must not. Its sub-panels need theirs first.
- */
-export function panelLoads(panel) {
+/** `totals` per leg, which leave 3-pole circuits out, and what the feeder has `carried`, which must not. */
+function panelLoads(panel, loads) {
+  const totalsOf = (below) => loads.get(below).totals;
   const counted = panel.circuits.filter(({ poles }) => poles < 3);
   const subPanels = counted.flatMap(({ feeds }) => feeds);
-  const leftOutBelow = sumOf(subPanels, ({ totals }) => totals.leftOut);
+  const leftOutBelow = sumOf(subPanels, (below) => totalsOf(below).leftOut);
   return {
-    carried: panelDraw(panel, panel.circuits, carriedBy),
+    carried: panelDraw(panel, panel.circuits, (below) => loads.get(below).carried),
     totals: {
-      ...panelDraw(panel, counted, ({ totals }) => totals),
+      ...panelDraw(panel, counted, totalsOf),
       leftOut: panel.circuits.length - counted.length + leftOutBelow,
       carriesSubPanels: subPanels.length > 0,
     },
   };
+}
+
+/** A Map of each described panel's loads, worked out from the last sub-panel up, however long the chain. */
+export function loadsByPanel({ panels }) {
+  const topDown = panels.filter(({ feeder }) => !feeder);
+  for (let index = 0; index < topDown.length; index += 1) {
+    topDown.push(...topDown[index].circuits.flatMap(({ feeds }) => feeds));
+  }
+  const loads = new Map();
+  for (const panel of topDown.reverse()) loads.set(panel, panelLoads(panel, loads));
+  return loads;
 }
 
 /**

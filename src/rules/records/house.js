@@ -1,9 +1,4 @@
 import { groupBy } from "../collections.js";
-import { answerOf } from "../evidence/answers.js";
-import { findLooks } from "../evidence/needsALook.js";
-import { statusReason, tallyOf } from "../evidence/progress.js";
-import { circuitEvidence } from "../evidence/status.js";
-import { circuitLoad, panelLoads } from "../load/load.js";
 import { linkRows } from "./links.js";
 
 // `records` holds one Map of rows by id per table. It is replaced on each commit and never
@@ -30,64 +25,14 @@ function indexOf(records) {
   return derivedFrom.get(records);
 }
 
-function addAnswers(house, observationsByFixture) {
-  for (const fixture of house.fixtures) {
-    fixture.observations = observationsByFixture.get(fixture.id) ?? [];
-    fixture.answer = answerOf(fixture, house.circuitById);
-    for (const circuit of fixture.answer.cutBy) {
-      if (circuit !== fixture.circuit) circuit.alsoCuts.push(fixture);
-    }
-  }
-}
-
-function markFixturesInConflict(house, { reason, observations }) {
-  for (const { fixtureId } of observations) {
-    const fixture = house.fixtureById.get(fixtureId);
-    if (fixture && fixture.conflict !== "disagree") fixture.conflict = reason;
-  }
-}
-
-function addEvidence(house) {
-  const byFixture = groupBy(
-    house.circuits.flatMap(({ observations }) => observations),
-    ({ fixtureId }) => fixtureId,
-  );
-  addAnswers(house, byFixture);
-
-  house.looks = findLooks(house, byFixture);
-  for (const look of house.looks) for (const circuit of look.circuits) circuit.looks.push(look);
-
-  for (const circuit of house.circuits) {
-    Object.assign(circuit, circuitEvidence(house, circuit, circuit.observations));
-    circuit.reason = statusReason(circuit);
-    for (const conflict of circuit.conflicts) markFixturesInConflict(house, conflict);
-  }
-  house.tally = tallyOf(house.circuits);
-  for (const panel of house.panels) panel.tally = tallyOf(panel.circuits);
-}
-
-function addLoads(house) {
-  const topDown = house.panels.filter(({ feeder }) => !feeder);
-  for (let index = 0; index < topDown.length; index += 1) {
-    topDown.push(...topDown[index].circuits.flatMap(({ feeds }) => feeds));
-  }
-  for (const panel of topDown.reverse()) Object.assign(panel, panelLoads(panel));
-  for (const circuit of house.circuits) circuit.load = circuitLoad(circuit);
-}
-
 /**
- * A property's rows linked to each other, with every derived value: the one source of statuses,
- * answers and loads. Null when there is no such property. docs/architecture.md lists the fields.
+ * A property's rows linked to each other, and the one source of statuses, answers and
+ * loads. Null when there is no such property. docs/architecture.md lists the fields.
  */
 export function describeHouse(records, propertyId) {
   const property = records.properties.get(propertyId);
   if (!property) return null;
   const index = indexOf(records);
-  if (!index.houses.has(propertyId)) {
-    const house = linkRows(index, property);
-    addEvidence(house);
-    addLoads(house);
-    index.houses.set(propertyId, house);
-  }
+  if (!index.houses.has(propertyId)) index.houses.set(propertyId, linkRows(index, property));
   return index.houses.get(propertyId);
 }

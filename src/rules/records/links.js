@@ -3,6 +3,7 @@ import { newestFirst } from "../evidence/observations.js";
 import { orderByFeed } from "../panel/feeders.js";
 import { inSlotOrder, slotName } from "../panel/slots.js";
 import { nameKey } from "../text/text.js";
+import { CIRCUIT, FIXTURE, HOUSE, PANEL } from "./houseFields.js";
 
 /** Format 1 let two rooms differ by their quotes alone. They are one room: the first, by either id. */
 function namesakesAsOne(rows, taken = new Map()) {
@@ -37,19 +38,22 @@ function linkRooms(index, propertyId) {
 /** A property's rows, copied and joined to each other. `index` gives each table's rows by parent. */
 export function linkRows(index, property) {
   const { refiled, ...places } = linkRooms(index, property.id);
+  const house = Object.create(HOUSE);
+  const described = (kind, row, links) => Object.assign(Object.create(kind), row, links);
+
   const panels = sortBy(index.panelsOf(property.id), (row) => row.sortIndex).map((row) => {
-    const panel = { ...row };
-    panel.circuits = inSlotOrder(index.circuitsOf(row.id)).map((circuit) => ({
-      ...circuit,
-      panel,
-      slotName: slotName(panel, circuit),
-      observations: newestFirst(index.observationsOf(circuit.id).map(refiled)),
-      emptyTests: newestFirst(index.emptyTestsOf(circuit.id)),
-      fixtures: [],
-      feeds: [],
-      looks: [],
-      alsoCuts: [],
-    }));
+    const panel = described(PANEL, row, { house });
+    panel.circuits = inSlotOrder(index.circuitsOf(row.id)).map((circuit) =>
+      described(CIRCUIT, circuit, {
+        house,
+        panel,
+        slotName: slotName(panel, circuit),
+        observations: newestFirst(index.observationsOf(circuit.id).map(refiled)),
+        emptyTests: newestFirst(index.emptyTestsOf(circuit.id)),
+        fixtures: [],
+        feeds: [],
+      }),
+    );
     return panel;
   });
   const circuits = panels.flatMap((panel) => panel.circuits);
@@ -64,20 +68,13 @@ export function linkRows(index, property) {
   const fixtures = index.fixturesOf(property.id).map((row) => {
     const room = places.roomById.get(row.roomId) ?? null;
     const circuit = circuitById.get(row.circuitId) ?? null;
-    const fixture = {
-      ...row,
-      roomId: room?.id ?? null,
-      room,
-      circuit,
-      observations: [],
-      conflict: null,
-    };
+    const fixture = described(FIXTURE, row, { house, roomId: room?.id ?? null, room, circuit });
     room?.fixtures.push(fixture);
     circuit?.fixtures.push(fixture);
     return fixture;
   });
 
-  return {
+  return Object.assign(house, {
     ...property,
     panels,
     circuits,
@@ -87,5 +84,5 @@ export function linkRows(index, property) {
     panelById: indexById(panels),
     circuitById,
     fixtureById: indexById(fixtures),
-  };
+  });
 }

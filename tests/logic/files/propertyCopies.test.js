@@ -65,7 +65,7 @@ const asRead = (house) => ({
       testedAsText(circuit, test),
     ]),
   })),
-  report: reportDocument({ ...house, name: "" }, 0).html,
+  report: reportDocument(Object.create(house, { name: { value: "" } }), 0).html,
 });
 
 test("an added property has the same statuses, answers and history, and no saved row changes", () =>

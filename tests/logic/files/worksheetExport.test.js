@@ -2,6 +2,8 @@ import * as fc from "fast-check";
 
 import { exportFile } from "../../../src/formats/worksheetExport.js";
 import { readWorksheet } from "../../../src/formats/worksheetReader.js";
+import { indexById } from "../../../src/rules/collections.js";
+import { describeHouse } from "../../../src/rules/records/house.js";
 import { cleanLine } from "../../../src/rules/text/text.js";
 import { cellsOf, importFile, seedConflictHouse, tenColumns } from "../../support/files.js";
 import { openTestDatabase, openTestHome } from "../../support/records.js";
@@ -103,9 +105,10 @@ test("an export is read past the limits that hold for other files", async () => 
   await home.fixture(name, name, {
     circuitId: await home.circuit(home.panelId, 1, { label: name }),
   });
-  const [circuit] = home.house().circuits;
-  const fixtures = Array(50001).fill(circuit.fixtures[0]);
-  const { bytes } = exportFile({ ...home.house(), circuits: [{ ...circuit, fixtures }] }, 0);
+  const [fixture] = home.db.records.fixtures.values();
+  const copies = Array.from({ length: 50001 }, (_, number) => ({ ...fixture, id: `${number}` }));
+  const records = { ...home.db.records, fixtures: indexById(copies) };
+  const { bytes } = exportFile(describeHouse(records, home.propertyId), 0);
   expect(bytes.length).toBeGreaterThan(10 * 1024 * 1024);
   expect(readWorksheet(bytes).rows).toHaveLength(50001);
 });
