@@ -42,13 +42,19 @@ function reloadWhileBusy(error) {
 export const mayClearRecords = async () => !(await navigator.storage.persisted());
 
 export async function openConnection(name) {
-  // Looking at the pool costs a tenth of the start, so it is skipped once the pool has worked.
-  await Promise.all([claimForThisTab(name), localStorage.poolWorks ?? fillFilePool()]);
-  // Asks the browser not to evict the data when space runs short.
-  navigator.storage.persist();
-  const connection = await openDatabaseAsync(name)
+  const claim = claimForThisTab(name);
+  // Waiting for these costs a quarter of the start, so it is skipped while opening is known to work.
+  if (!localStorage.poolWorks || sessionStorage.busySince)
+    await Promise.all([claim, fillFilePool()]);
+  const opening = openDatabaseAsync(name);
+  // In a second tab the opening fails too, but the claim knows why.
+  await Promise.allSettled([claim, opening]);
+  await claim;
+  const connection = await opening
     .catch(reloadWhileBusy)
     .finally(() => sessionStorage.removeItem("busySince"));
   localStorage.poolWorks = true;
+  // Asks the browser not to evict the data when space runs short.
+  navigator.storage.persist();
   return connection;
 }

@@ -36,6 +36,26 @@ test.describe("opening the records", () => {
     await expect(second.button(/^Cabin/)).toBeVisible();
   });
 
+  test("of two tabs that start together, one opens them and one is turned away", async ({
+    app,
+  }) => {
+    await app.launchWith(smallHome);
+    await expect(property(app)).toBeVisible();
+    const context = app.page.context();
+    const pages = [await context.newPage(), await context.newPage()];
+    await app.page.close();
+    await Promise.all(
+      pages.map((page) => page.goto(process.env.APP_ADDRESS, { waitUntil: "commit" })),
+    );
+    const outcomes = pages.map((page) =>
+      page.getByText(/^(Maple Street|The app is open in another tab)$/).textContent(),
+    );
+    expect((await Promise.all(outcomes)).sort()).toEqual([
+      "Maple Street",
+      "The app is open in another tab",
+    ]);
+  });
+
   const PAGE_BYTES = 4096;
   const USER_VERSION_AT = 60;
   const DAMAGED = "Your records are damaged";
