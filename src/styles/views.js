@@ -22,7 +22,7 @@ export const viewStyles = (palette) => ({
   groupCard: { paddingTop: 14, paddingBottom: 6, gap: 0 },
   groupHead: { ...inset, paddingBottom: 10, minHeight: TAP_TARGET },
   mapRoom: { flex: 3, minWidth: 0 },
-  mapViewport: { flex: 1, overflow: "hidden" },
+  mapViewport: { overflow: "hidden" },
   mapPicture: { flex: 1, minHeight: 0, alignItems: "center", justifyContent: "center" },
   unshrunk: { flexShrink: 0 },
   mapAside: {

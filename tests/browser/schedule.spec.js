@@ -119,12 +119,13 @@ for (const [seed, layout] of LAYOUTS.entries()) {
 test("a tile names its rooms and what is important, and the map leads to a sub-panel", async ({
   app,
 }) => {
-  const { panelIds } = await app.launchWith(seedSampleHouse);
+  await app.launchWith(seedSampleHouse);
   await app.openPanel();
   await expect(await app.scrollTo(app.breaker("13"))).toContainText(/Kitchen.*Important/);
   await expect(app.breaker("11")).not.toContainText("Important");
   await app.tap(/^Map /);
-  const { x, y, width, height } = await app.part(`place:${panelIds.Garage}`).boundingBox();
+  const subPanel = app.part("map-whole").getByText(/^(Garage )?panel$/);
+  const { x, y, width, height } = await subPanel.boundingBox();
   await app.page.mouse.click(x + width / 2, y + height / 2);
   await expect(app.part("map-caption")).toHaveText("Garage panel ← unverified: slot 10/12");
   await app.tap("Open the map of Garage");

@@ -1,17 +1,21 @@
-import { useImperativeHandle, useLayoutEffect, useMemo, useRef, useState } from "react";
-import { Platform, View } from "react-native";
-import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
-import Animated, { useSharedValue } from "react-native-reanimated";
+import {
+  useDeferredValue,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
+import { View } from "react-native";
+import Animated from "react-native-reanimated";
 import Svg, { G } from "react-native-svg";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { choiceAt, layOutMap } from "../../rules/map/layout.js";
-import { fitted, moved, SPARE, zoomed } from "./camera.js";
+import { fitted, SPARE, zoomed } from "./camera.js";
 import { MapDrawing } from "./MapDrawing.js";
+import { MapGestures } from "./MapGestures.js";
 import { useCamera } from "./useCamera.js";
-
-const ON_WEB = Platform.OS === "web";
-const TAP_SLOP = 10;
 
 // Reanimated writes a phone's native `matrix` directly, and hands it to React once it settles.
 // G accepts it from React only as `transform`, which is also the name that a browser needs.
@@ -32,60 +36,35 @@ function Canvas({ panel, view, choice, onChoose, ref }) {
     fit: () => settle(fitted(frame)),
   }));
 
-  // A browser gives the focal point within the page, and a phone within the view.
-  const focalOrigin = useSharedValue({ x: 0, y: 0 });
-  const pinch = Gesture.Pinch()
-    .onChange(({ scaleChange, focalX, focalY }) => {
-      const { x, y } = focalOrigin.get();
-      follow(zoomed(camera.get(), frame, scaleChange, { x: focalX - x, y: focalY - y }));
-    })
-    .onEnd(() => settle(camera.get()));
-  const pan = Gesture.Pan()
-    .withTestId("map-pan")
-    .averageTouches(true)
-    .minDistance(TAP_SLOP)
-    .onBegin(({ x, y, absoluteX, absoluteY }) => {
-      if (ON_WEB) focalOrigin.set({ x: absoluteX - x, y: absoluteY - y });
-    })
-    .onChange(({ changeX, changeY }) => {
-      follow(moved(camera.get(), frame, changeX, changeY));
-    })
-    .onEnd(() => settle(camera.get()));
-  const tap = Gesture.Tap()
-    .withTestId("map-tap")
-    .runOnJS(true)
-    .maxDistance(TAP_SLOP)
-    .onEnd((finger, tapped) => {
-      const { x, y, zoom } = camera.get();
-      if (tapped)
-        onChoose(choiceAt(layout, { x: (finger.x - x) / zoom, y: (finger.y - y) / zoom }));
-    });
+  // Setting gestures up is slow, and no finger comes before the first frame.
+  const isDrawn = useDeferredValue(true, false);
 
   return (
-    <GestureHandlerRootView style={sheet.overlay}>
-      <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pinch, pan), tap)}>
-        <View
-          accessible
-          role="img"
-          aria-label={`Map of ${panel.name}. Text view lists the same paths.`}
-          collapsable={false}
-          style={sheet.mapViewport}
+    <View
+      accessible
+      role="img"
+      aria-label={`Map of ${panel.name}. Text view lists the same paths.`}
+      style={[sheet.overlay, sheet.mapViewport]}
+    >
+      <Animated.View testID="map-picture" style={[sheet.mapPicture, pictureStyle]}>
+        <Svg
+          width={view.width * (1 + 2 * SPARE)}
+          height={view.height * (1 + 2 * SPARE)}
+          style={sheet.unshrunk}
+          pointerEvents="none"
         >
-          <Animated.View testID="map-picture" style={[sheet.mapPicture, pictureStyle]}>
-            <Svg
-              width={view.width * (1 + 2 * SPARE)}
-              height={view.height * (1 + 2 * SPARE)}
-              style={sheet.unshrunk}
-              pointerEvents="none"
-            >
-              <MovingGroup testID="map-camera" animatedProps={groupProps}>
-                <MapDrawing layout={layout} choice={choice} />
-              </MovingGroup>
-            </Svg>
-          </Animated.View>
-        </View>
-      </GestureDetector>
-    </GestureHandlerRootView>
+          <MovingGroup testID="map-camera" animatedProps={groupProps}>
+            <MapDrawing layout={layout} choice={choice} />
+          </MovingGroup>
+        </Svg>
+      </Animated.View>
+      {isDrawn && (
+        <MapGestures
+          {...{ frame, camera, follow, settle }}
+          onTap={(point) => onChoose(choiceAt(layout, point))}
+        />
+      )}
+    </View>
   );
 }
 

@@ -1,7 +1,8 @@
 import { memo } from "react";
-import { G, Path, Rect, Text } from "react-native-svg";
+import { G, Path, Text } from "react-native-svg";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
+import { groupBy } from "../../rules/collections.js";
 import { MAP_TEXT } from "../../rules/map/sizes.js";
 import { FONTS } from "../../styles/typography.js";
 import { PathLines } from "./PathLines.js";
@@ -39,38 +40,53 @@ function Busbars({ busbars, stubs }) {
   );
 }
 
-function Box({ box, chosen }) {
-  const { palette } = useAppearance();
-  const { x, y, width, height, face, circuitId, placeKey, isPanel } = box;
+function lookOf({ circuitId, placeKey, isPanel }, chosen) {
+  if (chosen) return "chosen";
+  if (circuitId || isPanel) return "breaker";
+  return placeKey ? "place" : "empty";
+}
+
+const coloursIn = (palette) => ({
+  chosen: { fill: palette.brandFill, stroke: palette.brandFill, ink: palette.onFill },
+  breaker: { fill: palette.brandTint, stroke: palette.brand, ink: palette.ink },
+  place: { fill: palette.surface, stroke: palette.fieldEdge, ink: palette.ink },
+  empty: { fill: "none", stroke: palette.outline, ink: palette.quiet },
+});
+
+function outlineOf({ x, y, width, height, placeKey, isPanel }) {
+  const radius = placeKey && !isPanel ? 12 : 5;
+  const corner = (across, down) => `a${radius} ${radius} 0 0 1 ${across * radius} ${down * radius}`;
+  const [right, bottom] = [x + width, y + height];
+  return `M${x + radius} ${y}H${right - radius}${corner(1, 1)}V${bottom - radius}${corner(-1, 1)}H${x + radius}${corner(-1, -1)}V${y + radius}${corner(1, -1)}Z`;
+}
+
+function wordsOf({ key, x, y, width, height, face }) {
   const rows = [...face.heavy, ...face.quiet];
   const top = y + (height - rows.length * MAP_TEXT.leading) / 2;
+  return rows.map((row, index) => (
+    <Text
+      key={`${key}:${index}`}
+      x={x + width / 2}
+      y={top + index * MAP_TEXT.leading + BASELINE}
+      fontFamily={index < face.heavy.length ? FONTS.heavy : undefined}
+    >
+      {row}
+    </Text>
+  ));
+}
 
-  let [fill, stroke, ink] = ["none", palette.outline, palette.quiet];
-  if (chosen) [fill, stroke, ink] = [palette.brandFill, palette.brandFill, palette.onFill];
-  else if (circuitId || isPanel)
-    [fill, stroke, ink] = [palette.brandTint, palette.brand, palette.ink];
-  else if (placeKey) [fill, stroke, ink] = [palette.surface, palette.fieldEdge, palette.ink];
-
-  return (
-    <>
-      <Rect
-        testID={circuitId ? `breaker:${circuitId}` : placeKey && `place:${placeKey}`}
-        {...{ x, y, width, height, fill, stroke }}
-        rx={placeKey && !isPanel ? 12 : 5}
-      />
-      {rows.map((row, index) => (
-        <Text
-          key={index}
-          fill={ink}
-          x={x + width / 2}
-          y={top + index * MAP_TEXT.leading + BASELINE}
-          fontFamily={index < face.heavy.length ? FONTS.heavy : undefined}
-        >
-          {row}
-        </Text>
-      ))}
-    </>
-  );
+/** On a phone each shape is a native view, so all the boxes that look alike are one Path. */
+function Boxes({ boxes, choice }) {
+  const colours = coloursIn(useAppearance().palette);
+  return [...groupBy(boxes, (box) => lookOf(box, isChosen(choice, box)))].map(([look, alike]) => {
+    const { ink, ...shape } = colours[look];
+    return (
+      <G key={look} testID="map-boxes" fill={ink}>
+        <Path d={alike.map(outlineOf).join("")} {...shape} />
+        {alike.flatMap(wordsOf)}
+      </G>
+    );
+  });
 }
 
 const isChosen = (choice, { circuitId, placeKey }) =>
@@ -91,9 +107,7 @@ function Parts({ lines, boxes, choice }) {
   return (
     <>
       <PathLines lines={lines} heavy={choice} />
-      {boxes.map((box) => (
-        <Box key={box.key} box={box} chosen={isChosen(choice, box)} />
-      ))}
+      <Boxes boxes={boxes} choice={choice} />
     </>
   );
 }

@@ -5,7 +5,9 @@ import { sumOf } from "../collections.js";
  * `[characters, ems]`, and the first match counts.
  */
 export function letteringOf(widths) {
-  const widthOf = (character, size) => widths.find(([kind]) => kind.test(character))[1] * size;
+  const ems = {};
+  const widthOf = (character, size) =>
+    (ems[character] ??= widths.find(([kind]) => kind.test(character))[1]) * size;
 
   const textWidth = (text, size) => sumOf([...text], (character) => widthOf(character, size));
 

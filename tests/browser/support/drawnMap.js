@@ -1,20 +1,27 @@
 /** Runs in the page. Reads the map as an eye would: each line's shape, and the boxes at its ends. */
 function readLines(whole) {
-  const textsAfter = ({ nextSibling: next }) =>
-    next?.tagName === "text" ? [next.textContent, ...textsAfter(next)] : [];
-  const boxes = [...whole.querySelectorAll("rect")].map((rect) => ({
-    bounds: rect.getBBox(),
-    rows: textsAfter(rect),
-  }));
-  const rowsAt = ([x, y]) =>
-    boxes.find(
-      ({ bounds }) =>
-        Math.abs(x - bounds.x - bounds.width / 2) <= bounds.width / 2 + 0.1 &&
-        Math.abs(y - bounds.y - bounds.height / 2) <= bounds.height / 2,
-    )?.rows;
+  const numbersIn = (node, names) => names.map((name) => Number(node.getAttribute(name)));
+  const boxes = [...whole.querySelectorAll("[data-testid=map-boxes] path")].flatMap((path) =>
+    path.getAttribute("d").slice(1).split("M"),
+  );
+  // An outline's sides end at these places, and the corners after them are arcs.
+  const holds = (outline, [x, y]) => {
+    const [left, top, right, radius, bottom] = /^(\S+) (.+?)H(.+?)a(\S+) .+?V(.+?)a/
+      .exec(outline)
+      .slice(1)
+      .map(Number);
+    return x > left - radius - 0.1 && x < right + radius + 0.1 && y >= top && y <= bottom + radius;
+  };
+  function rowsAt(point) {
+    const box = boxes.find((outline) => holds(outline, point));
+    if (!box) return undefined;
+    return [...whole.querySelectorAll("[data-testid=map-boxes] text")]
+      .filter((text) => holds(box, numbersIn(text, ["x", "y"])))
+      .map((text) => text.textContent);
+  }
 
   const marks = [...whole.querySelectorAll("circle")].map((circle) => ({
-    at: ["cx", "cy"].map((name) => Number(circle.getAttribute(name))),
+    at: numbersIn(circle, ["cx", "cy"]),
     text: circle.nextSibling.textContent,
   }));
   const markBetween = (ends) =>
@@ -22,7 +29,7 @@ function readLines(whole) {
       at.every((value, axis) => Math.abs(value - (ends[0][axis] + ends[1][axis]) / 2) < 0.1),
     )?.text;
 
-  return [...whole.querySelectorAll("path")].flatMap((path) =>
+  return [...whole.querySelectorAll(":not([data-testid=map-boxes]) > path")].flatMap((path) =>
     path
       .getAttribute("d")
       .slice(1)
