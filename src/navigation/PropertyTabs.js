@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { HeaderBackContext } from "@react-navigation/elements";
 
 import { TABS } from "./propertyRoutes.js";
 import { TabStack } from "./TabStack.js";
@@ -9,15 +10,19 @@ const Tabs = createBottomTabNavigator();
 const noBar = () => null;
 
 export function PropertyTabs({ route }) {
+  // This feeds only the stacks' own headers, which are off. In a browser it would be new
+  // at each navigation, and redraw every tab.
   return (
-    <Tabs.Navigator backBehavior="none" tabBar={noBar} screenOptions={{ headerShown: false }}>
-      {Object.keys(TABS).map((tab) => (
-        <Tabs.Screen key={tab} name={tab}>
-          {({ navigation }) => (
-            <TabStack tab={tab} tabs={navigation} propertyId={route.params.propertyId} />
-          )}
-        </Tabs.Screen>
-      ))}
-    </Tabs.Navigator>
+    <HeaderBackContext value={undefined}>
+      <Tabs.Navigator backBehavior="none" tabBar={noBar} screenOptions={{ headerShown: false }}>
+        {Object.keys(TABS).map((tab) => (
+          <Tabs.Screen key={tab} name={tab}>
+            {({ navigation }) => (
+              <TabStack tab={tab} tabs={navigation} propertyId={route.params.propertyId} />
+            )}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+    </HeaderBackContext>
   );
 }
