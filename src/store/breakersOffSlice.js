@@ -10,7 +10,10 @@ export const breakersOffSlice = createSlice({
   name: "breakersOff",
   initialState: [],
   reducers: {
-    noted: (record, { payload: breakers }) => [...without(record, breakers), ...breakers],
+    noted(record, { payload: breakers }) {
+      const noted = [...without(record, breakers), ...breakers];
+      return JSON.stringify(noted) === JSON.stringify(record) ? record : noted;
+    },
     backOn: (record, { payload: breakers }) => without(record, breakers),
   },
 });

@@ -1,6 +1,7 @@
 import { isGroupRound } from "../rules/find/findStage.js";
 import { changesFor, roundKey } from "../rules/find/rounds.js";
 import { asUnsure, breakerOf } from "../rules/walkdown/breakersOff.js";
+import { stageOf } from "../rules/walkdown/stage.js";
 import { offEntry, warningsFor } from "../rules/walkdown/warnings.js";
 import { recordObservations } from "../services/observations.js";
 import { breakersOff } from "./breakersOffSlice.js";
@@ -30,6 +31,11 @@ export const showRound = onWalk((walk) => {
   walk.dispatch(breakersOff.noted([...asUnsure(switchOn), ...entries(walk, switchOff, "asked")]));
 });
 
+// Done with the answer, it spares the next round's page a second drawing.
+const showRoundIfNext = onWalk(
+  (walk) => stageOf(walk) === "findRound" && walk.dispatch(showRound()),
+);
+
 export const markFoundOff = onWalk(({ house, dispatch }, circuitIds) =>
   dispatch(
     breakersOff.noted(circuitIds.map((id) => offEntry(house, house.circuitById.get(id), "found"))),
@@ -50,9 +56,8 @@ export const answerRound = onWalk((walk, result) => {
   dispatch(breakersOff.backOn(switchedOn));
   dispatch(walkdown.assumed(draft.assumedOn));
   if (!round.isLast || result !== "lost_power") {
-    return void dispatch(
-      walkdown.roundAnswered({ breakers: breakersOf(house, round.group), result }),
-    );
+    dispatch(walkdown.roundAnswered({ breakers: breakersOf(house, round.group), result }));
+    return void dispatch(showRoundIfNext());
   }
   const circuitId = round.group[0].id;
   const subjects = [{ fixtureId: round.fixture.id, result }];

@@ -8,7 +8,9 @@ const tellingWords = (text) =>
     .filter((word) => !VAGUE_WORDS.includes(word));
 
 /** As loosely as a pencil label does: "Bed 2" hints at Main bedroom, and "Dining" at Dining room. */
-export const hintsAt = (label, name) =>
-  tellingWords(label).some((hint) => tellingWords(name).some((word) => word.startsWith(hint)));
+export function hintsAt(label, name) {
+  const hints = tellingWords(label);
+  return tellingWords(name).some((word) => hints.some((hint) => word.startsWith(hint)));
+}
 
 export const isSpareLabel = (label) => /^(spare|unused|empty)\b/i.test(label);

@@ -7,6 +7,16 @@ import { mustWarn } from "./warnings.js";
 // A walk is `{ house, draft, off, foundOff }`: a draft with its property, the breakers there that
 // may be off by the user's hand, and those that were found off. A search has its next `round`.
 
+// A tap asks for the walk several times, and a round weighs every breaker.
+let lastRound = { inputs: [] };
+
+function roundOf(house, find, foundOff) {
+  const inputs = [house, find, foundOff.length, ...foundOff];
+  if (inputs.some((input, at) => input !== lastRound.inputs[at]))
+    lastRound = { inputs, round: nextRound(house, find, foundOff) };
+  return lastRound.round;
+}
+
 export function walkOf(house, draft, breakersOff) {
   const here = breakersOff.filter(({ propertyId }) => propertyId === house.id);
   const foundOff = here.filter((breaker) => !isReminder(breaker));
@@ -15,7 +25,7 @@ export function walkOf(house, draft, breakersOff) {
     draft,
     off: here.filter(isReminder),
     foundOff,
-    round: draft.find && nextRound(house, draft.find, foundOff),
+    round: draft.find && roundOf(house, draft.find, foundOff),
     // The one being asked for, or else the one under test.
     circuit: house.circuitById.get(draft.next?.breaker.circuitId ?? draft.circuitId),
   };

@@ -1,6 +1,6 @@
-import { Fragment, memo, useState } from "react";
+import { Fragment, useState } from "react";
 import { View } from "react-native";
-import { shallowEqual, useDispatch } from "react-redux";
+import { useDispatch } from "react-redux";
 
 import { Button, ButtonRow, Chip } from "../../components/Common/Buttons.js";
 import { TickRow } from "../../components/Common/Rows.js";
@@ -65,18 +65,15 @@ function marksOf(house, changes) {
   );
 }
 
-const Sketches = memo(
-  function Sketches({ marks }) {
-    const { circuitById } = useHouse();
-    return unique(Object.keys(marks).map((id) => circuitById.get(id).panel)).map((panel) => (
-      <Fragment key={panel.id}>
-        <BodyText kind="label">{panelPlace(panel)}</BodyText>
-        <PanelSketch panel={panel} marks={marks} />
-      </Fragment>
-    ));
-  },
-  (before, after) => shallowEqual(before.marks, after.marks),
-);
+function Sketches({ marks }) {
+  const { circuitById } = useHouse();
+  return unique(Object.keys(marks).map((id) => circuitById.get(id).panel)).map((panel) => (
+    <Fragment key={panel.id}>
+      <BodyText kind="label">{panelPlace(panel)}</BodyText>
+      <PanelSketch panel={panel} marks={marks} />
+    </Fragment>
+  ));
+}
 
 export function FindRound({ walk, menu }) {
   const { house, draft, round } = walk;
