@@ -3,6 +3,7 @@ import { Text, View } from "react-native";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { Icon } from "./Icon.js";
+import { memoControl } from "./memoControl.js";
 import { Tappable } from "./Tappable.js";
 
 const InRowContext = createContext(false);
@@ -14,7 +15,7 @@ const BUTTON_KINDS = {
   destructive: { style: "destructive", tone: "onFill" },
 };
 
-export function Button({ label, kind = "plain", icon, ...props }) {
+export const Button = memoControl(function Button({ label, kind = "plain", icon, ...props }) {
   const { sheet } = useAppearance();
   const { style, tone } = BUTTON_KINDS[kind];
   const inRow = useContext(InRowContext);
@@ -24,7 +25,7 @@ export function Button({ label, kind = "plain", icon, ...props }) {
       <Text style={[sheet.strong, sheet[`${tone}Text`], sheet.centredText]}>{label}</Text>
     </Tappable>
   );
-}
+});
 
 /** Buttons side by side, one above the other where they do not fit. */
 export function ButtonRow({ children }) {
@@ -36,17 +37,29 @@ export function ButtonRow({ children }) {
   );
 }
 
-export function SquareButton({ label, icon, tone, bare, ...props }) {
+export const SquareButton = memoControl(function SquareButton({
+  label,
+  icon,
+  tone,
+  bare,
+  ...props
+}) {
   const { sheet } = useAppearance();
   return (
     <Tappable aria-label={label} style={[sheet.squareButton, !bare && sheet.tinted]} {...props}>
       <Icon name={icon} tone={tone} />
     </Tappable>
   );
-}
+});
 
 /** With `adds`, a suggestion that one tap creates. With `chosen` set, one of a radio group. */
-export function Chip({ label, adds, icon = adds && "plus", chosen, ...props }) {
+export const Chip = memoControl(function Chip({
+  label,
+  adds,
+  icon = adds && "plus",
+  chosen,
+  ...props
+}) {
   const { sheet } = useAppearance();
   const tone = chosen ? "onFill" : "brand";
   return (
@@ -60,4 +73,4 @@ export function Chip({ label, adds, icon = adds && "plus", chosen, ...props }) {
       <Text style={[sheet.label, sheet[`${tone}Text`]]}>{label}</Text>
     </Tappable>
   );
-}
+});

@@ -5,11 +5,12 @@ import { RESULTS } from "../../rules/evidence/observations.js";
 import { RESULT_NAMES } from "../../rules/evidence/statusText.js";
 import { SquareButton } from "../Common/Buttons.js";
 import { Icon } from "../Common/Icon.js";
+import { memoControl } from "../Common/memoControl.js";
 import { Tappable } from "../Common/Tappable.js";
 import { BodyText, QuietText } from "../Common/Texts.js";
 import { useIsNarrow } from "../Common/useIsNarrow.js";
 
-function ResultButtons({ name, chosen, onChoose }) {
+const ResultButtons = memoControl(function ResultButtons({ name, chosen, onChoose }) {
   const { sheet } = useAppearance();
   const isStacked = useIsNarrow();
   return (
@@ -40,7 +41,7 @@ function ResultButtons({ name, chosen, onChoose }) {
       ))}
     </View>
   );
-}
+}, "onChoose");
 
 /**
  * Something to give a result. With `onToggle` its name is a tick box, or with `isOffer` a suggestion
