@@ -1,5 +1,5 @@
-import { memo, useRef } from "react";
-import { View } from "react-native";
+import { memo, useDeferredValue, useMemo, useRef } from "react";
+import { useWindowDimensions, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import { AnswerCard, BreakerCard } from "../../components/Cards/AnswerCard.js";
@@ -20,6 +20,9 @@ import { searchProperty, shorterQuery } from "../../rules/search/propertySearch.
 import { countOf } from "../../rules/text/text.js";
 import { searchTyped, selectSearchText } from "../../store/listsSlice.js";
 import { BreakerGroup } from "./BreakerGroup.js";
+
+// About the least that a result takes, with its share of the bars above and below the list.
+const ROW_HEIGHT = 80;
 
 // Most keystrokes leave most rows as they were.
 const CircuitHit = memo(function CircuitHit({ circuit, matched }) {
@@ -83,8 +86,12 @@ export function SearchScreen() {
   const openDetail = useOpenDetail();
   const results = useRef(null);
   const text = useSelector((state) => selectSearchText(state, house.id));
-  const found = searchProperty(house, text);
+  const found = useMemo(() => searchProperty(house, text), [house, text]);
+  const rows = useMemo(() => sectionList(sectionsOf(house, found)), [house, found]);
   const query = found.words.length > 0;
+  // A keystroke would replace three screenfuls at once, so those out of sight wait for its frame.
+  const isJustTyped = useDeferredValue(text) !== text;
+  const screenful = Math.ceil(useWindowDimensions().height / ROW_HEIGHT);
 
   function search(typed) {
     results.current?.scrollToOffset({ offset: 0, animated: false });
@@ -122,10 +129,11 @@ export function SearchScreen() {
       subtitle={query ? countOf(found.count, "result") : "Search"}
       search={<SearchBox label="Search this property" value={text} onChangeText={search} />}
       list={{
-        ...sectionList(sectionsOf(house, found)),
+        ...rows,
+        data: isJustTyped ? rows.data.slice(0, screenful) : rows.data,
         ref: results,
         ListEmptyComponent: nothing,
-        // A keystroke may redraw every row that is mounted.
+        // The next keystroke has to wait for a batch.
         maxToRenderPerBatch: 4,
       }}
     />
