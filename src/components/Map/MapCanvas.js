@@ -1,11 +1,4 @@
-import {
-  useDeferredValue,
-  useImperativeHandle,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-} from "react";
+import { useImperativeHandle, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import Animated from "react-native-reanimated";
 import Svg, { G } from "react-native-svg";
@@ -36,9 +29,6 @@ function Canvas({ panel, view, choice, onChoose, ref }) {
     fit: () => settle(fitted(frame)),
   }));
 
-  // Setting gestures up is slow, and no finger comes before the first frame.
-  const isDrawn = useDeferredValue(true, false);
-
   return (
     <View
       accessible
@@ -58,12 +48,10 @@ function Canvas({ panel, view, choice, onChoose, ref }) {
           </MovingGroup>
         </Svg>
       </Animated.View>
-      {isDrawn && (
-        <MapGestures
-          {...{ frame, camera, follow, settle }}
-          onTap={(point) => onChoose(choiceAt(layout, point))}
-        />
-      )}
+      <MapGestures
+        {...{ frame, camera, follow, settle }}
+        onTap={(point) => onChoose(choiceAt(layout, point))}
+      />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { Platform, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
@@ -8,8 +9,7 @@ import { moved, zoomed } from "./camera.js";
 const ON_WEB = Platform.OS === "web";
 const TAP_SLOP = 10;
 
-/** A clear layer over the map that moves useCamera's camera. `onTap` gets a point of the map. */
-export function MapGestures({ frame, camera, follow, settle, onTap }) {
+function GestureLayer({ frame, camera, follow, settle, onTap }) {
   const { sheet } = useAppearance();
 
   // A browser gives the focal point within the page, and a phone within the view.
@@ -47,4 +47,10 @@ export function MapGestures({ frame, camera, follow, settle, onTap }) {
       </GestureDetector>
     </GestureHandlerRootView>
   );
+}
+
+/** A clear layer over the map that moves useCamera's camera. `onTap` gets a point of the map. */
+export function MapGestures(props) {
+  // Setting gestures up is slow, and no finger comes before the first frame.
+  return useDeferredValue(true, false) && <GestureLayer {...props} />;
 }
