@@ -5,6 +5,7 @@ import { useMemo } from "react";
 import { CrashGuard } from "../components/Common/CrashGuard.js";
 import { useAppearance } from "../context/AppearanceContext.js";
 import { useSetting } from "../context/DatabaseContext.js";
+import { prepareDateTexts } from "../rules/text/dates.js";
 import { SafetyScreen } from "../screens/onboarding/SafetyScreen.js";
 import { SetupScreen } from "../screens/onboarding/SetupScreen.js";
 import { PropertiesScreen } from "../screens/properties/PropertiesScreen.js";
@@ -24,10 +25,10 @@ const FILE_SCREENS = ["Files", "Import", "Backup", "Restore"].map((name) => ({
 }));
 
 const LIKELIEST_FIRST = [
-  PropertyTabs,
-  MapScreen,
-  SettingsScreen,
-  ...FILE_SCREENS.map(({ component }) => component),
+  () => PropertyTabs.preload().then(prepareDateTexts),
+  MapScreen.preload,
+  SettingsScreen.preload,
+  ...FILE_SCREENS.map(({ component }) => component.preload),
 ];
 
 const guardScreen = ({ navigation, children }) => (

@@ -33,16 +33,16 @@ export function loadOnFirstUse(importModule, exportName) {
 }
 
 /**
- * Fetches these screens' code one after the other, so that they open at once, and even if the server has
- * stopped. A failure shows when its screen is opened.
+ * Runs `steps` one after the other, with time for a tap between them. Screens that are preloaded so open at
+ * once, and even if the server has stopped. A failure shows when its screen is opened.
  */
-export function usePreloading(screens) {
+export function usePreloading(steps) {
   useEffect(() => {
     let isWanted = true;
     let timer;
     async function preloadFrom(index) {
-      await screens[index].preload().catch(() => {});
-      if (isWanted && screens[index + 1])
+      await steps[index]().catch(() => {});
+      if (isWanted && steps[index + 1])
         timer = setTimeout(preloadFrom, PRELOAD_PAUSE_MS, index + 1);
     }
     timer = setTimeout(preloadFrom, 0, 0);
@@ -50,5 +50,5 @@ export function usePreloading(screens) {
       isWanted = false;
       clearTimeout(timer);
     };
-  }, [screens]);
+  }, [steps]);
 }

@@ -1,6 +1,6 @@
 const formats = new Map();
 
-// Making a DateTimeFormat is slow, above all on Android, so each is made once and on first use.
+// Making a DateTimeFormat is slow, above all on Android, so each is made once.
 function dateText(time, withTime, alwaysYear) {
   const withYear = alwaysYear || new Date(time).getFullYear() !== new Date().getFullYear();
   const key = `${withYear}:${withTime}`;
@@ -25,3 +25,8 @@ export const momentText = (time) => dateText(time, true);
 export const paperDayText = (time) => dateText(time, false, true);
 
 export const paperMomentText = (time) => dateText(time, true, true);
+
+/** Makes every format ahead, so that no tap has to. */
+export function prepareDateTexts() {
+  for (const textOf of [dayText, momentText, paperDayText, paperMomentText]) textOf(Date.now());
+}
