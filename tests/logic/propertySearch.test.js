@@ -87,6 +87,20 @@ describe("in the sample house", () => {
     ).toEqual(expected);
   });
 
+  test.each([
+    ["toaster", "Toaster"],
+    ["washer", "Washer"],
+    ["garage outlet 3", "Outlet 3"],
+  ])("%j has one answer, that of %s", (text, name) => expect(search(text).lead.name).toBe(name));
+
+  test.each(["outlet", "garage plug", "ceiling light", "bedroom lamp"])(
+    "%j fits several fixtures alike, so none is the answer",
+    (text) => {
+      expect(search(text).fixtures.length).toBeGreaterThan(1);
+      expect(search(text).lead).toBeNull();
+    },
+  );
+
   test("a room’s name gives its fixtures by breaker", () => {
     const [{ room, groups }] = search("Kitchen").rooms;
     expect(room.name).toBe("Kitchen");

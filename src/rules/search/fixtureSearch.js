@@ -16,16 +16,23 @@ function distance({ named, described }, word) {
   return isIn(described, word) ? 3 : NaN;
 }
 
-/** The fixtures that every word matches, the closest first, and of those the one with least else to it. */
-export function findFixtures(house, words) {
-  if (words.length === 0) return house.fixtures;
-  const matches = indexOf(house)
-    .map((entry) => ({ entry, far: sumOf(words, (word) => distance(entry, word)) }))
-    .filter(({ far }) => far >= 0);
-  return sortBy(matches, ({ entry, far }) => far * 1000 + entry.named.length).map(
-    ({ entry }) => entry.fixture,
-  );
+/**
+ * The fixtures that every word matches, as `{ fixture, looseness }`: the closest first, and of those the
+ * one with least else to it. Two of equal looseness are as likely to be meant, since a synonym is no looser.
+ */
+export function rankFixtures(house, words) {
+  const matches = indexOf(house).flatMap((entry) => {
+    const distances = words.map((word) => distance(entry, word));
+    const looseness = Math.max(1, ...distances);
+    if (Number.isNaN(looseness)) return [];
+    const far = looseness * 1000 + sumOf(distances, (one) => one);
+    return { fixture: entry.fixture, looseness, order: far * 1000 + entry.named.length };
+  });
+  return sortBy(matches, ({ order }) => order);
 }
+
+export const findFixtures = (house, words) =>
+  words.length === 0 ? house.fixtures : rankFixtures(house, words).map(({ fixture }) => fixture);
 
 const SHORTEST_ROOM_QUERY = 3;
 

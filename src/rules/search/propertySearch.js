@@ -1,7 +1,13 @@
 import { groupBy, sortBy, sumOf } from "../collections.js";
 import { findCircuits, RANKS } from "./circuitSearch.js";
-import { byBreaker, findFixtures, findRooms } from "./fixtureSearch.js";
+import { byBreaker, findRooms, rankFixtures } from "./fixtureSearch.js";
 import { wordsOf } from "./query.js";
+
+/** Nothing leads where another matches as well, or its breaker would pass for the other's at a glance. */
+function leadOf([first, second], circuits) {
+  if (first) return first.looseness === second?.looseness ? null : first.fixture;
+  return circuits.length === 1 ? circuits[0] : null;
+}
 
 /**
  * What the user typed finds, in the order that it is shown:
@@ -10,6 +16,7 @@ import { wordsOf } from "./query.js";
  * - `fixtures`: the other matching ones;
  * - `panels`: each `{ panel, circuits }`;
  * - `stayedOn`: circuits that match only through something that stayed on.
+ * `lead` is the one of `fixtures` or `panels` that is the answer, if any.
  */
 export function searchProperty(house, text) {
   const words = wordsOf(text);
@@ -20,12 +27,15 @@ export function searchProperty(house, text) {
   );
   const ranked = (rank) => (hits.get(rank) ?? []).map(({ circuit }) => circuit);
   const rooms = new Set(findRooms(house, words).filter(({ fixtures }) => fixtures.length > 0));
-  const fixtures = isBlank ? [] : findFixtures(house, words);
+  const matches = isBlank ? [] : rankFixtures(house, words);
+  const fixtures = matches.map(({ fixture }) => fixture);
+  const numbered = ranked(RANKS.ownNumber);
 
   return {
     words,
     count: fixtures.length + sumOf([...hits.values()], ({ length }) => length),
-    numbered: ranked(RANKS.ownNumber),
+    lead: numbered.length + rooms.size > 0 ? null : leadOf(matches, ranked(RANKS.ordinary)),
+    numbered,
     rooms: [...rooms].map((room) => ({ room, groups: byBreaker(room.fixtures) })),
     fixtures: fixtures.filter(({ room }) => !rooms.has(room)),
     panels: [...groupBy(ranked(RANKS.ordinary), ({ panel }) => panel)].map(([panel, circuits]) => ({

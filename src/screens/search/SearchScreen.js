@@ -47,12 +47,10 @@ function LeadAnswer({ fixture }) {
 }
 
 function sectionsOf(house, found) {
-  const { words, numbered, rooms, fixtures, panels, stayedOn } = found;
+  const { words, lead, numbered, rooms, fixtures, panels, stayedOn } = found;
   const matched = (circuit) => matchLines(house, circuit, words).join("\n");
   const circuitRow = (circuit) => <CircuitHit circuit={circuit} matched={matched(circuit)} />;
 
-  // Whatever comes first is the answer, and is set large.
-  const lead = numbered[0] ?? rooms[0] ?? fixtures[0] ?? panels[0]?.circuits[0];
   return [
     { items: numbered, render: (circuit) => <BreakerCard circuit={circuit} /> },
     ...rooms.map(({ room, groups }) => ({
