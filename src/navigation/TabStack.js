@@ -10,10 +10,10 @@ import { useAppearance } from "../context/AppearanceContext.js";
 import { useRecords } from "../context/DatabaseContext.js";
 import { AboveTabsContext, FillPaneContext, OpenDetailContext } from "../context/DetailContext.js";
 import { HouseContext } from "../context/HouseContext.js";
-import { ListWidthContext } from "../context/PaneContext.js";
+import { ListWidthContext, useIsCramped } from "../context/PaneContext.js";
 import { describeHouse } from "../rules/records/house.js";
 import { TWO_PANE_WIDTH } from "../styles/layout.js";
-import { DETAILS, FULL_WIDTH, TABS } from "./propertyRoutes.js";
+import { DETAILS, needsFullWidth, TABS } from "./propertyRoutes.js";
 import { STACK_OPTIONS } from "./stackOptions.js";
 import { TabBar } from "./TabBar.js";
 
@@ -54,7 +54,8 @@ function FirstScreen({ tab, tabs }) {
 function Panes({ tab, tabs, propertyId, state, stack, children }) {
   const { sheet } = useAppearance();
   const { List } = TABS[tab];
-  const twoPanes = useIsWide() && !state.routes.some(({ name }) => FULL_WIDTH.includes(name));
+  const isCramped = useIsCramped();
+  const twoPanes = useIsWide() && !state.routes.some((route) => needsFullWidth(route, isCramped));
   // A browser would let the keyboard into a covered tab. Phones detach it by themselves.
   const isCovered = !useIsFocused() && Platform.OS === "web";
   const [listWidth, setListWidth] = useState(0);

@@ -45,5 +45,9 @@ export const DETAILS = {
   WalkdownSummary: SummaryScreen,
 };
 
-/** These take a tablet's whole width. No tab or list then leads out of a walkdown unreminded. */
-export const FULL_WIDTH = ["Walkdown"];
+/**
+ * No tab or list may lead out of a walkdown unreminded. A phone on its side is as wide as a tablet, but
+ * has the map's caption beside it, which leaves no room for a list too.
+ */
+export const needsFullWidth = ({ name }, isCramped) =>
+  name === "Walkdown" || (name === "Map" && isCramped);
