@@ -113,16 +113,42 @@ test("a drag shifts the drawn picture, and redraws it only now and then", async 
   expect(await page.evaluate(() => window.redraws.size)).toBeLessThanOrEqual(2);
 });
 
-test("in landscape a tapped breaker’s caption is on screen", async ({ app, page }) => {
-  await app.launchWith(seedSampleHouse);
+for (const size of [
+  { width: 667, height: 375 },
+  { width: 844, height: 390 },
+])
+  test(`at ${size.width}×${size.height} the map has most of the width, and its caption is on screen`, async ({
+    app,
+    page,
+  }) => {
+    await app.launchWith(seedSampleHouse);
+    await openMap(app);
+    await page.setViewportSize(size);
+    await app.settle();
+    expect(await mapWidth(app)).toBeGreaterThan(size.width / 2);
+    const { x, y } = await middleOf(label(app, "5/7"));
+    await page.mouse.click(x, y);
+    await expect(app.part("map-caption")).toHaveText(/^Slot 5\/7/);
+    await expect(app.part("map-caption")).toBeInViewport({ ratio: 1 });
+    await expect(app.button("Text view")).toBeInViewport({ ratio: 1 });
+  });
+
+test("a shared room’s mark is in the key, and a tap on it names its breaker", async ({
+  app,
+  page,
+}) => {
+  await app.launchWith(async (db) => {
+    const home = await startProperty(db);
+    const circuitId = await home.circuit(await home.panel(), 2, { label: "Island" });
+    await home.observe(circuitId, await home.fixture("Outlet", "Kitchen"), "lost_power");
+    await home.observe(circuitId, await home.fixture("Light", "Kitchen"), "still_on");
+  });
   await openMap(app);
-  await page.setViewportSize({ width: 667, height: 375 });
+  await expect(app.part("map-key")).toHaveText(/Conflict.*Shared room$/);
   await app.settle();
-  const { x, y } = await middleOf(label(app, "5/7"));
+  const { x, y } = await middleOf(label(app, "!"));
   await page.mouse.click(x, y);
-  await expect(app.part("map-caption")).toHaveText(/^Slot 5\/7/);
-  await expect(app.part("map-caption")).toBeInViewport({ ratio: 1 });
-  await expect(app.button("Text view")).toBeInViewport({ ratio: 1 });
+  await expect(app.part("map-caption")).toHaveText(/^Slot 2, Island.*shared room/);
 });
 
 test("the zoom and fit buttons scale the map, and a visit to a circuit keeps the zoom", async ({

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import Svg from "react-native-svg";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
-import { STATUS_NAMES } from "../../rules/evidence/statusText.js";
+import { CONFLICT_NAMES, STATUS_NAMES } from "../../rules/evidence/statusText.js";
 import { BodyText } from "../Common/Texts.js";
 import { PathLines } from "./PathLines.js";
 
@@ -11,13 +11,17 @@ const [WIDTH, HEIGHT] = [40, 18];
 
 const SAMPLE = { key: "sample", from: { x: 0, y: HEIGHT / 2 }, to: { x: WIDTH, y: HEIGHT / 2 } };
 
+// These have a colour of their own, and are listed where the panel has one.
+const VARIANTS = [
+  { status: "conflict", reason: "shared_room", name: CONFLICT_NAMES.shared_room },
+  { status: "observed", reason: "old_test", name: "Old test" },
+];
+
 export const MapKey = memo(function MapKey({ panel }) {
-  const hasOldTest = panel.circuits.some(({ paths }) =>
-    paths.some(({ reason }) => reason === "old_test"),
-  );
+  const reasons = panel.circuits.flatMap(({ paths }) => paths.map(({ reason }) => reason));
   const entries = [
     ...Object.entries(STATUS_NAMES).map(([status, name]) => ({ status, name })),
-    ...(hasOldTest ? [{ status: "observed", reason: "old_test", name: "Old test" }] : []),
+    ...VARIANTS.filter(({ reason }) => reasons.includes(reason)),
   ];
   const { sheet } = useAppearance();
   return (

@@ -2,6 +2,7 @@ import { Circle, Path, Text } from "react-native-svg";
 
 import { useAppearance } from "../../context/AppearanceContext.js";
 import { groupBy } from "../../rules/collections.js";
+import { markOf } from "../../rules/map/layout.js";
 import { statusTone } from "../../styles/palettes.js";
 import { FONTS } from "../../styles/typography.js";
 
@@ -27,16 +28,16 @@ function traceOf({ from, to, status }) {
   return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join("L")}`;
 }
 
-function ConflictMark({ line: { from, to, ...of } }) {
+function ConflictMark({ line }) {
   const { palette } = useAppearance();
-  const [x, y] = [(from.x + to.x) / 2, (from.y + to.y) / 2];
+  const { x, y } = markOf(line);
   return (
     <>
       <Circle
         cx={x}
         cy={y}
         r={8}
-        fill={palette[statusTone(of)]}
+        fill={palette[statusTone(line)]}
         stroke={palette.page}
         strokeWidth={1.5}
       />

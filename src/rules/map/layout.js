@@ -1,3 +1,4 @@
+import { sortBy } from "../collections.js";
 import { briefAmpsText, PROTECTIONS } from "../panel/circuitText.js";
 import { panelTiles } from "../panel/grid.js";
 import { drawnPlace, legOf, legsIn, rowCount, tracksOfRow } from "../panel/numbering.js";
@@ -15,6 +16,7 @@ const BUS_OFFSET = 9;
 const LABELLED_WIDTH = 90;
 const WIDTH_RANGE = [380, 900];
 const READABLE_ZOOM = 0.8;
+const MARK_REACH = 22;
 
 /** Fills the viewport at the zoom that shows the whole height, where that can still be read. */
 function widthFor(view, height) {
@@ -117,12 +119,22 @@ export function layOutMap(panel, view) {
   };
 }
 
-/** The breaker or place under a finger, as `{ circuitId }` or `{ placeKey }`; null between them. */
-export function choiceAt({ breakers, places }, point) {
+/** Where a conflict's mark stands on its line. */
+export const markOf = ({ from, to }) => ({ x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 });
+
+/** What is under a finger: `{ circuitId }` for a breaker or its conflict's mark, `{ placeKey }`, or null. */
+export function choiceAt({ breakers, places, lines }, point) {
   const isUnder = ({ x, y, width, height }) =>
     Math.abs(point.x - x - width / 2) <= width / 2 + 2 * GAP &&
     Math.abs(point.y - y - height / 2) <= (height + GAP) / 2;
-  const circuitId = breakers.find(isUnder)?.circuitId;
+  const marks = lines
+    .filter(({ status }) => status === "conflict")
+    .map((line) => {
+      const { x, y } = markOf(line);
+      return { circuitId: line.circuitId, away: Math.hypot(point.x - x, point.y - y) };
+    })
+    .filter(({ away }) => away <= MARK_REACH);
+  const circuitId = (breakers.find(isUnder) ?? sortBy(marks, ({ away }) => away)[0])?.circuitId;
   const placeKey = places.find(isUnder)?.placeKey;
   if (circuitId) return { circuitId };
   return placeKey ? { placeKey } : null;
