@@ -37,7 +37,7 @@ test("search leads with the breaker, large, with its panel, place and certainty"
 
   await searchFor(app, "Kitchen");
   await expect(app.part("breaker-group").nth(1)).toContainText(/^Breaker 9.*Toaster.*Coffee maker/);
-  await (await app.scrollTo(app.button(/^Cabinet lights/))).scrollIntoViewIfNeeded();
+  await app.scrollTo(app.button(/^Cabinet lights/));
   await searchFor(app, "outlet");
   await expect(app.named("heading", "Fixtures")).toBeInViewport({ ratio: 1 });
   await expect(app.button(/^Outlet/).first()).toBeInViewport({ ratio: 1 });

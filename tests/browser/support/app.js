@@ -25,6 +25,13 @@ function isNearLastTap(control, distance) {
   );
 }
 
+/** Runs in the page. A list may drop a row that is drawn but out of view, so finding and showing are one step. */
+function showFirst([element]) {
+  if (!element?.checkVisibility()) return false;
+  element.scrollIntoView({ block: "nearest" });
+  return true;
+}
+
 /** The app as a user meets it: controls by role and name, and only what is showing. */
 export function appOn(page, address) {
   const named = (role, name) => page.getByRole(role, { name, exact: typeof name === "string" });
@@ -89,10 +96,10 @@ export function appOn(page, address) {
     },
     breaker: (slotName) => app.button(new RegExp(`^Breaker ${slotName},`)),
 
-    /** Lists draw only what is near the screen, so this scrolls down until `target` is there. */
+    /** Lists draw only what is near the screen, so this scrolls down until `target` is on it. */
     async scrollTo(target) {
       const { width, height } = page.viewportSize();
-      for (let turns = 0; turns < 100 && !(await target.first().isVisible()); turns += 1) {
+      for (let turns = 0; turns < 100 && !(await target.evaluateAll(showFirst)); turns += 1) {
         await page.waitForTimeout(100);
         if (turns < 3) continue;
         await page.mouse.move(width * 0.7, height / 2);
